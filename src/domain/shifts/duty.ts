@@ -1,0 +1,56 @@
+import type { Day, Time } from '../../types/days';
+import type { Duty } from '../../types/records/rota';
+import { addDays, DAY_MINUTES, instantOf, MINUTE_MS, minutesOf } from '../days';
+
+type Timing = Pick<Duty, 'start' | 'end' | 'midnights'>;
+
+export function isWork(duty: Pick<Duty, 'type'>): boolean {
+  return duty.type !== 'off';
+}
+
+/** Just the duty of a shift. */
+export function dutyOf(duty: Duty): Duty {
+  const { dutyName, type, start, end, midnights, location } = duty;
+  return {
+    dutyName,
+    type,
+    midnights,
+    ...(start && end ? { start, end } : {}),
+    ...(location ? { location } : {}),
+  };
+}
+
+/** Equal for two duties that the user would call the same shift. */
+export function dutySignature(duty: Duty): string {
+  const { dutyName, type, start, end, midnights } = duty;
+  return [type, start, end, midnights, dutyName.toLowerCase()].join('|');
+}
+
+/** How many days after its date the finish falls. A finish at 00:00 falls on the next day. */
+export function daysToFinish({ end, midnights }: Timing): number {
+  return end === '00:00' ? midnights + 1 : midnights;
+}
+
+/** The inverse of `daysToFinish`. */
+export function midnightsFor(end: Time, daysLater: number): Duty['midnights'] {
+  return (end === '00:00' ? daysLater - 1 : daysLater) as Duty['midnights'];
+}
+
+/** Wall-clock minutes from the start of the shift's date, or undefined without times. */
+export function clockSpan(duty: Timing) {
+  return duty.start && duty.end
+    ? {
+        from: minutesOf(duty.start),
+        to: daysToFinish(duty) * DAY_MINUTES + minutesOf(duty.end),
+      }
+    : undefined;
+}
+
+/** Real elapsed minutes, so a night across a clock change is an hour shorter or longer. */
+export function minutesWorked(shift: Timing & { date: Day }): number {
+  if (!shift.start || !shift.end) {
+    return 0;
+  }
+  const finish = instantOf(addDays(shift.date, daysToFinish(shift)), shift.end);
+  return (finish - instantOf(shift.date, shift.start)) / MINUTE_MS;
+}

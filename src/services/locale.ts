@@ -1,0 +1,5 @@
+import type { Conventions } from '../types/conventions';
+
+export interface DeviceLocale {
+  conventions(): Conventions;
+}

@@ -1,0 +1,35 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Change, Entry } from '../../types/records';
+import { recordsCommitted } from './records';
+
+interface Toast {
+  message: string;
+  reversal?: Change[];
+}
+
+function touches(entries: Entry[], reversal: Change[] = []): boolean {
+  const written = new Set(entries.map(e => `${e.kind}/${e.record.id}`));
+  return reversal.some(c => written.has(`${c.kind}/${c.record.id}`));
+}
+
+export const toastSlice = createSlice({
+  name: 'toast',
+  initialState: null as Toast | null,
+  reducers: {
+    toastShown: (_, action: PayloadAction<string>) => ({
+      message: action.payload,
+    }),
+    toastDismissed: () => null,
+  },
+  extraReducers: builder => {
+    builder.addCase(recordsCommitted, (toast, { payload }) => {
+      if (payload.undo) {
+        return payload.undo;
+      }
+      // Undoing after a later edit to the same record would lose that edit.
+      return toast && touches(payload.entries, toast.reversal) ? null : toast;
+    });
+  },
+});
+
+export const { toastShown, toastDismissed } = toastSlice.actions;

@@ -1,0 +1,74 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Day } from './days';
+import type { RotaId } from './records/rota';
+
+export type TodayRoutes = {
+  Today: undefined;
+};
+
+export type CalendarRoutes = {
+  Calendar: undefined;
+};
+
+export type MoneyRoutes = {
+  Money: undefined;
+};
+
+export type SettingsRoutes = {
+  Settings: undefined;
+};
+
+export type TabRoutes = {
+  TodayArea: NavigatorScreenParams<TodayRoutes> | undefined;
+  CalendarArea: NavigatorScreenParams<CalendarRoutes> | undefined;
+  MoneyArea: NavigatorScreenParams<MoneyRoutes> | undefined;
+  SettingsArea: NavigatorScreenParams<SettingsRoutes> | undefined;
+};
+
+/** Setup, the tabs, and the screens that any tab can open over the tab bar. */
+export type RootRoutes = {
+  Setup: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  /** With `shiftId` and its `date`, edits that shift. */
+  ShiftEditor: { personId: RotaId; date?: Day; shiftId?: string };
+  PatternEditor: { personId: RotaId; date?: Day; patternId?: string };
+  FillIn: { personId: RotaId; date: Day };
+
+  People: undefined;
+  AddPerson: undefined;
+  PersonDetail: { personId: string };
+
+  ShareCard: { date: Day };
+  ImportRota: { personId?: string } | undefined;
+
+  PaySchedule: undefined;
+};
+
+export type RootProps<Name extends keyof RootRoutes> = NativeStackScreenProps<
+  RootRoutes,
+  Name
+>;
+
+type StackedRoutes = TodayRoutes &
+  CalendarRoutes &
+  MoneyRoutes &
+  SettingsRoutes;
+
+/** The props of a screen in one of the tabs' stacks. */
+export type TabbedProps<Name extends keyof StackedRoutes> =
+  CompositeScreenProps<
+    NativeStackScreenProps<StackedRoutes, Name>,
+    CompositeScreenProps<BottomTabScreenProps<TabRoutes>, RootProps<'Tabs'>>
+  >;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootRoutes {}
+  }
+}

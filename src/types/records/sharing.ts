@@ -1,0 +1,21 @@
+import * as v from 'valibot';
+import { idField, NAME_LIMIT, recordFields } from './fields';
+import { defineKind, placeById } from './kind';
+
+/** Who the user's rota codes come from. `sender` is random, and is not the sign-in id. */
+export const sharerSchema = v.object({
+  ...recordFields,
+  sender: idField,
+  name: v.optional(v.pipe(v.string(), v.maxLength(NAME_LIMIT))),
+});
+
+export type Sharer = v.InferOutput<typeof sharerSchema>;
+
+export const sharingKinds = {
+  sharer: defineKind<Sharer>({
+    schema: sharerSchema,
+    collection: 'sharer',
+    backedUp: true,
+    placeOf: placeById,
+  }),
+};
