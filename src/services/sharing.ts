@@ -1,0 +1,30 @@
+import type Svg from 'react-native-svg';
+
+export interface TextFile {
+  name: string;
+  mimeType: string;
+  text: string;
+}
+
+export interface Picture {
+  /** The PNG file's name. */
+  name: string;
+  /** A drawing that is on screen, and has an `id`. */
+  drawing: Svg;
+}
+
+export type FileChoice =
+  | { outcome: 'read'; text: string }
+  | { outcome: 'cancelled' }
+  | { outcome: 'tooLarge' };
+
+/** The ways in and out of the app. A failure rejects; cancelling does not. */
+export interface SharingServices {
+  shareText(text: string): Promise<void>;
+  sharePicture(picture: Picture, text: string): Promise<void>;
+  shareFile(file: TextFile): Promise<void>;
+  writeClipboard(text: string): Promise<void>;
+  readClipboard(): Promise<string>;
+  /** A file over `byteLimit` is not read. */
+  chooseTextFile(byteLimit: number): Promise<FileChoice>;
+}
