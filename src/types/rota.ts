@@ -28,3 +28,6 @@ export interface RotaShift extends Duty {
   patternId?: string;
   dutyKey?: string;
 }
+
+/** How much of a pattern an edit reaches: one day, that and later days, or all of it. */
+export type Scope = 'day' | 'later' | 'all';

@@ -26,6 +26,25 @@ export function dutySignature(duty: Duty): string {
   return [type, start, end, midnights, dutyName.toLowerCase()].join('|');
 }
 
+export function isSameDuty(a: Duty, b: Duty): boolean {
+  return dutySignature(a) === dutySignature(b);
+}
+
+/** The same down to its capitals and its location, so that saving one over the other changes nothing. */
+export function isIdenticalDuty(a: Duty, b: Duty): boolean {
+  return (
+    isSameDuty(a, b) && a.dutyName === b.dutyName && a.location === b.location
+  );
+}
+
+/** Those of `duties` that `list` does not have. */
+export function missingFrom<D extends Duty>(
+  list: readonly Duty[],
+  duties: readonly D[],
+): D[] {
+  return duties.filter(duty => !list.some(held => isSameDuty(held, duty)));
+}
+
 /** How many days after its date the finish falls. A finish at 00:00 falls on the next day. */
 export function daysToFinish({ end, midnights }: Timing): number {
   return end === '00:00' ? midnights + 1 : midnights;

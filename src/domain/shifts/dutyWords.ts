@@ -1,7 +1,7 @@
 import type { ClockStyle } from '../../types/conventions';
 import type { Duty, ShiftType } from '../../types/records/rota';
 import { clockTime } from '../dayWords';
-import { isWork } from './duty';
+import { daysToFinish, isWork } from './duty';
 
 export const TYPE_NAMES: Record<ShiftType, string> = {
   early: 'Early',
@@ -20,7 +20,13 @@ export function dutyTitle(duty: Duty, joiner = ' · '): string {
     : `${duty.dutyName}${joiner}${typeName}`;
 }
 
-const LATER_DAYS = ['', ' next day', ' two days later'] as const;
+const LATER_DAYS = ['', ' next day', ' two days later', ' three days later'];
+
+/** A finish at the first midnight needs no words, unless it makes a 24-hour duty. */
+function finishDayWords(duty: Duty): string {
+  const isPlain = duty.midnights === 0 && duty.start !== duty.end;
+  return isPlain ? '' : LATER_DAYS[daysToFinish(duty)]!;
+}
 
 /** "19:30 – 08:00 next day" */
 export function dutyHours(
@@ -32,5 +38,5 @@ export function dutyHours(
     return isWork(duty) ? 'Times not shared' : 'All day';
   }
   const start = clockTime(duty.start, clock);
-  return `${start}${joiner}${clockTime(duty.end, clock)}${LATER_DAYS[duty.midnights]}`;
+  return `${start}${joiner}${clockTime(duty.end, clock)}${finishDayWords(duty)}`;
 }

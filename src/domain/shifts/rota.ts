@@ -1,7 +1,12 @@
 import type { Day, DayRange, Month } from '../../types/days';
 import type { Records } from '../../types/records';
 import type { Draft } from '../../types/records/kind';
-import { rotaShelf, type Pattern, type RotaId } from '../../types/records/rota';
+import {
+  rotaShelf,
+  type Pattern,
+  type PatternGap,
+  type RotaId,
+} from '../../types/records/rota';
 import type { Rota, RotaShift } from '../../types/rota';
 import {
   daysBetween,
@@ -11,8 +16,9 @@ import {
   monthOf,
   monthRange,
 } from '../days';
-import { liveOnPage, liveOnShelf } from '../records/tables';
+import { isLive, liveOnPage, liveOnShelf } from '../records/tables';
 import { rememberBy } from '../remember';
+import { isSameDuty } from './duty';
 
 export function rotaIn(records: Records, personId: RotaId): Rota {
   const shelf = rotaShelf(personId);
@@ -25,9 +31,15 @@ export function rotaIn(records: Records, personId: RotaId): Rota {
   };
 }
 
-/** The id of a pattern's shift, and of the gap that takes it away. */
-export function patternShiftId(dutyKey: string, date: Day): string {
-  return `${dutyKey}_${date}`;
+export function seriesOf(pattern: Draft<Pattern>): string {
+  return pattern.seriesId ?? pattern.id;
+}
+
+/** The record that takes a day out of a pattern. Two devices make the same one. */
+export function gapIn(pattern: Draft<Pattern>, date: Day): Draft<PatternGap> {
+  const seriesId = seriesOf(pattern);
+  const { personId } = pattern;
+  return { id: `${seriesId}_${date}`, personId, date, seriesId };
 }
 
 /** What a pattern gives in a range, before any gaps. */
@@ -43,7 +55,7 @@ export function patternShifts(
       .filter(duty => duty.mask[(firstStep + index) % pattern.cycleDays])
       .map(duty => ({
         ...duty.templateShift,
-        id: patternShiftId(duty.key, date),
+        id: `${seriesOf(pattern)}_${duty.key}_${date}`,
         personId: pattern.personId,
         date,
         patternId: pattern.id,
@@ -52,20 +64,41 @@ export function patternShifts(
   );
 }
 
+/** What a pattern gives in a range, less the days that were changed by hand. */
+export function standingShifts(
+  rota: Rota,
+  pattern: Draft<Pattern>,
+  range: DayRange,
+): RotaShift[] {
+  return patternShifts(pattern, range).filter(({ date }) => {
+    const gap = rota.gaps?.[monthOf(date)]?.[gapIn(pattern, date).id];
+    return !gap || !isLive(gap);
+  });
+}
+
+/** A pattern adds nothing to a day that already has the same shift. */
+function isRepeatOf(others: RotaShift[], shift: RotaShift): boolean {
+  return !!shift.patternId && others.some(other => isSameDuty(other, shift));
+}
+
 /** Untimed entries, such as leave, come after the day's timed shifts. */
 function byStart(a: RotaShift, b: RotaShift): number {
   return `${a.start ?? '~'}${a.id}` < `${b.start ?? '~'}${b.id}` ? -1 : 1;
 }
 
 function layOutMonth(rota: Rota, month: Month): Map<Day, RotaShift[]> {
-  const gaps = new Set(liveOnPage(rota.gaps?.[month]).map(gap => gap.id));
-  const repeating = liveOnShelf(rota.patterns)
-    .flatMap(pattern => patternShifts(pattern, monthRange(month)))
-    .filter(shift => !gaps.has(shift.id));
+  const repeating = liveOnShelf(rota.patterns).flatMap(pattern =>
+    standingShifts(rota, pattern, monthRange(month)),
+  );
   const days = new Map<Day, RotaShift[]>();
-  for (const shift of [...liveOnPage(rota.shifts?.[month]), ...repeating]) {
+  const stored: readonly RotaShift[] = liveOnPage(rota.shifts?.[month]);
+  for (const shift of [...stored, ...repeating]) {
     const others = days.get(shift.date);
-    days.set(shift.date, others ? [...others, shift].sort(byStart) : [shift]);
+    if (!others) {
+      days.set(shift.date, [shift]);
+    } else if (!isRepeatOf(others, shift)) {
+      days.set(shift.date, [...others, shift].sort(byStart));
+    }
   }
   return days;
 }

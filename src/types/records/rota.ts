@@ -59,6 +59,8 @@ export const shiftSchema = v.object({
 export const patternSchema = v.object({
   ...recordFields,
   personId: v.nullable(idField),
+  /** A pattern changed from some day on is several records. The later ones name the first. */
+  seriesId: v.optional(idField),
   cycleDays: v.pipe(wholeField, v.minValue(1), v.maxValue(LONGEST_CYCLE)),
   startDate: dayField,
   /** Which day of the cycle `startDate` is, counted from 0. */
@@ -66,7 +68,7 @@ export const patternSchema = v.object({
   endDate: v.optional(dayField),
   duties: v.array(
     v.object({
-      /** Stays with the duty through edits, so that its gaps do too. */
+      /** Stays with the duty through edits, and is the same in every part of a series. */
       key: idField,
       mask: v.array(v.boolean()),
       templateShift: dutySchema,
@@ -74,12 +76,15 @@ export const patternSchema = v.object({
   ),
 });
 
-/** One day on which a pattern does not give one of its duties. A swap is a gap and a shift. */
+/**
+ * A day that was changed by hand, on which a series gives nothing however it
+ * is edited later. A swap is a gap and a shift.
+ */
 export const patternGapSchema = v.object({
   ...recordFields,
   personId: v.nullable(idField),
   date: dayField,
-  dutyKey: idField,
+  seriesId: idField,
 });
 
 export const personSchema = v.object({
