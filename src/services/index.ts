@@ -1,8 +1,10 @@
 import type { DeviceLocale } from './locale';
+import type { SharingServices } from './sharing';
 import type { DeviceStorage } from './storage';
 
 /** Everything outside the app. An entry point builds these and hands them to `App`. */
 export interface Services {
   storage: DeviceStorage;
   locale: DeviceLocale;
+  sharing: SharingServices;
 }

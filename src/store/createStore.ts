@@ -1,9 +1,11 @@
-import { configureStore } from '@reduxjs/toolkit';
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import type { Services } from '../services';
-import { rootReducer } from './state';
+import { keepSaved } from './saving/keepSaved';
+import { rootReducer, type ListenerKit } from './state';
 
 export function createStore(services: Services) {
-  return configureStore({
+  const listeners = createListenerMiddleware();
+  const store = configureStore({
     reducer: rootReducer(services),
     middleware: defaults =>
       defaults({
@@ -11,6 +13,14 @@ export function createStore(services: Services) {
         // Both checks walk every record on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).prepend(listeners.middleware),
   });
+  const kit: ListenerKit = {
+    listen: listeners.startListening as ListenerKit['listen'],
+    dispatch: store.dispatch,
+    getState: store.getState,
+    services,
+  };
+  keepSaved(kit);
+  return store;
 }

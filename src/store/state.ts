@@ -2,10 +2,13 @@ import {
   combineReducers,
   type ThunkAction,
   type ThunkDispatch,
+  type TypedStartListening,
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Services } from '../services';
+import { calendarSlice } from './slices/calendar';
 import { recordsReducer } from './slices/records';
+import { savingSlice } from './slices/saving';
 import { surroundingsReducer } from './slices/surroundings';
 import { toastSlice } from './slices/toast';
 
@@ -13,7 +16,9 @@ export function rootReducer(services: Services) {
   return combineReducers({
     records: recordsReducer,
     surroundings: surroundingsReducer(services.locale),
+    saving: savingSlice.reducer,
     toast: toastSlice.reducer,
+    calendar: calendarSlice.reducer,
   });
 }
 
@@ -25,3 +30,11 @@ export type Thunk<T = void> = ThunkAction<
   Services,
   UnknownAction
 >;
+
+/** What a long-lived listener is given when the store is made. */
+export interface ListenerKit {
+  listen: TypedStartListening<RootState, AppDispatch>;
+  dispatch: AppDispatch;
+  getState(): RootState;
+  services: Services;
+}

@@ -4,8 +4,9 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
 import type { Day } from './days';
-import type { RotaId } from './records/rota';
+import type { Duty, RotaId } from './records/rota';
 
 export type TodayRoutes = {
   Today: undefined;
@@ -37,7 +38,12 @@ export type RootRoutes = {
 
   /** With `shiftId` and its `date`, edits that shift. */
   ShiftEditor: { personId: RotaId; date?: Day; shiftId?: string };
-  PatternEditor: { personId: RotaId; date?: Day; patternId?: string };
+  PatternEditor: {
+    personId: RotaId;
+    date?: Day;
+    patternId?: string;
+    duty?: Duty;
+  };
   FillIn: { personId: RotaId; date: Day };
 
   People: undefined;
@@ -45,7 +51,8 @@ export type RootRoutes = {
   PersonDetail: { personId: string };
 
   ShareCard: { date: Day };
-  ImportRota: { personId?: string } | undefined;
+  /** With `paste`, starts from the clipboard. */
+  ImportRota: { personId?: string; paste?: boolean } | undefined;
 
   PaySchedule: undefined;
 };
@@ -55,7 +62,12 @@ export type RootProps<Name extends keyof RootRoutes> = NativeStackScreenProps<
   Name
 >;
 
-type StackedRoutes = TodayRoutes &
+/** One area's share of the root routes. */
+export type RootScreens = {
+  [Name in keyof RootRoutes]?: ComponentType<RootProps<Name>>;
+};
+
+export type StackedRoutes = TodayRoutes &
   CalendarRoutes &
   MoneyRoutes &
   SettingsRoutes;

@@ -1,0 +1,4 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { DeviceStorage } from '../storage';
+
+export const deviceStorage: DeviceStorage = createAsyncStorage('rotapenny');

@@ -1,0 +1,53 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export type OpenFault = 'unreadable' | 'newerFormat';
+
+interface Saving {
+  stage: 'opening' | 'open' | OpenFault;
+  /** The storage keys of damaged pages that the user has yet to acknowledge. */
+  damagedKeys: string[];
+  lastSaveFailed: boolean;
+}
+
+const initialState: Saving = {
+  stage: 'opening',
+  damagedKeys: [],
+  lastSaveFailed: false,
+};
+
+export const savingSlice = createSlice({
+  name: 'saving',
+  initialState,
+  reducers: {
+    openRequested(saving) {
+      saving.stage = saving.stage === 'open' ? 'open' : 'opening';
+    },
+    opened(saving, action: PayloadAction<string[]>) {
+      saving.stage = 'open';
+      saving.damagedKeys = action.payload;
+    },
+    openFailed(saving, action: PayloadAction<OpenFault>) {
+      saving.stage = action.payload;
+    },
+    damageAcknowledged(saving) {
+      saving.damagedKeys = [];
+    },
+    saveRequested() {},
+    saved(saving) {
+      saving.lastSaveFailed = false;
+    },
+    saveFailed(saving) {
+      saving.lastSaveFailed = true;
+    },
+  },
+});
+
+export const {
+  openRequested,
+  opened,
+  openFailed,
+  damageAcknowledged,
+  saveRequested,
+  saved,
+  saveFailed,
+} = savingSlice.actions;
