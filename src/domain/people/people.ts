@@ -1,0 +1,39 @@
+import { PEOPLE_COLORS } from '../../constants/colors';
+import type { Change } from '../../types/records';
+import type { Draft } from '../../types/records/kind';
+import type { Person } from '../../types/records/rota';
+import type { Rota } from '../../types/rota';
+import { drop, freshId } from '../records/changes';
+import { liveOnShelf } from '../records/tables';
+
+function leastUsedColour(people: readonly Person[]): number {
+  const uses = PEOPLE_COLORS.map(
+    (_, colour) => people.filter(person => person.colour === colour).length,
+  );
+  return uses.indexOf(Math.min(...uses));
+}
+
+export function newPerson(
+  people: readonly Person[],
+  name: string,
+  now: number,
+): Draft<Person> {
+  return {
+    id: freshId(),
+    name,
+    colour: leastUsedColour(people),
+    // People are listed by this, so a newcomer is last even if the clock has gone back.
+    addedAt: Math.max(now, ...people.map(person => person.addedAt + 1)),
+  };
+}
+
+/** A person goes with their whole rota, in one step that Undo can reverse. */
+export function removalOf(person: Person, rota: Rota): Change[] {
+  return [
+    drop('people', person),
+    ...liveOnShelf(rota.shifts).map(shift => drop('shifts', shift)),
+    ...liveOnShelf(rota.patterns).map(pattern => drop('patterns', pattern)),
+    ...liveOnShelf(rota.gaps).map(gap => drop('patternGaps', gap)),
+    ...liveOnShelf(rota.known).map(range => drop('knownRanges', range)),
+  ];
+}
