@@ -1,3 +1,6 @@
+// Set before Jest starts its workers, so that no result depends on where the tests run.
+process.env.TZ = process.env.TEST_TZ ?? 'Europe/London';
+
 const publishedAsModules = [
   '@?react-native[^/]*',
   '@react-navigation',
@@ -12,7 +15,8 @@ const publishedAsModules = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src'],
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+  testMatch: ['**/*.test.{ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [

@@ -1,0 +1,11 @@
+<!doctype html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8" />
+    <title>Rotapenny storage</title>
+    <link rel="icon" href="data:," />
+  </head>
+  <body>
+    <script type="module" src="./seed.ts"></script>
+  </body>
+</html>

@@ -1,0 +1,31 @@
+import type { Page } from '@playwright/test';
+import type {} from '../dev/seed';
+import { put } from '../src/domain/records/changes';
+import type { Change } from '../src/types/records';
+import { ONLY } from '../src/types/records/kind';
+
+interface Start {
+  /** What the browser's clock shows, in its own time zone. It runs on from there. */
+  now?: string;
+  /** Records that are already saved when the app starts. */
+  changes?: readonly Change[];
+  /** Leaves setup undone. */
+  freshInstall?: boolean;
+}
+
+/** Sets the clock, fills the browser's storage from a page of its own, then starts the app. */
+export async function openApp(
+  page: Page,
+  { now = '2027-03-10T09:00', changes = [], freshInstall }: Start = {},
+): Promise<void> {
+  await page.goto('/seed.html');
+  const time = await page.evaluate(text => new Date(text).getTime(), now);
+  await page.clock.install({ time });
+  const setup = freshInstall ? [] : [put('setup', { id: ONLY })];
+  await page.evaluate(
+    json => window.seedPreview(JSON.parse(json)),
+    JSON.stringify([...setup, ...changes]),
+  );
+  await page.goto('/');
+  await page.getByRole('button').or(page.getByRole('tab')).first().waitFor();
+}

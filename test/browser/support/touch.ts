@@ -1,0 +1,41 @@
+import type { Locator, Page } from '@playwright/test';
+
+const MOVES_PER_STOP = 6;
+
+/** How often a finger came down during the job. A drag is one; typing with `fill` is none. */
+export async function countTaps(page: Page, job: () => Promise<unknown>) {
+  const counter = await page.evaluateHandle(() => {
+    const seen = { taps: 0 };
+    window.addEventListener('pointerdown', () => seen.taps++, true);
+    return seen;
+  });
+  await job();
+  return counter.evaluate(seen => seen.taps);
+}
+
+async function centreOf(target: Locator) {
+  const { x, y, width, height } = (await target.boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Puts a finger on the first stop, moves it through the others and lifts it. */
+export async function touchDrag(page: Page, ...stops: Locator[]) {
+  const [first, ...rest] = await Promise.all(stops.map(centreOf));
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+
+  await touch('touchStart', first);
+  let from = first;
+  for (const to of rest) {
+    for (let move = 1; move <= MOVES_PER_STOP; move++) {
+      await touch('touchMove', {
+        x: from.x + ((to.x - from.x) * move) / MOVES_PER_STOP,
+        y: from.y + ((to.y - from.y) * move) / MOVES_PER_STOP,
+      });
+    }
+    from = to;
+  }
+  await touch('touchEnd');
+  await session.detach();
+}
