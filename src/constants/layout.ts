@@ -21,3 +21,5 @@ export const SIZE = {
 
 /** Window widths at which the layout changes. */
 export const BREAKPOINTS = { regular: 360, tablet: 700, wide: 960 };
+
+export const PRESSED_OPACITY = 0.6;

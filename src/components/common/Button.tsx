@@ -1,0 +1,82 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
+import { ActivityIndicator } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { RADIUS, SIZE, SPACE } from '../../constants/layout';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import Text from './Text';
+import Touchable from './Touchable';
+
+const INKS = {
+  primary: 'onPrimary',
+  outline: 'link',
+  danger: 'danger',
+  ghost: 'link',
+} as const;
+
+interface Props {
+  label: string;
+  onPress(): void;
+  variant?: keyof typeof INKS;
+  icon?: LucideIcon;
+  busy?: boolean;
+  disabled?: boolean;
+  compact?: boolean;
+  /** An accessible name, where the label alone is unclear. */
+  name?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon: Icon,
+  busy,
+  disabled,
+  compact,
+  name,
+  style,
+}: Props) {
+  const styles = useStyles();
+  const ink = useTheme()[INKS[variant]];
+  return (
+    <Touchable
+      aria-label={name}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={[styles.frame, styles[variant], compact && styles.compact, style]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={ink} />
+      ) : (
+        Icon && <Icon size={SIZE.icon} color={ink} />
+      )}
+      <Text variant="row" tone={INKS[variant]} centred style={styles.words}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export default memo(Button);
+
+const useStyles = themedStyles(palette => ({
+  frame: {
+    minHeight: SIZE.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.button,
+  },
+  compact: { minHeight: SIZE.touch, borderRadius: RADIUS.field },
+  primary: { backgroundColor: palette.primary },
+  outline: { borderWidth: 1, borderColor: palette.link },
+  danger: { borderWidth: 1, borderColor: palette.danger },
+  ghost: { paddingHorizontal: SPACE.sm },
+  words: { flexShrink: 1 },
+}));

@@ -1,0 +1,80 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { memo, type ReactNode } from 'react';
+import type { Tone } from '../../constants/colors';
+import { RADIUS, SIZE, SPACE } from '../../constants/layout';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import Text from './Text';
+import Touchable from './Touchable';
+
+interface Props {
+  label: string;
+  onPress(): void;
+  selected?: boolean;
+  icon?: LucideIcon;
+  leading?: ReactNode;
+  role?: 'button' | 'radio' | 'checkbox' | 'switch';
+  selectedTone?: Tone;
+  /** An accessible name, where the label alone is unclear. */
+  name?: string;
+}
+
+function Chip({
+  label,
+  onPress,
+  selected,
+  icon: Icon,
+  leading,
+  role = 'button',
+  selectedTone,
+  name,
+}: Props) {
+  const styles = useStyles();
+  const palette = useTheme();
+  const chosen = selectedTone ?? {
+    ink: palette.onPrimary,
+    fill: palette.primary,
+  };
+  const ink = selected ? chosen.ink : palette.link;
+  // Browsers call a button that is on "pressed"; phones call it "selected".
+  const state =
+    role === 'button'
+      ? { 'aria-pressed': selected, accessibilityState: { selected } }
+      : { 'aria-checked': !!selected };
+  return (
+    <Touchable
+      {...state}
+      role={role}
+      aria-label={name}
+      onPress={() => onPress()}
+      style={[
+        styles.frame,
+        selected && { backgroundColor: chosen.fill, borderColor: chosen.fill },
+      ]}
+    >
+      {Icon ? <Icon size={SIZE.iconSmall} color={ink} /> : leading}
+      <Text variant="detailStrong" color={ink} style={styles.words}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export default memo(Chip);
+
+const useStyles = themedStyles(palette => ({
+  frame: {
+    minWidth: SIZE.touch,
+    maxWidth: '100%',
+    minHeight: SIZE.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    borderRadius: RADIUS.field,
+    backgroundColor: palette.card,
+  },
+  words: { flexShrink: 1 },
+}));

@@ -1,0 +1,51 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/layout';
+import Text from './Text';
+
+export interface FieldWords {
+  label: string;
+  error?: string;
+  hint?: string;
+}
+
+interface Props extends FieldWords {
+  hideLabel?: boolean;
+  children: ReactNode;
+}
+
+/** A control with its label above, and its error or hint below. */
+function Field({ label, error, hint, hideLabel, children }: Props) {
+  return (
+    <View style={styles.block}>
+      {!hideLabel && (
+        <Text
+          aria-hidden
+          variant="detailStrong"
+          tone="quiet"
+          style={styles.caption}
+        >
+          {label}
+        </Text>
+      )}
+      {children}
+      {!!error && (
+        <Text role="alert" variant="detailStrong" tone="danger">
+          {error}
+        </Text>
+      )}
+      {!error && !!hint && (
+        <Text variant="detail" tone="quiet">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export default memo(Field);
+
+const styles = StyleSheet.create({
+  block: { gap: SPACE.sm },
+  caption: { paddingTop: SPACE.xxs },
+});

@@ -1,0 +1,56 @@
+import { memo, type ReactNode } from 'react';
+import type { LeaveGuard } from '../../hooks/useLeaveGuard';
+import Banner from './Banner';
+import Button from './Button';
+import Header from './Header';
+import LeaveDialog from './LeaveDialog';
+import Screen from './Screen';
+
+interface Props {
+  title: string;
+  eyebrow?: string;
+  guard: LeaveGuard;
+  saveLabel: string;
+  onSave(): void;
+  /** A refusal that belongs to no one field. */
+  error?: string;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+function FormScreen({
+  title,
+  eyebrow,
+  guard,
+  saveLabel,
+  onSave,
+  error,
+  actions,
+  children,
+}: Props) {
+  return (
+    <>
+      <Screen
+        header={
+          <Header
+            title={title}
+            eyebrow={eyebrow}
+            onClose={guard.close}
+            actions={actions}
+          />
+        }
+        footer={
+          <>
+            {!!error && <Banner kind="error" message={error} />}
+            <Button label={saveLabel} onPress={onSave} />
+          </>
+        }
+      >
+        {children}
+      </Screen>
+      <LeaveDialog guard={guard} />
+    </>
+  );
+}
+
+export default memo(FormScreen);

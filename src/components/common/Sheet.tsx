@@ -1,0 +1,142 @@
+import X from 'lucide-react-native/icons/x';
+import {
+  createContext,
+  memo,
+  useContext,
+  useLayoutEffect,
+  type ReactNode,
+} from 'react';
+import {
+  Animated,
+  Keyboard,
+  KeyboardAvoidingView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, SIZE, SPACE } from '../../constants/layout';
+import { useLayout } from '../../hooks/useLayout';
+import { useSheetMotion } from '../../hooks/useSheetMotion';
+import { themedStyles } from '../../hooks/useTheme';
+import FieldScroller from './FieldScroller';
+import IconButton from './IconButton';
+import Text from './Text';
+import TopLayer from './TopLayer';
+
+/** What must stay usable over an open sheet, such as the Undo toast. */
+export const SheetOverlayContext = createContext<ReactNode>(null);
+
+interface Props {
+  visible?: boolean;
+  title: string;
+  onClose(): void;
+  children?: ReactNode;
+  footer?: ReactNode;
+}
+
+function OpenSheet({ title, onClose, children, footer }: Props) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const overlay = useContext(SheetOverlayContext);
+  const { isTablet } = useLayout();
+  const { motion, panHandlers } = useSheetMotion(onClose);
+
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <TopLayer label={title} onEscape={onClose}>
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={() => onClose()}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={isTablet ? 0 : -bottom}
+        style={[
+          styles.stage,
+          isTablet && styles.centred,
+          { paddingTop: top + SPACE.xxl },
+        ]}
+      >
+        <Animated.View
+          style={[
+            styles.panel,
+            isTablet ? styles.floating : { paddingBottom: bottom + SPACE.xs },
+            motion,
+          ]}
+        >
+          <View {...panHandlers} style={styles.head}>
+            {!isTablet && <View style={styles.grip} />}
+            <View style={styles.line}>
+              <Text role="heading" variant="title" style={styles.words}>
+                {title}
+              </Text>
+              <IconButton icon={X} label="Close" onPress={onClose} />
+            </View>
+          </View>
+          <FieldScroller
+            style={styles.scroller}
+            contentContainerStyle={styles.block}
+          >
+            {children}
+          </FieldScroller>
+          {!!footer && <View style={styles.block}>{footer}</View>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+      {overlay}
+    </TopLayer>
+  );
+}
+
+function Sheet({ visible = true, ...rest }: Props) {
+  return visible ? <OpenSheet {...rest} /> : null;
+}
+
+export default memo(Sheet);
+
+const useStyles = themedStyles(palette => ({
+  scrim: { backgroundColor: palette.scrim },
+  stage: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  centred: { justifyContent: 'center' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: palette.page,
+    boxShadow: `0 0 0 1px ${palette.hairline}`,
+  },
+  floating: {
+    maxWidth: SIZE.sheet,
+    marginBottom: SPACE.xxl,
+    padding: SPACE.sm,
+    borderRadius: RADIUS.sheet,
+  },
+  head: { paddingTop: SPACE.md, paddingBottom: SPACE.xs, userSelect: 'none' },
+  grip: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    borderRadius: RADIUS.round,
+    backgroundColor: palette.tabOff,
+  },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.xs,
+  },
+  words: { flex: 1 },
+  scroller: { flexGrow: 0 },
+  block: {
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: SPACE.lg,
+  },
+}));

@@ -1,0 +1,124 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, useState } from 'react';
+import { TextInput, useWindowDimensions, View } from 'react-native';
+import { SIZE, SPACE } from '../../constants/layout';
+import { TYPE } from '../../constants/typography';
+import { themedStyles } from '../../hooks/useTheme';
+import Field, { type FieldWords } from './Field';
+import FieldBox from './FieldBox';
+import IconButton from './IconButton';
+import Text from './Text';
+
+interface Props extends FieldWords {
+  value: number;
+  onChange(value: number): void;
+  min: number;
+  max: number;
+  step?: number;
+  /** Follows the number, such as "days". */
+  unit?: string;
+}
+
+function Stepper({
+  value,
+  onChange,
+  min,
+  max,
+  step = 1,
+  unit,
+  label,
+  error,
+  hint,
+}: Props) {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const [typed, setTyped] = useState<string>();
+  const within = (wanted: number) => Math.min(Math.max(wanted, min), max);
+  const isUnusable =
+    !!typed && !(/^\d+$/.test(typed) && within(+typed) === +typed);
+  const fault = isUnusable ? `Use a whole number from ${min} to ${max}` : error;
+
+  function type(text: string) {
+    setTyped(text.trim());
+    if (/^\d+$/.test(text.trim())) {
+      onChange(within(Number(text)));
+    }
+  }
+
+  function nudge(by: number) {
+    setTyped(undefined);
+    onChange(within(value + by));
+  }
+
+  return (
+    <Field label={label} error={fault} hint={hint}>
+      <FieldBox focused={typed !== undefined} invalid={!!fault}>
+        <View style={styles.line}>
+          <IconButton
+            variant="tinted"
+            icon={Minus}
+            label={`Decrease ${label}`}
+            disabled={value <= min}
+            onPress={() => nudge(-step)}
+          />
+          <View style={styles.reading}>
+            <TextInput
+              aria-label={label}
+              inputMode="numeric"
+              selectTextOnFocus
+              value={typed ?? String(value)}
+              onFocus={() => setTyped(String(value))}
+              onChangeText={type}
+              onBlur={() => setTyped(undefined)}
+              style={[
+                styles.digits,
+                !!unit && styles.beforeUnit,
+                { width: SIZE.touch * fontScale },
+              ]}
+            />
+            {!!unit && (
+              <Text tone="quiet" style={styles.unit}>
+                {unit}
+              </Text>
+            )}
+          </View>
+          <IconButton
+            variant="tinted"
+            icon={Plus}
+            label={`Increase ${label}`}
+            disabled={value >= max}
+            onPress={() => nudge(step)}
+          />
+        </View>
+      </FieldBox>
+    </Field>
+  );
+}
+
+export default memo(Stepper);
+
+const useStyles = themedStyles(palette => ({
+  line: { flex: 1, flexDirection: 'row', alignItems: 'center', padding: 3 },
+  reading: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+  },
+  digits: {
+    flexShrink: 1,
+    minWidth: 0,
+    minHeight: SIZE.touch,
+    padding: 0,
+    textAlign: 'center',
+    fontFamily: TYPE.row.fontFamily,
+    fontSize: TYPE.row.fontSize,
+    color: palette.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  beforeUnit: { textAlign: 'right' },
+  unit: { paddingRight: SPACE.md },
+}));

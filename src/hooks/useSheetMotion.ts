@@ -1,0 +1,40 @@
+import { useEffect, useMemo, useState } from 'react';
+import { Animated, Easing, PanResponder, Platform } from 'react-native';
+
+const RISE = 64;
+const CLOSING_DRAG = 90;
+const CLOSING_SPEED = 0.8;
+
+function settle(drop: Animated.Value) {
+  Animated.timing(drop, {
+    toValue: 0,
+    duration: 180,
+    easing: Easing.out(Easing.cubic),
+    useNativeDriver: Platform.OS !== 'web',
+  }).start();
+}
+
+/** A sheet rises into place, follows a downward drag, and closes on a long one. */
+export function useSheetMotion(onClose: () => void) {
+  const [drop] = useState(() => new Animated.Value(RISE));
+
+  useEffect(() => settle(drop), [drop]);
+
+  const { panHandlers } = useMemo(
+    () =>
+      PanResponder.create({
+        onStartShouldSetPanResponder: () => true,
+        onPanResponderMove: (_, { dy }) => drop.setValue(Math.max(dy, 0)),
+        onPanResponderRelease: (_, { dy, vy }) => {
+          settle(drop);
+          if (dy > CLOSING_DRAG || vy > CLOSING_SPEED) {
+            onClose();
+          }
+        },
+        onPanResponderTerminate: () => settle(drop),
+      }),
+    [drop, onClose],
+  );
+
+  return { motion: { transform: [{ translateY: drop }] }, panHandlers };
+}
