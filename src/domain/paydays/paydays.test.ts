@@ -6,8 +6,9 @@ import {
   WEEKEND_RULES,
 } from '../../types/records/pay';
 import { addDays } from '../days';
+import { comingPaydays, movesWith } from './handMoves';
 import { holidayOn } from './holidays';
-import { movesWith, paydayAfter, paydaysBetween, payPeriod } from './paydays';
+import { paydayAfter, paydaysBetween, payPeriod } from './paydays';
 import { isWeekend } from './weekdays';
 
 const paid = (frequency, anchorDate, weekendRule = 'none', more = {}) => ({
@@ -134,6 +135,12 @@ describe('a payday moved by hand', () => {
     expect(move(moved, '2027-12-01', '2027-12-24').handMoves).toEqual([]);
     const merged = move(monthly, '2027-12-01', '2028-01-28');
     expect(move(merged, '2027-12-01', '2027-12-24').handMoves).toEqual([]);
+  });
+
+  test('stays in the preview until the date that it left has passed', () => {
+    const listed = today => comingPaydays(moved, today, 1).map(p => p.date);
+    expect(listed('2027-12-24')).toEqual(['2027-12-10', '2028-01-28']);
+    expect(listed('2027-12-25')).toEqual(['2028-01-28']);
   });
 
   test('adds nothing to a schedule that no longer has that payday', () => {

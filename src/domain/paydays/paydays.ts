@@ -114,10 +114,3 @@ export function paydayAfter(schedule: PayRule, today: Day): Payday {
 export function payPeriod(schedule: PayRule, today: Day): DayRange {
   return { from: today, to: addDays(paydayAfter(schedule, today).date, -1) };
 }
-
-/** The hand moves once `payday` is on `date`. Moving it to where the rules had it puts it back. */
-export function movesWith(schedule: PayRule, payday: Payday, date: Day) {
-  const { usual, movedFrom = payday.date } = payday;
-  const others = standingMoves(schedule).filter(move => move.usual !== usual);
-  return date === movedFrom ? others : [...others, { usual, date }];
-}

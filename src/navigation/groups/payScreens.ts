@@ -1,3 +1,4 @@
+import PayScheduleScreen from '../../screens/pay/PayScheduleScreen';
 import type { RootScreens } from '../../types/navigation';
 
-export const payScreens: RootScreens = {};
+export const payScreens: RootScreens = { PaySchedule: PayScheduleScreen };

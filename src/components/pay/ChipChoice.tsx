@@ -1,0 +1,38 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/layout';
+import Chip from '../common/Chip';
+import type { OneOf } from '../common/ChoiceList';
+import Field from '../common/Field';
+
+/** One of a few choices whose words are too long for one line. */
+function ChipChoice<const Value>({
+  options,
+  value,
+  onChange,
+  ...words
+}: OneOf<Value>) {
+  return (
+    <Field {...words}>
+      <View role="radiogroup" aria-label={words.label} style={styles.wrapped}>
+        {options.map(option => (
+          <View key={option.label} style={styles.grown}>
+            <Chip
+              role="radio"
+              label={option.label}
+              selected={option.value === value}
+              onPress={() => onChange(option.value)}
+            />
+          </View>
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+export default memo(ChipChoice) as typeof ChipChoice;
+
+const styles = StyleSheet.create({
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  grown: { flexGrow: 1, maxWidth: '100%' },
+});
