@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
+import { useKeepInView } from '../../hooks/useKeepInView';
 import Text from './Text';
 
 export interface FieldWords {
@@ -11,13 +12,22 @@ export interface FieldWords {
 
 interface Props extends FieldWords {
   hideLabel?: boolean;
+  focused?: boolean;
   children: ReactNode;
 }
 
 /** A control with its label above, and its error or hint below. */
-function Field({ label, error, hint, hideLabel, children }: Props) {
+function Field({
+  label,
+  error,
+  hint,
+  hideLabel,
+  focused = false,
+  children,
+}: Props) {
+  const field = useKeepInView(focused, error);
   return (
-    <View style={styles.block}>
+    <View ref={field} collapsable={false} style={styles.block}>
       {!hideLabel && (
         <Text
           aria-hidden

@@ -41,7 +41,11 @@ function OpenSheet({ title, onClose, children, footer }: Props) {
   const { isTablet } = useLayout();
   const { motion, panHandlers } = useSheetMotion(onClose);
 
-  useLayoutEffect(() => Keyboard.dismiss(), []);
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
+  }, []);
 
   return (
     <TopLayer label={title} onEscape={onClose}>

@@ -52,7 +52,12 @@ function Stepper({
   }
 
   return (
-    <Field label={label} error={fault} hint={hint}>
+    <Field
+      label={label}
+      error={fault}
+      hint={hint}
+      focused={typed !== undefined}
+    >
       <FieldBox focused={typed !== undefined} invalid={!!fault}>
         <View style={styles.line}>
           <IconButton

@@ -31,7 +31,7 @@ function TextField({
   const palette = useTheme();
   const [typing, setTyping] = useState(false);
   return (
-    <Field label={label} error={error} hint={hint}>
+    <Field label={label} error={error} hint={hint} focused={typing}>
       <FieldBox focused={typing} invalid={!!error}>
         {!!prefix && (
           <Text tone="quiet" style={styles.sign}>

@@ -1,0 +1,37 @@
+import { createContext, useContext, useEffect, useRef } from 'react';
+import type { ComponentRef } from 'react';
+import type { View } from 'react-native';
+
+export type Measurable = ComponentRef<typeof View>;
+
+export interface Viewport {
+  /** Scrolls to a view. Of several that ask at once, the first is shown. */
+  reveal(view: Measurable): void;
+  /** Reveals a view whenever the viewport resizes, until the result is called. */
+  follow(view: Measurable): () => void;
+}
+
+export const ViewportContext = createContext<Viewport | null>(null);
+
+/**
+ * A ref for a field that scrolls into view when it gains an error, and stays
+ * above the keyboard while it has the focus.
+ */
+export function useKeepInView(focused: boolean, error: string | undefined) {
+  const viewport = useContext(ViewportContext);
+  const field = useRef<Measurable>(null);
+
+  useEffect(() => {
+    if (error && field.current) {
+      viewport?.reveal(field.current);
+    }
+  }, [error, viewport]);
+
+  useEffect(
+    () =>
+      focused && field.current ? viewport?.follow(field.current) : undefined,
+    [focused, viewport],
+  );
+
+  return field;
+}
