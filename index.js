@@ -1,9 +1,10 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
 import App from './App';
-import { name as appName } from './app.json';
+import { name } from './app.json';
+import { deviceServices } from './src/services/device';
 
-AppRegistry.registerComponent(appName, () => App);
+function Rotapenny() {
+  return <App services={deviceServices} />;
+}
+
+AppRegistry.registerComponent(name, () => Rotapenny);

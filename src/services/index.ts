@@ -1,4 +1,5 @@
 import type { DeviceLocale } from './locale';
+import type { PickerServices } from './pickers';
 import type { SharingServices } from './sharing';
 import type { DeviceStorage } from './storage';
 
@@ -6,5 +7,6 @@ import type { DeviceStorage } from './storage';
 export interface Services {
   storage: DeviceStorage;
   locale: DeviceLocale;
+  pickers: PickerServices;
   sharing: SharingServices;
 }

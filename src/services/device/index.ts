@@ -1,10 +1,12 @@
 import type { Services } from '..';
 import { deviceLocale } from './locale';
+import { devicePickers } from './pickers';
 import { deviceSharing } from './sharing';
 import { deviceStorage } from './storage';
 
 export const deviceServices: Services = {
   storage: deviceStorage,
   locale: deviceLocale,
+  pickers: devicePickers,
   sharing: deviceSharing,
 };

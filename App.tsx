@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { SheetOverlayContext } from './src/components/common/Sheet';
+import CrashGuard from './src/components/shell/CrashGuard';
+import Messages from './src/components/shell/Messages';
+import OpenGate from './src/components/shell/OpenGate';
+import Themed from './src/components/shell/Themed';
+import { ServicesContext } from './src/hooks/useServices';
+import RootRouter from './src/navigation/RootRouter';
+import type { Services } from './src/services';
+import { createStore } from './src/store/createStore';
+
+interface Props {
+  services: Services;
+}
+
+const OVER_SHEETS = <Messages atTop />;
+
+export default function App({ services }: Props) {
+  const [store] = useState(() => createStore(services));
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar barStyle="light-content" />
+        <ServicesContext value={services}>
+          <Provider store={store}>
+            <Themed>
+              <CrashGuard>
+                <OpenGate>
+                  <SheetOverlayContext value={OVER_SHEETS}>
+                    <RootRouter />
+                  </SheetOverlayContext>
+                  <Messages />
+                </OpenGate>
+              </CrashGuard>
+            </Themed>
+          </Provider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

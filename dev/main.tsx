@@ -1,0 +1,4 @@
+import { mount } from './mount';
+import { browserServices } from './services';
+
+mount(browserServices('rotapenny'));

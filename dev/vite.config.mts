@@ -1,0 +1,31 @@
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+
+// The `.web` endings find the libraries' own browser builds. We write none.
+const extensions = [
+  '.web.mjs',
+  '.web.js',
+  '.mjs',
+  '.js',
+  '.ts',
+  '.tsx',
+  '.json',
+];
+
+const address = {
+  host: '127.0.0.1',
+  port: Number(process.env.PORT ?? 5173),
+  strictPort: true,
+};
+
+export default defineConfig(({ mode }) => ({
+  root: import.meta.dirname,
+  cacheDir: '../.cache/vite',
+  plugins: [react()],
+  define: { __DEV__: mode !== 'production', global: 'globalThis' },
+  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  build: { outDir: '../dist', emptyOutDir: true, chunkSizeWarningLimit: 4000 },
+  server: address,
+  preview: address,
+}));
