@@ -1,10 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import type { Tone } from '../../constants/colors';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import Text from './Text';
 import Touchable from './Touchable';
+
+/** Browsers call a button that is on "pressed"; phones call it "selected". */
+const BUTTON_IS_ON = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
 interface Props {
   label: string;
@@ -35,10 +39,9 @@ function Chip({
     fill: palette.primary,
   };
   const ink = selected ? chosen.ink : palette.link;
-  // Browsers call a button that is on "pressed"; phones call it "selected".
   const state =
     role === 'button'
-      ? { 'aria-pressed': selected, accessibilityState: { selected } }
+      ? { [BUTTON_IS_ON]: selected }
       : { 'aria-checked': !!selected };
   return (
     <Touchable
