@@ -1,0 +1,109 @@
+import type { ClockStyle } from '../../types/conventions';
+import type {
+  DayTogether,
+  Lane,
+  Span,
+  Stint,
+  Verdict,
+} from '../../types/overlap';
+import { DAY_MINUTES, timeFromMinutes } from '../days';
+import { clockTime, longDayWithYear } from '../dayWords';
+import { dutyTitle } from '../shifts/dutyWords';
+import { listed } from '../words';
+import { fillsDay } from './stints';
+
+export const VERDICT_NAMES: Record<Exclude<Verdict, 'working'>, string> = {
+  free: 'Free together',
+  off: 'Off together',
+  notShared: 'Not shared',
+};
+
+export function laneName({ person }: Lane): string {
+  return person?.name ?? 'You';
+}
+
+/** "Both" or "Everyone", to go before "free" or "at work". */
+export function everyoneIn(party: readonly unknown[]): string {
+  return party.length === 2 ? 'Both' : 'Everyone';
+}
+
+/** "08:00–15:00", "until 07:00", "from 18:00" or "all day". */
+export function spanInWords({ from, to }: Span, clock: ClockStyle): string {
+  const start = clockTime(timeFromMinutes(from), clock);
+  const end = clockTime(timeFromMinutes(to), clock);
+  if (from === 0) {
+    return to === DAY_MINUTES ? 'all day' : `until ${end}`;
+  }
+  return to === DAY_MINUTES ? `from ${start}` : `${start}–${end}`;
+}
+
+/** "19:30 to 08:00" on a shift's own day, and "until 08:00" on the next. */
+export function stintHours(
+  stint: Stint,
+  clock: ClockStyle,
+  joiner = ' to ',
+): string {
+  const { start, end } = stint.shift;
+  if (fillsDay(stint)) {
+    return 'all day';
+  }
+  if (!start || !end) {
+    return stint.daysIn > 0 ? 'finish not shared' : 'times not shared';
+  }
+  return stint.daysIn > 0
+    ? `until ${clockTime(end, clock)}`
+    : `${clockTime(start, clock)}${joiner}${clockTime(end, clock)}`;
+}
+
+/** What a screen reader says of a day: its date, its verdict, then who works when. */
+export function daySentence(
+  { day, verdict, lanes }: DayTogether,
+  clock: ClockStyle,
+): string {
+  let sentence = longDayWithYear(day);
+  if (verdict !== 'working') {
+    sentence += `, ${VERDICT_NAMES[verdict]}`;
+  }
+  if (verdict === 'notShared') {
+    sentence += ` by ${listed(unshared(lanes))}`;
+  }
+  lanes.forEach(lane =>
+    lane.stints.forEach(stint => {
+      const duty = dutyTitle(stint.shift, ', ');
+      sentence += `, ${laneName(lane)}: ${duty}, ${stintHours(stint, clock)}`;
+    }),
+  );
+  return sentence;
+}
+
+function unshared(lanes: readonly Lane[]): string[] {
+  return lanes.filter(lane => !lane.known).map(laneName);
+}
+
+function finishInWords(lane: Lane, clock: ClockStyle): string {
+  // `sort` puts a hidden finish last, and it may well be the latest.
+  const end = lane.stints
+    .map(stint => stint.shift.end)
+    .sort()
+    .pop();
+  const when = end ? `at ${clockTime(end, clock)}` : 'that morning';
+  return lane.person
+    ? `${lane.person.name} finishes ${when}`
+    : `You finish ${when}`;
+}
+
+/** Why a marked day has its mark: "Partner finishes at 08:00." */
+export function verdictReason(
+  { verdict, lanes }: DayTogether,
+  clock: ClockStyle,
+): string {
+  if (verdict === 'notShared') {
+    return `This day is not known for ${listed(unshared(lanes))}, so it is not counted as free.`;
+  }
+  const finishes = lanes
+    .filter(lane => lane.stints.length > 0)
+    .map(lane => finishInWords(lane, clock));
+  return finishes.length > 0
+    ? `${listed(finishes)}.`
+    : 'Nobody works any part of this day.';
+}

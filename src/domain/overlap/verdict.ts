@@ -1,0 +1,57 @@
+import type { Day, DayRange } from '../../types/days';
+import type {
+  DayTogether,
+  Lane,
+  Participant,
+  Verdict,
+} from '../../types/overlap';
+import { addDays, eachDay } from '../days';
+import { isKnown } from '../people/known';
+import {
+  endsInMorning,
+  LOOKBACK_DAYS,
+  lookbackFrom,
+  stintsOn,
+} from './stints';
+
+function verdictOn(lanes: readonly Lane[]): Verdict {
+  if (lanes.some(lane => !lane.known)) {
+    return 'notShared';
+  }
+  if (lanes.every(lane => lane.stints.length === 0)) {
+    return 'free';
+  }
+  return lanes.every(lane => lane.stints.every(endsInMorning))
+    ? 'off'
+    : 'working';
+}
+
+export function dayTogether(
+  party: readonly Participant[],
+  day: Day,
+): DayTogether {
+  const lookback = lookbackFrom(day);
+  const lanes = party.map(({ person, rota }) => ({
+    person,
+    known: isKnown(rota, day),
+    stints: stintsOn(rota, lookback),
+  }));
+  return { day, verdict: verdictOn(lanes), lanes };
+}
+
+/**
+ * The days whose verdict is "free". It leaves a day at the first person who
+ * rules it out, so a long search seldom has to read everyone's rota.
+ */
+export function freeDaysIn(
+  party: readonly Participant[],
+  { from, to }: DayRange,
+): Day[] {
+  const days = eachDay({ from: addDays(from, -LOOKBACK_DAYS), to });
+  return days.slice(LOOKBACK_DAYS).filter((day, index) => {
+    const lookback = days.slice(index, index + LOOKBACK_DAYS + 1);
+    return party.every(
+      ({ rota }) => stintsOn(rota, lookback).length === 0 && isKnown(rota, day),
+    );
+  });
+}
