@@ -44,3 +44,9 @@ export interface DayTogether {
   verdict: Verdict;
   lanes: Lane[];
 }
+
+/** The user compared with one person. */
+export interface Pairing {
+  person: Person;
+  comparison: Comparison;
+}

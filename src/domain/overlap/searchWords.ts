@@ -42,7 +42,9 @@ export function searchNote(comparison: Comparison): string {
   const missing = weekend ? 'No more days' : 'No whole weekend';
   const lack = days.length === 0 ? 'No free day' : missing;
   const sentences = new Set([
-    stoppedBy ? `${lack} so far.` : `${lack} in the next ${SEARCH_WEEKS} weeks.`,
+    stoppedBy
+      ? `${lack} so far.`
+      : `${lack} in the next ${SEARCH_WEEKS} weeks.`,
     stopInWords(comparison),
     mine,
   ]);

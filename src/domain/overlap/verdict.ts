@@ -7,12 +7,7 @@ import type {
 } from '../../types/overlap';
 import { addDays, eachDay } from '../days';
 import { isKnown } from '../people/known';
-import {
-  endsInMorning,
-  LOOKBACK_DAYS,
-  lookbackFrom,
-  stintsOn,
-} from './stints';
+import { endsInMorning, LOOKBACK_DAYS, lookbackFrom, stintsOn } from './stints';
 
 function verdictOn(lanes: readonly Lane[]): Verdict {
   if (lanes.some(lane => !lane.known)) {
