@@ -7,7 +7,8 @@ import {
 } from '../../../test/support/records';
 import { drop, put } from '../records/changes';
 import { rotaIn } from '../shifts/rota';
-import { outlookOf, stageInWords } from './outlook';
+import { outlookOf } from './outlook';
+import { stageInWords } from './outlookWords';
 
 const monday = '2027-03-15';
 const late = { ...early, dutyName: 'Bar', start: '17:00', end: '00:00' };

@@ -11,7 +11,6 @@ import {
   monthOf,
   monthRange,
 } from '../days';
-import { distanceInWords, shortDay } from '../dayWords';
 import { liveOnShelf } from '../records/tables';
 import { clockSpan, isWork } from '../shifts/duty';
 import { shiftsIn } from '../shifts/rota';
@@ -84,25 +83,4 @@ export function outlookOf(rota: Rota, today: Day, time: Time): ShiftInView[] {
   const next =
     !current.some(({ stage }) => stage === 'later') && workAfter(rota, today);
   return next ? [...current, { shift: next, stage: 'next' }] : current;
-}
-
-/** "Still running", "Later today", "Tomorrow", "Mon 15 Mar · in 5 days". */
-export function stageInWords(
-  { shift, stage }: ShiftInView,
-  today: Day,
-): string {
-  switch (stage) {
-    case 'running':
-      return shift.date === today ? 'On now' : 'Still running';
-    case 'later':
-      return 'Later today';
-    case 'finished':
-      return 'Finished';
-    case 'allDay':
-      return 'Today';
-    case 'next':
-      return shift.date === addDays(today, 1)
-        ? 'Tomorrow'
-        : `${shortDay(shift.date, today)} · ${distanceInWords(shift.date, today)}`;
-  }
 }

@@ -5,10 +5,13 @@ import { commit } from '../commit';
 import { selectPreferences } from '../selectors/surroundings';
 import type { Thunk } from '../state';
 
+export type PreferenceName = Exclude<keyof Preferences, keyof Stamped>;
+
 /** With no value, the setting follows the device again. */
-export function choosePreference<
-  Name extends Exclude<keyof Preferences, keyof Stamped>,
->(name: Name, value: Preferences[Name]): Thunk {
+export function choosePreference<Name extends PreferenceName>(
+  name: Name,
+  value: Preferences[Name],
+): Thunk {
   return (dispatch, getState) => {
     const preferences: Draft<Preferences> = {
       ...selectPreferences(getState()),

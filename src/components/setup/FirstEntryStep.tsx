@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { memo } from 'react';
+import { TONES } from '../../constants/colors';
+import { dutyHours, dutyTitle } from '../../domain/shifts/dutyWords';
+import { useAppSelector } from '../../hooks/store';
+import { useTheme } from '../../hooks/useTheme';
+import { selectClock } from '../../store/selectors/surroundings';
+import { selectEnteredDuties } from '../../store/selectors/today';
+import Button from '../common/Button';
+import Card from '../common/Card';
+import IconTile from '../common/IconTile';
+import ListRow from '../common/ListRow';
+import Section from '../common/Section';
+import ShiftTile from '../common/ShiftTile';
+import SetupFrame, { type SetupPlace } from './SetupFrame';
+
+interface Props {
+  place: SetupPlace;
+}
+
+function FirstEntryStep({ place }: Props) {
+  const navigation = useNavigation();
+  const palette = useTheme();
+  const clock = useAppSelector(selectClock);
+  const duties = useAppSelector(selectEnteredDuties);
+  const started = duties.length > 0;
+  const onward = place.position === place.length ? 'Finish setup' : 'Continue';
+  const tick = <CircleCheck color={palette.success} />;
+  return (
+    <SetupFrame
+      place={place}
+      question={
+        started ? 'That’s a good start' : 'Add your first shift or bill'
+      }
+      purpose={
+        started
+          ? 'Add more now, or whenever you like.'
+          : 'One is enough to begin with. Start with whichever comes next.'
+      }
+      footer={started && <Button label={onward} onPress={place.onNext} />}
+    >
+      {started && (
+        <Section title="Added">
+          <Card divided>
+            {duties.map(({ key, duty, when }) => (
+              <ListRow
+                key={key}
+                title={dutyTitle(duty)}
+                detail={`${when} · ${dutyHours(duty, clock)}`}
+                leading={<ShiftTile type={duty.type} />}
+                trailing={tick}
+              />
+            ))}
+          </Card>
+        </Section>
+      )}
+      <Card divided>
+        <ListRow
+          title="Add shift"
+          label="Add shift"
+          detail="One date, several, or a repeating pattern"
+          leading={<IconTile icon={CalendarPlus} tone={TONES.cyan} />}
+          onPress={() => navigation.navigate('ShiftEditor', { personId: null })}
+        />
+      </Card>
+      {!started && (
+        <Button variant="ghost" label="Not now" onPress={place.onNext} />
+      )}
+    </SetupFrame>
+  );
+}
+
+export default memo(FirstEntryStep);
