@@ -1,8 +1,51 @@
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Users from 'lucide-react-native/icons/users';
 import { memo } from 'react';
+import Card from '../../components/common/Card';
 import Header from '../../components/common/Header';
+import IconTile from '../../components/common/IconTile';
+import ListRow from '../../components/common/ListRow';
+import Screen from '../../components/common/Screen';
+import Section from '../../components/common/Section';
+import PreferencesCard from '../../components/settings/PreferencesCard';
+import { TONES } from '../../constants/colors';
+import { scheduleInWords } from '../../domain/paydays/payWords';
+import { listed } from '../../domain/words';
+import { useAppSelector } from '../../hooks/store';
+import { selectPaySchedule } from '../../store/selectors/pay';
+import { selectPeople } from '../../store/selectors/rotas';
+import type { TabbedProps } from '../../types/navigation';
 
-function SettingsScreen() {
-  return <Header title="Settings" />;
+const MOST_NAMES = 3;
+
+function SettingsScreen({ navigation }: TabbedProps<'Settings'>) {
+  const schedule = useAppSelector(selectPaySchedule);
+  const names = useAppSelector(selectPeople).map(person => person.name);
+  const who =
+    names.length > MOST_NAMES ? `${names.length} people` : listed(names);
+  return (
+    <Screen header={<Header title="Settings" />}>
+      <Section title="Planning">
+        <Card divided>
+          <ListRow
+            title="Pay schedule"
+            detail={schedule ? scheduleInWords(schedule) : 'Not set yet'}
+            leading={<IconTile icon={HandCoins} tone={TONES.amber} />}
+            onPress={() => navigation.navigate('PaySchedule')}
+          />
+          <ListRow
+            title="People"
+            detail={who || 'See someone’s rota beside yours'}
+            leading={<IconTile icon={Users} tone={TONES.pink} />}
+            onPress={() => navigation.navigate('People')}
+          />
+        </Card>
+      </Section>
+      <Section title="Display">
+        <PreferencesCard />
+      </Section>
+    </Screen>
+  );
 }
 
 export default memo(SettingsScreen);
