@@ -46,7 +46,7 @@ export const PALETTES: Record<'light' | 'dark', Palette> = {
     card: '#171E36',
     raised: '#1E2743',
     hairline: '#2A3454',
-    outline: '#7584A3',
+    outline: '#7F8EAD',
     text: '#F1F5F9',
     quiet: '#B4C0D4',
     link: '#A5B4FC',

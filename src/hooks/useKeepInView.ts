@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useRef } from 'react';
 import type { ComponentRef } from 'react';
-import type { View } from 'react-native';
+import { AccessibilityInfo, type View } from 'react-native';
 
 export type Measurable = ComponentRef<typeof View>;
 
@@ -13,19 +13,24 @@ export interface Viewport {
 
 export const ViewportContext = createContext<Viewport | null>(null);
 
+/** Counts presses of Save, so that each refusal shows its field again. */
+export const SaveAttemptContext = createContext(0);
+
 /**
- * A ref for a field that scrolls into view when it gains an error, and stays
- * above the keyboard while it has the focus.
+ * A ref for a field that is shown and read out when it gains an error, and
+ * stays above the keyboard while it has the focus.
  */
 export function useKeepInView(focused: boolean, error: string | undefined) {
   const viewport = useContext(ViewportContext);
+  const attempt = useContext(SaveAttemptContext);
   const field = useRef<Measurable>(null);
 
   useEffect(() => {
     if (error && field.current) {
       viewport?.reveal(field.current);
+      AccessibilityInfo.announceForAccessibility(error);
     }
-  }, [error, viewport]);
+  }, [error, attempt, viewport]);
 
   useEffect(
     () =>

@@ -1,14 +1,15 @@
 import { useEffect, useMemo, useState } from 'react';
 import { Animated, Easing, PanResponder, Platform } from 'react-native';
 
-const RISE = 64;
+const RISE = 96;
+const RISE_MS = 240;
 const CLOSING_DRAG = 90;
 const CLOSING_SPEED = 0.8;
 
 function settle(drop: Animated.Value) {
   Animated.timing(drop, {
     toValue: 0,
-    duration: 180,
+    duration: RISE_MS,
     easing: Easing.out(Easing.cubic),
     useNativeDriver: Platform.OS !== 'web',
   }).start();
@@ -17,8 +18,16 @@ function settle(drop: Animated.Value) {
 /** A sheet rises into place, follows a downward drag, and closes on a long one. */
 export function useSheetMotion(onClose: () => void) {
   const [drop] = useState(() => new Animated.Value(RISE));
+  const [rising, setRising] = useState(true);
 
-  useEffect(() => settle(drop), [drop]);
+  useEffect(() => {
+    settle(drop);
+    const arrival = setTimeout(() => {
+      drop.setValue(0);
+      setRising(false);
+    }, RISE_MS);
+    return () => clearTimeout(arrival);
+  }, [drop]);
 
   const { panHandlers } = useMemo(
     () =>
@@ -36,5 +45,5 @@ export function useSheetMotion(onClose: () => void) {
     [drop, onClose],
   );
 
-  return { motion: { transform: [{ translateY: drop }] }, panHandlers };
+  return { motion: { transform: [{ translateY: drop }] }, panHandlers, rising };
 }

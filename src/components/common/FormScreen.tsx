@@ -1,4 +1,5 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
+import { SaveAttemptContext } from '../../hooks/useKeepInView';
 import type { LeaveGuard } from '../../hooks/useLeaveGuard';
 import Banner from './Banner';
 import Button from './Button';
@@ -28,8 +29,15 @@ function FormScreen({
   actions,
   children,
 }: Props) {
+  const [attempt, setAttempt] = useState(0);
+
+  function save() {
+    setAttempt(attempt + 1);
+    onSave();
+  }
+
   return (
-    <>
+    <SaveAttemptContext value={attempt}>
       <Screen
         header={
           <Header
@@ -42,14 +50,14 @@ function FormScreen({
         footer={
           <>
             {!!error && <Banner kind="error" message={error} />}
-            <Button label={saveLabel} onPress={onSave} />
+            <Button label={saveLabel} onPress={save} />
           </>
         }
       >
         {children}
       </Screen>
       <LeaveDialog guard={guard} />
-    </>
+    </SaveAttemptContext>
   );
 }
 

@@ -6,7 +6,6 @@ import { useAppSelector } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
 import type {
-  PickerServices,
   PickerSheetProps,
   PickerTriggerProps,
 } from '../../services/pickers';
@@ -29,11 +28,7 @@ function PickerSheet({ onDone, ...rest }: PickerSheetProps) {
 
 /** The box of a date or time field, wired to the platform's picker. */
 function PickerControl({ invalid, ...picker }: Props) {
-  const { PickerTrigger } = (
-    useServices() as ReturnType<typeof useServices> & {
-      pickers: PickerServices;
-    }
-  ).pickers;
+  const { PickerTrigger } = useServices().pickers;
   const clock = useAppSelector(selectClock);
   const weekStart = useAppSelector(selectWeekStart);
   const scheme = useTheme() === PALETTES.dark ? 'dark' : 'light';

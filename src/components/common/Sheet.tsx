@@ -10,6 +10,7 @@ import {
   Animated,
   Keyboard,
   KeyboardAvoidingView,
+  Pressable,
   StyleSheet,
   View,
 } from 'react-native';
@@ -39,7 +40,7 @@ function OpenSheet({ title, onClose, children, footer }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const overlay = useContext(SheetOverlayContext);
   const { isTablet } = useLayout();
-  const { motion, panHandlers } = useSheetMotion(onClose);
+  const { motion, panHandlers, rising } = useSheetMotion(onClose);
 
   useLayoutEffect(() => {
     if (Keyboard.isVisible()) {
@@ -49,11 +50,6 @@ function OpenSheet({ title, onClose, children, footer }: Props) {
 
   return (
     <TopLayer label={title} onEscape={onClose}>
-      <View
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={() => onClose()}
-        style={[StyleSheet.absoluteFill, styles.scrim]}
-      />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={isTablet ? 0 : -bottom}
@@ -87,8 +83,16 @@ function OpenSheet({ title, onClose, children, footer }: Props) {
           </FieldScroller>
           {!!footer && <View style={styles.block}>{footer}</View>}
         </Animated.View>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => onClose()}
+          style={[StyleSheet.absoluteFill, styles.scrim]}
+        />
       </KeyboardAvoidingView>
       {overlay}
+      {/* The second half of a double tap must not answer the question. */}
+      {rising && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </TopLayer>
   );
 }
@@ -105,10 +109,11 @@ const useStyles = themedStyles(palette => ({
     flex: 1,
     justifyContent: 'flex-end',
     alignItems: 'center',
-    pointerEvents: 'box-none',
+    zIndex: 0,
   },
   centred: { justifyContent: 'center' },
   panel: {
+    zIndex: 1,
     flexShrink: 1,
     width: '100%',
     borderTopLeftRadius: RADIUS.sheet,

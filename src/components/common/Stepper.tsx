@@ -72,7 +72,9 @@ function Stepper({
               aria-label={label}
               inputMode="numeric"
               selectTextOnFocus
-              value={typed ?? String(value)}
+              value={
+                typed === undefined || +typed > max ? String(value) : typed
+              }
               onFocus={() => setTyped(String(value))}
               onChangeText={type}
               onBlur={() => setTyped(undefined)}

@@ -5,21 +5,23 @@ import { useState } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
 import { PALETTES } from '../../constants/colors';
 import { PRESSED_OPACITY } from '../../constants/layout';
+import { dayAt, instantOf } from '../../domain/days';
 import type { PickerServices, PickerTriggerProps } from '../pickers';
 
 type Mode = PickerTriggerProps['mode'];
 
-// The pickers work in UTC, where every day and time exists exactly once,
-// whatever the phone's zone and clock changes.
+// A time is picked in UTC, where no clock change can skip it. A day is picked at
+// local noon, because Android reads the earliest and latest in the phone's zone.
 function toMoment(mode: Mode, value: string): Date {
   return new Date(
-    mode === 'date' ? `${value}T12:00:00Z` : `2000-01-01T${value}:00Z`,
+    mode === 'date' ? instantOf(value, '12:00') : `2000-01-01T${value}:00Z`,
   );
 }
 
 function fromMoment(mode: Mode, moment: Date): string {
-  const iso = moment.toISOString();
-  return mode === 'date' ? iso.slice(0, 10) : iso.slice(11, 16);
+  return mode === 'date'
+    ? dayAt(moment.getTime())
+    : moment.toISOString().slice(11, 16);
 }
 
 /** iOS takes its clock and first weekday from a locale. */
@@ -32,7 +34,7 @@ function PickerTrigger(props: PickerTriggerProps) {
   const [draft, setDraft] = useState<Date>();
   const options = {
     mode,
-    timeZoneName: 'UTC',
+    timeZoneName: mode === 'time' ? 'UTC' : undefined,
     minimumDate: min ? toMoment(mode, min) : undefined,
     maximumDate: max ? toMoment(mode, max) : undefined,
   };

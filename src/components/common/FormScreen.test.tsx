@@ -1,0 +1,130 @@
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import * as v from 'valibot';
+import { useForm } from '../../hooks/useForm';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { nameField } from '../../types/records/fields';
+import FormScreen from './FormScreen';
+import SelectField from './SelectField';
+import Stepper from './Stepper';
+import SwitchRow from './SwitchRow';
+import TextField from './TextField';
+
+jest.useFakeTimers();
+
+const Routes = createNativeStackNavigator();
+const schema = v.looseObject({ name: nameField('Enter a name') });
+const PHONE = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+const ROTAS = [
+  { value: null, label: 'My rota' },
+  { value: 'partner', label: 'Partner' },
+];
+const Blank = () => null;
+
+function Editor({ save }) {
+  const form = useForm(schema, { name: '', days: 2, rota: null, paid: false });
+  const guard = useLeaveGuard(form.dirty);
+  return (
+    <FormScreen
+      title="New duty"
+      guard={guard}
+      saveLabel="Save"
+      onSave={form.submit(values => {
+        save(values);
+        guard.leave();
+      })}
+    >
+      <TextField label="Name" {...form.field('name')} />
+      <Stepper label="Days" min={2} max={56} {...form.field('days')} />
+      <SelectField label="Rota" options={ROTAS} {...form.field('rota')} />
+      <SwitchRow label="Paid" {...form.field('paid')} />
+    </FormScreen>
+  );
+}
+
+function showEditor() {
+  const save = jest.fn();
+  const router = createNavigationContainerRef();
+  const routes = ['First', 'Second', 'Editor'].map(name => ({ name }));
+  render(
+    <SafeAreaProvider initialMetrics={PHONE}>
+      <NavigationContainer ref={router} initialState={{ routes }}>
+        <Routes.Navigator screenOptions={{ headerShown: false }}>
+          <Routes.Screen name="First" component={Blank} />
+          <Routes.Screen name="Second" component={Blank} />
+          <Routes.Screen name="Editor">
+            {() => <Editor save={save} />}
+          </Routes.Screen>
+        </Routes.Navigator>
+      </NavigationContainer>
+    </SafeAreaProvider>,
+  );
+  return { save, where: () => router.getCurrentRoute().name };
+}
+
+const tap = (name, role = 'button') =>
+  fireEvent.press(screen.getByRole(role, { name }));
+const type = (label, text) =>
+  fireEvent.changeText(screen.getByLabelText(label), text);
+
+test('a double tap on Save saves once and goes back one screen, unasked', () => {
+  const { save, where } = showEditor();
+  type('Name', 'ICU');
+  tap('Increase Days');
+  tap('Paid', 'switch');
+  tap('Rota, My rota');
+  tap('Partner', 'radio');
+  const button = screen.getByRole('button', { name: 'Save' });
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  expect(save.mock.calls).toEqual([
+    [{ name: 'ICU', days: 3, rota: 'partner', paid: true }],
+  ]);
+  expect(where()).toBe('Second');
+});
+
+test('a refusal is shown beside its field', () => {
+  const { where } = showEditor();
+  tap('Save');
+  expect(screen.getByText('Enter a name')).toBeOnTheScreen();
+  expect(where()).toBe('Editor');
+});
+
+test('an untouched form closes at once', () => {
+  const { where } = showEditor();
+  tap('Close');
+  expect(where()).toBe('Second');
+});
+
+test('leaving a changed form asks first', () => {
+  const { save, where } = showEditor();
+  type('Name', 'ICU');
+  tap('Close');
+  tap('Keep editing');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('ICU');
+  tap('Close');
+  tap('Discard');
+  expect(where()).toBe('Second');
+  expect(save).not.toHaveBeenCalled();
+});
+
+test('a stepper keeps to its limits and says what they are', () => {
+  showEditor();
+  expect(screen.getByRole('button', { name: 'Decrease Days' })).toBeDisabled();
+  type('Days', '1');
+  type('Days', '14');
+  expect(screen.getByLabelText('Days')).toHaveDisplayValue('14');
+  type('Days', '140');
+  expect(screen.getByLabelText('Days')).toHaveDisplayValue('56');
+  expect(screen.getByText('Use a whole number from 2 to 56')).toBeOnTheScreen();
+});
