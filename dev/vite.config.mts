@@ -12,6 +12,10 @@ const extensions = [
   '.json',
 ];
 
+const pages = ['index', 'sample', 'seed'].map(
+  name => `${import.meta.dirname}/${name}.html`,
+);
+
 const address = {
   host: '127.0.0.1',
   port: Number(process.env.PORT ?? 5173),
@@ -25,7 +29,12 @@ export default defineConfig(({ mode }) => ({
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
-  build: { outDir: '../dist', emptyOutDir: true, chunkSizeWarningLimit: 4000 },
+  build: {
+    outDir: '../dist',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 4000,
+    rolldownOptions: { input: pages },
+  },
   server: address,
   preview: address,
 }));
