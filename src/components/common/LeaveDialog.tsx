@@ -3,7 +3,7 @@ import type { LeaveGuard } from '../../hooks/useLeaveGuard';
 import ConfirmDialog from './ConfirmDialog';
 
 interface Props {
-  guard: LeaveGuard;
+  guard: Pick<LeaveGuard, 'asking' | 'stay' | 'discard'>;
 }
 
 function LeaveDialog({ guard }: Props) {
