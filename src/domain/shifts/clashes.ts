@@ -4,7 +4,7 @@ import type { Rota, RotaShift } from '../../types/rota';
 import { addDays, DAY_MINUTES, daysBetween } from '../days';
 import { shortDay } from '../dayWords';
 import { counted } from '../words';
-import { clockSpan } from './duty';
+import { clockSpan, isSameDuty } from './duty';
 import { shiftsIn } from './rota';
 
 type DatedDuty = Duty & { date: Day; id?: string };
@@ -37,8 +37,30 @@ export function overlappingShifts(rota: Rota, shift: DatedDuty): RotaShift[] {
   });
 }
 
+/** What a duty would overlap on these dates, once it has taken the place of `replaced`. */
+export function foreseenOverlaps(
+  rota: Rota,
+  duty: Duty,
+  dates: readonly Day[],
+  replaced?: RotaShift,
+): DatedDuty[] {
+  const span = clockSpan(duty);
+  const runsInto = (earlier: Day, date: Day) =>
+    !!span &&
+    earlier < date &&
+    daysBetween(earlier, date) * DAY_MINUTES + span.from < span.to;
+  return dates.flatMap((date): DatedDuty[] => [
+    ...overlappingShifts(rota, { ...duty, date, id: replaced?.id }).filter(
+      other => other.date !== date || !isSameDuty(other, duty),
+    ),
+    ...(dates.some(earlier => runsInto(earlier, date))
+      ? [{ ...duty, date }]
+      : []),
+  ]);
+}
+
 /** "Overlaps ICU on Sun 14 Mar and 2 other shifts", or undefined for none. */
-export function overlapNote(others: readonly RotaShift[]): string | undefined {
+export function overlapNote(others: readonly DatedDuty[]): string | undefined {
   const [first, ...rest] = new Set(others);
   if (!first) {
     return undefined;

@@ -45,6 +45,15 @@ export function missingFrom<D extends Duty>(
   return duties.filter(duty => !list.some(held => isSameDuty(held, duty)));
 }
 
+/** The first of each duty in the list. */
+export function distinctDuties<D extends Duty>(duties: readonly D[]): D[] {
+  const seen = new Set<string>();
+  return duties.filter(duty => {
+    const signature = dutySignature(duty);
+    return !seen.has(signature) && seen.add(signature);
+  });
+}
+
 /** How many days after its date the finish falls. A finish at 00:00 falls on the next day. */
 export function daysToFinish({ end, midnights }: Timing): number {
   return end === '00:00' ? midnights + 1 : midnights;

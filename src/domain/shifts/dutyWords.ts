@@ -1,7 +1,11 @@
 import type { ClockStyle } from '../../types/conventions';
+import type { Day } from '../../types/days';
 import type { Duty, ShiftType } from '../../types/records/rota';
-import { clockTime } from '../dayWords';
-import { daysToFinish, isWork } from './duty';
+import type { Scope } from '../../types/rota';
+import { DAY_MINUTES } from '../days';
+import { clockTime, shortDay } from '../dayWords';
+import { counted } from '../words';
+import { clockSpan, daysToFinish, isWork } from './duty';
 
 export const TYPE_NAMES: Record<ShiftType, string> = {
   early: 'Early',
@@ -39,4 +43,41 @@ export function dutyHours(
   }
   const start = clockTime(duty.start, clock);
   return `${start}${joiner}${clockTime(duty.end, clock)}${finishDayWords(duty)}`;
+}
+
+/** "ICU, Night, 19:30 to 08:00 next day", for a screen reader. */
+export function dutySentence(duty: Duty, clock: ClockStyle): string {
+  return `${dutyTitle(duty, ', ')}, ${dutyHours(duty, clock, ' to ')}`;
+}
+
+/** "19:30–08:00", or "08:00, 48 h" for a duty of a day or more. */
+export function briefHours(duty: Duty, clock: ClockStyle): string {
+  const span = clockSpan(duty);
+  return span && duty.start && span.to - span.from >= DAY_MINUTES
+    ? `${clockTime(duty.start, clock)}, ${+((span.to - span.from) / 60).toFixed(1)} h`
+    : dutyHours({ ...duty, midnights: 0 }, clock, '–');
+}
+
+/** "12 hours 30 minutes" */
+export function lengthInWords(minutes: number): string {
+  const hours = Math.floor(minutes / 60);
+  return [
+    hours > 0 && counted(hours, 'hour'),
+    minutes % 60 > 0 && counted(minutes % 60, 'minute'),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** "My rota", or "Partner’s rota". */
+export function rotaName(person?: { name: string }): string {
+  return person ? `${person.name}’s rota` : 'My rota';
+}
+
+export function scopeInWords(scope: Scope, date: Day): string {
+  return {
+    day: `Only ${shortDay(date)}`,
+    later: `From ${shortDay(date)} onwards`,
+    all: 'Earlier days too',
+  }[scope];
 }

@@ -1,3 +1,4 @@
+import ShiftEditorScreen from '../../screens/shifts/ShiftEditorScreen';
 import type { RootScreens } from '../../types/navigation';
 
-export const shiftScreens: RootScreens = {};
+export const shiftScreens: RootScreens = { ShiftEditor: ShiftEditorScreen };

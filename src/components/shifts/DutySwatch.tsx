@@ -1,0 +1,64 @@
+import { memo } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { SHIFT_TONES } from '../../constants/colors';
+import { RADIUS, SIZE, SPACE } from '../../constants/layout';
+import { SHIFT_ICONS } from '../../constants/shiftLooks';
+import { briefHours, dutySentence } from '../../domain/shifts/dutyWords';
+import { themedStyles } from '../../hooks/useTheme';
+import type { ClockStyle } from '../../types/conventions';
+import type { Duty } from '../../types/records/rota';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
+
+interface Props {
+  duty: Duty;
+  clock: ClockStyle;
+  chosen: boolean;
+  onPress(): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A duty to pick, in its type's colours. */
+function DutySwatch({ duty, clock, chosen, onPress, style }: Props) {
+  const styles = useStyles();
+  const { ink, fill } = SHIFT_TONES[duty.type];
+  const Icon = SHIFT_ICONS[duty.type];
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={chosen}
+      aria-label={dutySentence(duty, clock)}
+      onPress={() => onPress()}
+      style={[styles.halo, chosen && styles.lit, style]}
+    >
+      <View style={[styles.face, { backgroundColor: fill }]}>
+        <Icon size={SPACE.lg} color={ink} />
+        <Text variant="detailStrong" color={ink} numberOfLines={1}>
+          {duty.dutyName}
+        </Text>
+        <Text variant="cell" color={ink}>
+          {briefHours(duty, clock)}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export default memo(DutySwatch);
+
+const useStyles = themedStyles(palette => ({
+  halo: {
+    padding: 1.5,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: RADIUS.card,
+  },
+  lit: { borderColor: palette.accentText },
+  face: {
+    flexGrow: 1,
+    minHeight: SIZE.touch,
+    padding: SPACE.sm,
+    borderRadius: RADIUS.field,
+    boxShadow: `0 0 0 1px ${palette.hairline}`,
+  },
+}));

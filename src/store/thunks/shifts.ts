@@ -1,0 +1,101 @@
+import { shortDay } from '../../domain/dayWords';
+import { foreseenOverlaps, overlapNote } from '../../domain/shifts/clashes';
+import {
+  addShifts,
+  datesWithout,
+  editShift,
+  removeShifts,
+} from '../../domain/shifts/edits';
+import {
+  editPatternDuty,
+  endParts,
+  partsOfSeries,
+} from '../../domain/shifts/series';
+import { counted } from '../../domain/words';
+import type { Day } from '../../types/days';
+import type { Duty, RotaId } from '../../types/records/rota';
+import type { RotaShift, Scope } from '../../types/rota';
+import { commit } from '../commit';
+import { selectRota } from '../selectors/rotas';
+import { selectWeekStart } from '../selectors/surroundings';
+import { toastShown } from '../slices/toast';
+import type { Thunk } from '../state';
+
+function noted(message: string, note?: string): string {
+  return note ? `${message}. ${note}.` : message;
+}
+
+function firstDayOf(shift: RotaShift, scope: Scope): Day | undefined {
+  return scope === 'all' ? undefined : shift.date;
+}
+
+export function enterShift(
+  personId: RotaId,
+  duty: Duty,
+  dates: readonly Day[],
+): Thunk {
+  return (dispatch, getState) => {
+    const rota = selectRota(getState(), personId);
+    const [first, ...others] = datesWithout(rota, duty, dates);
+    if (!first) {
+      dispatch(toastShown('That shift is already on the rota'));
+      return;
+    }
+    const message = others.length
+      ? `${counted(others.length + 1, 'shift')} added`
+      : `Shift added on ${shortDay(first)}`;
+    dispatch(
+      commit(
+        addShifts(rota, duty, dates, selectWeekStart(getState())),
+        noted(message, overlapNote(foreseenOverlaps(rota, duty, dates))),
+      ),
+    );
+  };
+}
+
+/** `dates` count only for a change to the one day. */
+export function changeShift(
+  shift: RotaShift,
+  duty: Duty,
+  dates: readonly Day[],
+  scope: Scope,
+): Thunk {
+  return (dispatch, getState) => {
+    const rota = selectRota(getState(), shift.personId);
+    const note = overlapNote(foreseenOverlaps(rota, duty, dates, shift));
+    const changes =
+      scope === 'day'
+        ? editShift(rota, shift, duty, dates, selectWeekStart(getState()))
+        : editPatternDuty(rota, shift, duty, firstDayOf(shift, scope));
+    const message =
+      dates.length > 1
+        ? `Shift saved on ${dates.length} dates`
+        : 'Shift changed';
+    dispatch(
+      commit(
+        changes,
+        noted(scope === 'day' ? message : 'Pattern changed', note),
+      ),
+    );
+  };
+}
+
+const DELETED: Record<Scope, string> = {
+  day: 'Shift deleted',
+  later: 'Pattern ended',
+  all: 'Pattern deleted',
+};
+
+export function deleteShift(shift: RotaShift, scope: Scope): Thunk {
+  return (dispatch, getState) => {
+    const rota = selectRota(getState(), shift.personId);
+    const changes =
+      scope === 'day'
+        ? removeShifts(rota, [shift])
+        : endParts(
+            partsOfSeries(rota, shift.patternId),
+            firstDayOf(shift, scope),
+          );
+    dispatch(commit(changes, DELETED[scope]));
+  };
+}
