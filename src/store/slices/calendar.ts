@@ -1,15 +1,26 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Day } from '../../types/days';
 
+interface CalendarState {
+  /** With no day, the calendar follows today. */
+  day: Day | null;
+  /** The day's sheet is up, where the layout has no other place for the day. */
+  dayOpen: boolean;
+}
+
 export const calendarSlice = createSlice({
   name: 'calendar',
-  /** With no day, the calendar follows today. */
-  initialState: { day: null as Day | null },
+  initialState: { day: null, dayOpen: false } as CalendarState,
   reducers: {
-    dayFocused(calendar, action: PayloadAction<Day | null>) {
-      calendar.day = action.payload;
-    },
+    dayFocused: (_, { payload }: PayloadAction<Day | null>) => ({
+      day: payload,
+      dayOpen: false,
+    }),
+    dayOpened: (_, { payload }: PayloadAction<Day>) => ({
+      day: payload,
+      dayOpen: true,
+    }),
   },
 });
 
-export const { dayFocused } = calendarSlice.actions;
+export const { dayFocused, dayOpened } = calendarSlice.actions;

@@ -1,0 +1,71 @@
+import { TONES } from '../../constants/colors';
+import { PRESSED_OPACITY, RADIUS } from '../../constants/layout';
+import { TYPE } from '../../constants/typography';
+import { themedStyles } from '../../hooks/useTheme';
+
+/** Seven columns cannot widen, so a cell's text grows less than other text. */
+export const CELL_TEXT_GROWTH = 1.15;
+
+/** The height of the line that holds a cell's date and marks. */
+export const DATE_LINE = 22;
+
+function stripes(color: string): string {
+  return `linear-gradient(135deg, transparent 44%, ${color} 44%, ${color} 56%, transparent 56%)`;
+}
+
+/** Read once by the grid and handed down, so that no cell subscribes to the theme. */
+export const useCellStyles = themedStyles(palette => {
+  const frame = {
+    position: 'absolute',
+    margin: 1,
+    borderRadius: RADIUS.cell,
+    boxShadow: `inset 0 0 0 1px ${palette.hairline}`,
+    userSelect: 'none',
+  } as const;
+  const date = {
+    ...TYPE.detailStrong,
+    width: DATE_LINE,
+    lineHeight: DATE_LINE,
+    textAlign: 'center',
+    color: palette.text,
+  } as const;
+  const edge = {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: RADIUS.cell,
+  } as const;
+  return {
+    plain: frame,
+    hatched: {
+      ...frame,
+      backgroundImage: stripes(`${palette.outline}55`),
+      backgroundSize: '9px 9px',
+    },
+    free: { ...frame, boxShadow: [], backgroundColor: TONES.free.fill },
+    dashed: { ...frame, boxShadow: [] },
+    dashes: {
+      ...edge,
+      borderWidth: 1,
+      borderStyle: 'dashed',
+      borderColor: palette.success,
+    },
+    ring: {
+      ...edge,
+      inset: -1,
+      borderWidth: 2,
+      borderColor: palette.accentText,
+    },
+    held: { opacity: PRESSED_OPACITY, backgroundColor: palette.tint },
+    date,
+    freeDate: { ...date, color: TONES.free.ink },
+    todayDate: {
+      ...date,
+      overflow: 'hidden',
+      borderRadius: DATE_LINE / 2,
+      backgroundColor: palette.accent,
+      color: palette.onAccent,
+    },
+  };
+});
+
+export type CellStyles = ReturnType<typeof useCellStyles>;

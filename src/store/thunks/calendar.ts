@@ -1,0 +1,80 @@
+import { afterChipTap, firstCompared } from '../../domain/calendar/choice';
+import { periodAround, periodsOn } from '../../domain/calendar/periods';
+import { isWithin } from '../../domain/days';
+import { put } from '../../domain/records/changes';
+import type { Showing } from '../../types/calendar';
+import type { Day } from '../../types/days';
+import { ONLY } from '../../types/records/kind';
+import type { RotaId } from '../../types/records/rota';
+import { commit } from '../commit';
+import { selectCalendarChoice, selectFocusedDay } from '../selectors/calendar';
+import { selectPeople } from '../selectors/rotas';
+import { selectToday, selectWeekStart } from '../selectors/surroundings';
+import { dayFocused, dayOpened } from '../slices/calendar';
+import type { Thunk } from '../state';
+
+interface Sight extends Partial<Showing> {
+  date?: Day;
+  /** Also opens the day sheet of `date`. */
+  openDay?: boolean;
+}
+
+function choose(wanted: Partial<Showing>): Thunk {
+  return (dispatch, getState) => {
+    const before = selectCalendarChoice(getState());
+    const {
+      view = before.view,
+      personId = before.personId,
+      overlap = before.overlap && wanted.personId === undefined,
+      comparedIds = before.comparedIds,
+    } = wanted;
+    const after = { view, personId, overlap, comparedIds };
+    if (overlap && !before.overlap && !wanted.comparedIds) {
+      after.comparedIds = firstCompared(after, selectPeople(getState()));
+    }
+    if (JSON.stringify(after) !== JSON.stringify(before)) {
+      dispatch(commit([put('calendarChoice', { id: ONLY, ...after })]));
+    }
+  };
+}
+
+/** Whatever is left out stays as it is, except that naming a rota leaves Overlap. */
+export function showInCalendar({ date, openDay, ...wanted }: Sight): Thunk {
+  return (dispatch, getState) => {
+    dispatch(choose(wanted));
+    if (date && openDay) {
+      dispatch(dayOpened(date));
+    } else if (date) {
+      dispatch(dayFocused(date === selectToday(getState()) ? null : date));
+    }
+  };
+}
+
+export function tapRota(personId: RotaId): Thunk {
+  return (dispatch, getState) => {
+    dispatch(choose(afterChipTap(selectCalendarChoice(getState()), personId)));
+  };
+}
+
+/** Shows the month, week or day around a day. One that holds today is focused on today. */
+export function showPeriod(day: Day): Thunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const { view } = selectCalendarChoice(state);
+    const period = periodAround(day, view, selectWeekStart(state));
+    dispatch(dayFocused(isWithin(selectToday(state), period) ? null : day));
+  };
+}
+
+export function turnPeriod(count: number): Thunk {
+  return (dispatch, getState) => {
+    const { view } = selectCalendarChoice(getState());
+    dispatch(showPeriod(periodsOn(selectFocusedDay(getState()), view, count)));
+  };
+}
+
+export function closeDay(): Thunk {
+  return (dispatch, getState) => {
+    dispatch(showInCalendar({ date: selectFocusedDay(getState()) }));
+  };
+}
