@@ -33,10 +33,11 @@ function makeReleaseBundle(platform: string): string {
 }
 
 function filesIn(bundle: string): string[] {
-  const map: { sources: string[] } = JSON.parse(
-    readFileSync(`${bundle}.map`, 'utf8'),
-  );
-  return map.sources.map(source => path.relative('.', source));
+  const { sections }: { sections: { map: { sources: string[] } }[] } =
+    JSON.parse(readFileSync(`${bundle}.map`, 'utf8'));
+  return sections
+    .flatMap(({ map }) => map.sources)
+    .map(source => path.relative('.', source));
 }
 
 function bytecodeSizeOf(bundle: string): string {
