@@ -9,7 +9,8 @@ const INFLATED_LIMIT = 64 * 1024;
 /** Bounds the work that one paste can cause. */
 const CANDIDATE_LIMIT = 8;
 
-const NO_CODE = 'There is no rota code in it. A code starts with “RP1:”.';
+export const NO_CODE =
+  'There is no rota code in it. A code starts with “RP1:”.';
 const CUT_OFF =
   'It is cut off. Copy all of it, from “RP1:” to the semicolon at the end.';
 const DAMAGED = 'It was damaged on the way. Ask for it to be sent again.';

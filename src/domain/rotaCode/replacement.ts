@@ -2,8 +2,9 @@ import type { Day } from '../../types/days';
 import type { Change } from '../../types/records';
 import type { Rota, RotaShift } from '../../types/rota';
 import { eachDay } from '../days';
-import { drop, put } from '../records/changes';
-import { dutySignature } from '../shifts/duty';
+import { put } from '../records/changes';
+import { isSameDuty } from '../shifts/duty';
+import { removeShifts } from '../shifts/edits';
 import { shiftsOn } from '../shifts/rota';
 import { runsInto, sharedDuty, type RotaCode } from './format';
 
@@ -56,24 +57,21 @@ export function replacementsBy(code: RotaCode, rota: Rota): Replacement[] {
   })).sort((a, b) => (a.date < b.date ? -1 : 1));
 }
 
-function takenOff(shift: RotaShift): Change {
-  const { id, personId, date, dutyKey } = shift;
-  return dutyKey
-    ? put('patternGaps', { id, personId, date, dutyKey })
-    : drop('shifts', shift);
+function isSameImport(a: RotaShift, b: RotaShift): boolean {
+  return a.id === b.id && a.imported === b.imported && isSameDuty(a, b);
 }
 
 /** Writes nothing for a shift that an earlier code already put there. */
-export function changesFor({ before, after }: Replacement): Change[] {
-  const isStored = (shift: RotaShift) =>
-    before.some(
-      stored =>
-        stored.id === shift.id &&
-        stored.imported &&
-        dutySignature(stored) === dutySignature(shift),
-    );
+export function changesFor(
+  rota: Rota,
+  { before, after }: Replacement,
+): Change[] {
+  const going = before.filter(a => !after.some(b => isSameImport(a, b)));
+  const coming = after.filter(a => !before.some(b => isSameImport(a, b)));
   return [
-    ...before.filter(({ id }) => !after.some(it => it.id === id)).map(takenOff),
-    ...after.filter(shift => !isStored(shift)).map(it => put('shifts', it)),
+    ...removeShifts(rota, going).filter(
+      ({ record }) => !coming.some(shift => shift.id === record.id),
+    ),
+    ...coming.map(shift => put('shifts', shift)),
   ];
 }

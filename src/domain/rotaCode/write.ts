@@ -1,9 +1,10 @@
 import { base64, utf8 } from '@scure/base';
 import { deflate } from 'pako';
-import type { DayRange } from '../../types/days';
+import type { DayRange, Weekday } from '../../types/days';
 import type { Result } from '../../types/result';
 import type { Rota, RotaShift } from '../../types/rota';
 import { addDays } from '../days';
+import { filledInUntil } from '../people/known';
 import { isWork } from '../shifts/duty';
 import { shiftsIn } from '../shifts/rota';
 import { runsInto, SHIFT_LIMIT, type SharedShift } from './format';
@@ -43,6 +44,19 @@ export function sharedRota(rota: Rota, choices: SharingChoices): SharedRota {
     .filter(shift => shift.date >= from || runsInto(shift, from))
     .map(shift => sharedShift(shift, showTimes));
   return { ...(name ? { name } : {}), from, to, shifts };
+}
+
+/** The weeks of a range that come after the last shift entered, and so may only be unfilled. */
+export function blankWeeks(
+  rota: Rota,
+  { from, to }: DayRange,
+  weekStart: Weekday,
+): DayRange | undefined {
+  const filled = filledInUntil(rota, weekStart);
+  if (!filled || filled < from) {
+    return { from, to };
+  }
+  return filled < to ? { from: addDays(filled, 1), to } : undefined;
 }
 
 /** Why these weeks cannot go in one code, if they cannot. */

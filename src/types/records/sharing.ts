@@ -7,6 +7,8 @@ export const sharerSchema = v.object({
   ...recordFields,
   sender: idField,
   name: v.optional(v.pipe(v.string(), v.maxLength(NAME_LIMIT))),
+  /** The last choice, so that somebody who hides their times never has to remember to. */
+  showTimes: v.optional(v.boolean()),
 });
 
 export type Sharer = v.InferOutput<typeof sharerSchema>;

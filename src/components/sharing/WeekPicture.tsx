@@ -1,0 +1,177 @@
+import { memo, useState, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, G, Rect, Text } from 'react-native-svg';
+import {
+  HEADER_CIRCLES,
+  PALETTES,
+  SHIFT_TONES,
+  TONES,
+} from '../../constants/colors';
+import { RADIUS } from '../../constants/layout';
+import { TYPE } from '../../constants/typography';
+import { dayOfMonth, weekdayOf } from '../../domain/days';
+import { shortWeekdayName } from '../../domain/dayWords';
+import {
+  spokenWeek,
+  type PictureBar,
+  type PictureDay,
+  type WeekWording,
+} from '../../domain/rotaCode/picture';
+
+const WIDTH = 360;
+const MARGIN = 16;
+const HEAD = 80;
+const FOOT = 30;
+const BAR = { left: 80, height: 34, gap: 3, inset: 12, baseline: 22 };
+const DAY_GAP = 4;
+/** The most characters that fit across the head at full size. */
+const HEAD_CHARACTERS = 36;
+
+// The picture is for somebody else, so it does not follow the sender's theme.
+const INKS = PALETTES.light;
+const BAR_TONES = { ...SHIFT_TONES, free: TONES.free };
+
+interface Props {
+  wording: WeekWording;
+  ref: Ref<Svg>;
+}
+
+function lettering(variant: keyof typeof TYPE, fill: string) {
+  const { fontFamily, fontSize } = TYPE[variant];
+  return { fontFamily, fontSize, fill };
+}
+
+function heightOf(days: readonly PictureDay[]): number {
+  const bars = days.reduce((count, day) => count + day.bars.length, 0);
+  return bars * (BAR.height + BAR.gap) + days.length * DAY_GAP;
+}
+
+function Bar({ tone, title, hours, top }: PictureBar & { top: number }) {
+  const { ink, fill } = BAR_TONES[tone];
+  const baseline = top + BAR.baseline;
+  return (
+    <G>
+      <Rect
+        x={BAR.left}
+        y={top}
+        width={WIDTH - MARGIN - BAR.left}
+        height={BAR.height}
+        rx={RADIUS.cell}
+        fill={fill}
+      />
+      <Text x={BAR.left + BAR.inset} y={baseline} {...lettering('row', ink)}>
+        {title}
+      </Text>
+      {!!hours && (
+        <Text
+          x={WIDTH - MARGIN - BAR.inset}
+          y={baseline}
+          textAnchor="end"
+          {...lettering('label', ink)}
+        >
+          {hours}
+        </Text>
+      )}
+    </G>
+  );
+}
+
+function DayLine({ date, bars, top }: PictureDay & { top: number }) {
+  const baseline = top + BAR.baseline;
+  return (
+    <G>
+      <Text x={MARGIN} y={baseline} {...lettering('label', INKS.quiet)}>
+        {shortWeekdayName(weekdayOf(date))}
+      </Text>
+      <Text
+        x={BAR.left - BAR.inset}
+        y={baseline}
+        textAnchor="end"
+        {...lettering('row', INKS.text)}
+      >
+        {String(dayOfMonth(date))}
+      </Text>
+      {bars.map((bar, place) => (
+        <Bar key={place} {...bar} top={top + place * (BAR.height + BAR.gap)} />
+      ))}
+    </G>
+  );
+}
+
+function Head({ owner, dates }: WeekWording) {
+  const shrink = Math.min(1, HEAD_CHARACTERS / owner.length);
+  return (
+    <G>
+      <Rect width={WIDTH} height={HEAD} fill={INKS.header} />
+      <Circle cx={10} cy={96} r={84} fill={HEADER_CIRCLES.violet} />
+      <Circle cx={336} cy={-8} r={78} fill={HEADER_CIRCLES.white} />
+      <Circle cx={280} cy={102} r={48} fill={HEADER_CIRCLES.cyan} />
+      <Text
+        x={MARGIN}
+        y={32}
+        {...lettering('body', INKS.onHeaderQuiet)}
+        fontSize={TYPE.body.fontSize * shrink}
+      >
+        {owner}
+      </Text>
+      <Text x={MARGIN} y={60} {...lettering('title', INKS.onHeader)}>
+        {dates}
+      </Text>
+    </G>
+  );
+}
+
+/** The availability card. What is on screen is exactly what gets sent. */
+function WeekPicture({ wording, ref }: Props) {
+  const [width, setWidth] = useState(WIDTH);
+  const { days } = wording;
+  const height = HEAD + MARGIN + heightOf(days) + FOOT;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={spokenWeek(wording)}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      style={styles.mount}
+    >
+      <Svg
+        ref={ref}
+        id="week-picture"
+        width={width}
+        height={Math.floor((height * width) / WIDTH)}
+        viewBox={`0 0 ${WIDTH} ${height}`}
+        preserveAspectRatio="xMidYMin slice"
+      >
+        <Head {...wording} />
+        <Rect y={HEAD} width={WIDTH} height={height} fill={INKS.card} />
+        {days.map((day, place) => (
+          <DayLine
+            key={day.date}
+            {...day}
+            top={HEAD + MARGIN + heightOf(days.slice(0, place))}
+          />
+        ))}
+        <Circle cx={MARGIN + 6} cy={height - 18} r={6} fill={TONES.coin.fill} />
+        <Text
+          x={MARGIN + 18}
+          y={height - 14}
+          {...lettering('label', INKS.quiet)}
+        >
+          Rotapenny
+        </Text>
+      </Svg>
+    </View>
+  );
+}
+
+export default memo(WeekPicture);
+
+const styles = StyleSheet.create({
+  mount: {
+    width: '100%',
+    maxWidth: 460,
+    alignSelf: 'center',
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+  },
+});

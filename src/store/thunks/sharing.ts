@@ -1,0 +1,89 @@
+import { isWithin } from '../../domain/days';
+import { freshId, put } from '../../domain/records/changes';
+import { liveById } from '../../domain/records/tables';
+import type { RotaCode } from '../../domain/rotaCode/format';
+import {
+  planImport,
+  type NewSenderChoice,
+} from '../../domain/rotaCode/importPlan';
+import { coveringNote, rotaFileStem } from '../../domain/rotaCode/picture';
+import { writeRotaCode, type SharedRota } from '../../domain/rotaCode/write';
+import type { Picture } from '../../services/sharing';
+import { ONLY } from '../../types/records/kind';
+import type { Sharer } from '../../types/records/sharing';
+import { commit } from '../commit';
+import { toastShown } from '../slices/toast';
+import type { Thunk } from '../state';
+import { showInCalendar } from './calendar';
+
+export type WayToSend = 'picture' | 'code' | 'clipboard' | 'file';
+
+type Habits = Pick<Sharer, 'name' | 'showTimes'>;
+
+/** Gives the user's sender id, which is made when they first share. */
+function rememberSharer({ name, showTimes }: Habits): Thunk<string> {
+  return (dispatch, getState) => {
+    const stored = liveById(getState().records.sharer);
+    const sender = stored?.sender ?? freshId();
+    if (!stored || stored.name !== name || stored.showTimes !== showTimes) {
+      dispatch(commit([put('sharer', { id: ONLY, sender, name, showTimes })]));
+    }
+    return sender;
+  };
+}
+
+/** Resolves to what went wrong, if anything did. */
+export function sendRota(
+  shared: SharedRota,
+  habits: Habits,
+  way: WayToSend,
+  drawing: Picture['drawing'],
+): Thunk<Promise<string | undefined>> {
+  return async (dispatch, _, { sharing }) => {
+    const sender = dispatch(rememberSharer(habits));
+    const written = writeRotaCode(shared, sender, Date.now());
+    if (!written.ok) {
+      return `Your code couldn’t be made. ${written.reason}`;
+    }
+    const text = written.value;
+    const stem = rotaFileStem(shared);
+    const ways: Record<WayToSend, () => Promise<unknown>> = {
+      picture: () =>
+        sharing.sharePicture(
+          { name: `${stem}.png`, drawing },
+          coveringNote(shared, text),
+        ),
+      code: () => sharing.shareText(text),
+      clipboard: () =>
+        sharing
+          .writeClipboard(text)
+          .then(() => dispatch(toastShown('Rota code copied'))),
+      file: () =>
+        sharing.shareFile({
+          name: `${stem}.txt`,
+          mimeType: 'text/plain',
+          text,
+        }),
+    };
+    try {
+      await ways[way]();
+    } catch {
+      return 'Your rota wasn’t sent. Try again, or send it another way.';
+    }
+  };
+}
+
+/** Saves a code's shifts, and turns the calendar to them. */
+export function importRota(code: RotaCode, choice: NewSenderChoice): Thunk {
+  return (dispatch, getState) => {
+    const { records, surroundings } = getState();
+    const { person, changes } = planImport(code, records, choice, Date.now());
+    const { today } = surroundings;
+    const date = isWithin(today, code) ? today : code.from;
+    dispatch(commit(changes, `${person.name}’s rota imported`));
+    if (changes.length === 0) {
+      dispatch(toastShown(`${person.name}’s rota is already up to date`));
+    }
+    dispatch(showInCalendar({ personId: person.id, date }));
+  };
+}
