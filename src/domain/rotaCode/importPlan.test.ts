@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
+import { aCycle } from '../../../test/support/overlap';
 import { aPerson, aShift, early, night } from '../../../test/support/records';
 import { aCode, lateOn, nightOn } from '../../../test/support/rotaCodes';
 import { KINDS } from '../../types/records';
@@ -144,15 +145,7 @@ test('an import that was undone leaves nothing behind', () => {
 test('a new sender attached to a person replaces their pattern in its range only', () => {
   const phone = aPhone(
     aPerson('Partner'),
-    put('patterns', {
-      id: 'mondays',
-      seriesId: 'mondays',
-      personId: 'Partner',
-      cycleDays: 7,
-      startDate: '2027-03-01',
-      startOffset: 0,
-      duties: [{ mask: [true, ...Array(6).fill(false)], templateShift: early }],
-    }),
+    aCycle('Partner', 'x------', '2027-03-01'),
   );
   const code = aCode([lateOn('2027-03-09')]);
   const choice = { attachTo: 'Partner' };
