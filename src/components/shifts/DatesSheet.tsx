@@ -40,7 +40,7 @@ function DatesSheet({
 }: Props) {
   const styles = useStyles();
 
-  function drawDay(day: Day) {
+  function renderDay(day: Day) {
     const chosen = dates.includes(day);
     const held = shiftsOn(rota, day);
     const names = held.map(shift => dutyTitle(shift, ', '));
@@ -87,7 +87,11 @@ function DatesSheet({
           : 'Tap every date that has this shift.'}
       </Text>
       <View style={styles.steady}>
-        <SmallMonth opensAt={opensAt} weekStart={weekStart} drawDay={drawDay} />
+        <SmallMonth
+          opensAt={opensAt}
+          weekStart={weekStart}
+          renderDay={renderDay}
+        />
       </View>
     </Sheet>
   );

@@ -20,11 +20,11 @@ import SevenAcross from './SevenAcross';
 interface Props {
   opensAt: Month;
   weekStart: Weekday;
-  drawDay(day: Day): ReactNode;
+  renderDay(day: Day): ReactNode;
 }
 
 /** A month with its own arrows, for use inside a form. */
-function SmallMonth({ opensAt, weekStart, drawDay }: Props) {
+function SmallMonth({ opensAt, weekStart, renderDay }: Props) {
   const [month, setMonth] = useState(opensAt);
   const { from, to } = monthRange(month);
   const firstWeek = weekRange(from, weekStart);
@@ -60,7 +60,7 @@ function SmallMonth({ opensAt, weekStart, drawDay }: Props) {
             </Text>
           )),
           ...eachDay({ from: firstWeek.from, to }).map(day =>
-            day < from ? null : drawDay(day),
+            day < from ? null : renderDay(day),
           ),
         ]}
       </SevenAcross>

@@ -1,40 +1,51 @@
 import type { Day } from '../../types/days';
 import type { Duty } from '../../types/records/rota';
 import type { Rota, RotaShift } from '../../types/rota';
-import { addDays, DAY_MINUTES, daysBetween } from '../days';
+import { addDays, DAY_MINUTES, daysBetween, eachDay } from '../days';
 import { shortDay } from '../dayWords';
 import { counted } from '../words';
-import { clockSpan, isSameDuty } from './duty';
-import { shiftsIn } from './rota';
+import { clockSpan, dutySignature, isSameDuty } from './duty';
+import { shiftsOn } from './rota';
 
-type DatedDuty = Duty & { date: Day; id?: string };
+type DatedDuty = Duty & { date: Day };
 
 /** No duty runs into more than two later days. */
 const LONGEST_REACH = 2;
 
-/**
- * The rota's other shifts that share some time with this one, last night's
- * included. One that starts as another finishes does not.
- */
-export function overlappingShifts(rota: Rota, shift: DatedDuty): RotaShift[] {
-  const span = clockSpan(shift);
+/** One that starts as another finishes shares no time with it. */
+export function overlapsAmong<Other extends Duty>(
+  dutiesOn: (day: Day) => readonly Other[],
+  duty: Duty,
+  date: Day,
+): (Other & { date: Day })[] {
+  const span = clockSpan(duty);
   if (!span) {
     return [];
   }
-  const nearby = {
-    from: addDays(shift.date, -LONGEST_REACH),
-    to: addDays(shift.date, shift.midnights),
-  };
-  return shiftsIn(rota, nearby).filter(other => {
-    const theirs = clockSpan(other);
-    const lag = daysBetween(shift.date, other.date) * DAY_MINUTES;
-    return (
-      other.id !== shift.id &&
-      theirs !== undefined &&
-      theirs.from + lag < span.to &&
-      span.from < theirs.to + lag
-    );
+  const nearby = eachDay({
+    from: addDays(date, -LONGEST_REACH),
+    to: addDays(date, duty.midnights),
   });
+  return nearby.flatMap(day =>
+    dutiesOn(day)
+      .filter(other => {
+        const theirs = clockSpan(other);
+        const lag = daysBetween(date, day) * DAY_MINUTES;
+        const isItself = day === date && isSameDuty(other, duty);
+        return (
+          !isItself &&
+          theirs !== undefined &&
+          theirs.from + lag < span.to &&
+          span.from < theirs.to + lag
+        );
+      })
+      .map(other => ({ ...other, date: day })),
+  );
+}
+
+/** The rota's other shifts that share some time with this one, last night's included. */
+export function overlappingShifts(rota: Rota, shift: DatedDuty): RotaShift[] {
+  return overlapsAmong(day => shiftsOn(rota, day), shift, shift.date);
 }
 
 /** What a duty would overlap on these dates, once it has taken the place of `replaced`. */
@@ -44,24 +55,18 @@ export function foreseenOverlaps(
   dates: readonly Day[],
   replaced?: RotaShift,
 ): DatedDuty[] {
-  const span = clockSpan(duty);
-  const runsInto = (earlier: Day, date: Day) =>
-    !!span &&
-    earlier < date &&
-    daysBetween(earlier, date) * DAY_MINUTES + span.from < span.to;
-  return dates.flatMap((date): DatedDuty[] => [
-    ...overlappingShifts(rota, { ...duty, date, id: replaced?.id }).filter(
-      other => other.date !== date || !isSameDuty(other, duty),
-    ),
-    ...(dates.some(earlier => runsInto(earlier, date))
-      ? [{ ...duty, date }]
-      : []),
-  ]);
+  const dutiesOn = (day: Day) => [
+    ...shiftsOn(rota, day).filter(shift => shift.id !== replaced?.id),
+    ...(dates.includes(day) ? [duty] : []),
+  ];
+  return dates.flatMap(date => overlapsAmong(dutiesOn, duty, date));
 }
 
 /** "Overlaps ICU on Sun 14 Mar and 2 other shifts", or undefined for none. */
 export function overlapNote(others: readonly DatedDuty[]): string | undefined {
-  const [first, ...rest] = new Set(others);
+  const [first, ...rest] = new Map(
+    others.map(other => [`${other.date}${dutySignature(other)}`, other]),
+  ).values();
   if (!first) {
     return undefined;
   }

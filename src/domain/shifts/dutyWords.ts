@@ -4,7 +4,7 @@ import type { Duty, ShiftType } from '../../types/records/rota';
 import type { Scope } from '../../types/rota';
 import { DAY_MINUTES } from '../days';
 import { clockTime, shortDay } from '../dayWords';
-import { counted } from '../words';
+import { counted, listed } from '../words';
 import { clockSpan, daysToFinish, isWork } from './duty';
 
 export const TYPE_NAMES: Record<ShiftType, string> = {
@@ -80,4 +80,9 @@ export function scopeInWords(scope: Scope, date: Day): string {
     later: `From ${shortDay(date)} onwards`,
     all: 'Earlier days too',
   }[scope];
+}
+
+/** "Ward A, Early and ICU, Night", or "No shift". */
+export function dayOfDutiesInWords(duties: readonly Duty[]): string {
+  return listed(duties.map(duty => dutyTitle(duty, ', '))) || 'No shift';
 }

@@ -2,6 +2,7 @@ import type { Day, Weekday } from '../../types/days';
 import type { Change } from '../../types/records';
 import type { Duty } from '../../types/records/rota';
 import type { Rota } from '../../types/rota';
+import { overlapsAmong } from './clashes';
 import { isSameDuty, missingFrom } from './duty';
 import { setDay, weeksMadeKnown } from './edits';
 import { shiftsOn } from './rota';
@@ -77,6 +78,16 @@ export function draftTally(rota: Rota, draft: FillDraft) {
     tally.removed += missingFrom(duties, saved).length;
   }
   return tally;
+}
+
+/** What the draft's new shifts would overlap. */
+export function draftOverlaps(rota: Rota, draft: FillDraft) {
+  const dutiesOn = (day: Day) => draft.get(day) ?? shiftsOn(rota, day);
+  return [...draft].flatMap(([date, duties]) =>
+    missingFrom(shiftsOn(rota, date), duties).flatMap(duty =>
+      overlapsAmong(dutiesOn, duty, date),
+    ),
+  );
 }
 
 export function draftChanges(

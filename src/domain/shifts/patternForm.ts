@@ -1,26 +1,19 @@
 import * as v from 'valibot';
 import type { Day } from '../../types/days';
-import type { Change } from '../../types/records';
-import type { Draft } from '../../types/records/kind';
+import { patternSchema, type Duty } from '../../types/records/rota';
 import {
-  patternSchema,
-  type Duty,
-  type Pattern,
-} from '../../types/records/rota';
-import type { Rota } from '../../types/rota';
-import { addDays, earlierOf, laterOf, weekdayOf, wrap } from '../days';
+  addDays,
+  addMonths,
+  dayIn,
+  dayOfMonth,
+  daysBetween,
+  isWithin,
+  monthOf,
+  weekdayOf,
+  wrap,
+} from '../days';
 import { freshId } from '../records/changes';
-import { liveOnShelf } from '../records/tables';
-import { dutyOf, isWork } from './duty';
 import { presetDuties, PRESETS, type Preset } from './presets';
-import {
-  endParts,
-  partsOfSeries,
-  putPart,
-  runsOnOrAfter,
-  sequelOf,
-  startingOn,
-} from './series';
 
 const patternFields = v.pick(patternSchema, [
   'cycleDays',
@@ -35,7 +28,7 @@ export type PatternForm = v.InferOutput<typeof patternFields>;
 export type PatternDuty = PatternForm['duties'][number];
 
 /** The duties that fall on some day, with masks as long as the cycle. */
-function dutiesInUse({ duties, cycleDays }: PatternForm): PatternDuty[] {
+export function dutiesInUse({ duties, cycleDays }: PatternForm): PatternDuty[] {
   return duties
     .map(duty => ({
       ...duty,
@@ -72,22 +65,6 @@ export function blankPattern(startDate: Day, typed?: Duty): PatternForm {
   return { cycleDays: 7, startDate, startOffset: 0, duties };
 }
 
-/** One part's cycle, over the dates of its whole series. */
-export function formOfPattern(
-  rota: Rota,
-  patternId?: string,
-): PatternForm | undefined {
-  const parts = partsOfSeries(rota, patternId);
-  const part = parts.find(({ id }) => id === patternId);
-  if (!part) {
-    return undefined;
-  }
-  const whole = startingOn(part, parts[0]!.startDate);
-  const { cycleDays, startDate, startOffset, duties } = whole;
-  const { endDate } = parts[parts.length - 1]!;
-  return { cycleDays, startDate, startOffset, endDate, duties };
-}
-
 function masksOf({ cycle }: Preset): [letter: string, mask: boolean[]][] {
   const letters = new Set(cycle.replace(/\./g, ''));
   return [...letters].map(letter => [
@@ -107,13 +84,22 @@ export function presetOf(form: PatternForm): Preset | undefined {
   );
 }
 
-/** Keeps Mon–Fri on Monday to Friday, whichever day it starts on. */
+/** A cycle of whole weeks keeps its weekdays, so Mon–Fri can start on any day. */
 export function withStartDate(form: PatternForm, startDate: Day): PatternForm {
-  const week = Math.floor(form.startOffset / 7);
-  const startOffset = presetOf(form)?.weekly
-    ? week * 7 + wrap(weekdayOf(startDate) - 1, 7)
+  const preset = presetOf(form);
+  const keepsWeekdays = preset ? preset.weekly : form.cycleDays % 7 === 0;
+  const step = form.startOffset + daysBetween(form.startDate, startDate);
+  const startOffset = keepsWeekdays
+    ? Math.floor(form.startOffset / 7) * 7 + wrap(step, 7)
     : form.startOffset;
   return { ...form, startDate, startOffset };
+}
+
+/** The last day of the year that begins on `day`. */
+export function yearEndFrom(day: Day): Day {
+  const eve = addDays(day, -1);
+  const wanted = dayOfMonth(day) === 1 ? 31 : dayOfMonth(eve);
+  return dayIn(addMonths(monthOf(eve), 12), wanted);
 }
 
 export function withPreset(
@@ -126,10 +112,10 @@ export function withPreset(
     ...unplacedDuty(templates[letter]!),
     mask,
   }));
-  return withStartDate(
-    { ...form, cycleDays: preset.cycle.length, startOffset: 0, duties },
-    form.startDate,
-  );
+  const startOffset = preset.weekly
+    ? wrap(weekdayOf(form.startDate) - 1, 7)
+    : 0;
+  return { ...form, cycleDays: preset.cycle.length, startOffset, duties };
 }
 
 export function withCycleDays(
@@ -144,12 +130,20 @@ export function dutiesOnStep(form: PatternForm, step: number): PatternDuty[] {
   return form.duties.filter(duty => duty.mask[step]);
 }
 
+export function dutiesOnDate(form: PatternForm, date: Day): PatternDuty[] {
+  const step = form.startOffset + daysBetween(form.startDate, date);
+  return isWithin(date, { from: form.startDate, to: form.endDate ?? date })
+    ? dutiesOnStep(form, step % form.cycleDays)
+    : [];
+}
+
 /** Makes these the only duties on one day of the cycle. */
 export function withStep(
   form: PatternForm,
   step: number,
-  keys: readonly string[],
+  wanted: readonly PatternDuty[],
 ): PatternForm {
+  const keys = wanted.map(duty => duty.key);
   const duties = form.duties.map(duty => ({
     ...duty,
     mask: Array.from(
@@ -158,93 +152,4 @@ export function withStep(
     ),
   }));
   return { ...form, duties };
-}
-
-type Identity = Pick<Pattern, 'id' | 'personId' | 'seriesId'>;
-
-function partOf(form: PatternForm, identity: Identity): Draft<Pattern> {
-  const { cycleDays, startDate, startOffset, endDate } = form;
-  const { id, personId, seriesId } = identity;
-  return {
-    id,
-    personId,
-    cycleDays,
-    startDate,
-    startOffset,
-    duties: dutiesInUse(form),
-    ...(endDate ? { endDate } : {}),
-    ...(seriesId ? { seriesId } : {}),
-  };
-}
-
-/** The working patterns that would run alongside a new one from this day. */
-export function patternsRunningFrom(rota: Rota, day: Day): Pattern[] {
-  return liveOnShelf(rota.patterns).filter(
-    pattern =>
-      runsOnOrAfter(pattern, day) &&
-      pattern.duties.some(duty => isWork(duty.templateShift)),
-  );
-}
-
-/** With `replacing`, the rota's other patterns end on the day before this one starts. */
-export function addPattern(
-  rota: Rota,
-  form: PatternForm,
-  replacing = false,
-): Change[] {
-  const { startDate } = form;
-  const others = replacing ? patternsRunningFrom(rota, startDate) : [];
-  const part = partOf(form, { id: freshId(), personId: rota.personId });
-  return [...endParts(others, startDate), ...putPart(rota, part)];
-}
-
-/** Whether anything but the end date differs, so that past days could change. */
-export function changesCycle(before: PatternForm, after: PatternForm): boolean {
-  const shape = (form: PatternForm) =>
-    JSON.stringify([
-      form.startDate,
-      form.startOffset,
-      dutiesInUse(form).map(duty => [duty.mask, dutyOf(duty.templateShift)]),
-    ]);
-  return shape(before) !== shape(after);
-}
-
-function moveEnd(rota: Rota, parts: Pattern[], endDate?: Day): Change[] {
-  const last = parts[parts.length - 1]!;
-  if (endDate && runsOnOrAfter(last, endDate)) {
-    return endParts(parts, addDays(endDate, 1));
-  }
-  return endDate === last.endDate
-    ? []
-    : putPart(rota, partOf({ ...last, endDate }, last));
-}
-
-/** Gives a series the form's cycle, from a day on or throughout. */
-export function editPattern(
-  rota: Rota,
-  patternId: string,
-  form: PatternForm,
-  from?: Day,
-): Change[] {
-  const parts = partsOfSeries(rota, patternId);
-  const before = formOfPattern(rota, patternId);
-  const [first, ...rest] = parts;
-  if (!before || !first) {
-    return addPattern(rota, form);
-  }
-  if (!changesCycle(before, form)) {
-    return moveEnd(rota, parts, form.endDate);
-  }
-  const whole = partOf(form, first);
-  if (!from) {
-    return [...endParts(rest), ...putPart(rota, whole)];
-  }
-  const start = laterOf(from, form.startDate);
-  const cut = form.endDate ? earlierOf(start, addDays(form.endDate, 1)) : start;
-  return [
-    ...endParts(parts, cut),
-    ...(runsOnOrAfter(whole, start)
-      ? putPart(rota, sequelOf(whole, start))
-      : []),
-  ];
 }

@@ -11,6 +11,14 @@ import {
   endParts,
   partsOfSeries,
 } from '../../domain/shifts/series';
+import {
+  draftChanges,
+  draftOverlaps,
+  draftTally,
+  type FillDraft,
+} from '../../domain/shifts/fillIn';
+import { addPattern, editPattern } from '../../domain/shifts/patternEdits';
+import type { PatternForm } from '../../domain/shifts/patternForm';
 import { counted } from '../../domain/words';
 import type { Day } from '../../types/days';
 import type { Duty, RotaId } from '../../types/records/rota';
@@ -97,5 +105,46 @@ export function deleteShift(shift: RotaShift, scope: Scope): Thunk {
             firstDayOf(shift, scope),
           );
     dispatch(commit(changes, DELETED[scope]));
+  };
+}
+
+export function enterPattern(
+  personId: RotaId,
+  form: PatternForm,
+  replacing: boolean,
+): Thunk {
+  return (dispatch, getState) => {
+    const rota = selectRota(getState(), personId);
+    dispatch(commit(addPattern(rota, form, replacing), 'Pattern added'));
+  };
+}
+
+export function changePattern(
+  personId: RotaId,
+  patternId: string,
+  form: PatternForm,
+  from?: Day,
+): Thunk {
+  return (dispatch, getState) => {
+    const rota = selectRota(getState(), personId);
+    dispatch(
+      commit(editPattern(rota, patternId, form, from), 'Pattern changed'),
+    );
+  };
+}
+
+export function saveFillIn(personId: RotaId, draft: FillDraft): Thunk {
+  return (dispatch, getState) => {
+    const rota = selectRota(getState(), personId);
+    const changes = draftChanges(rota, draft, selectWeekStart(getState()));
+    const { added, removed } = draftTally(rota, draft);
+    const message = [
+      added > 0 && `${counted(added, 'shift')} added`,
+      removed > 0 && `${counted(removed, 'shift')} removed`,
+    ]
+      .filter(Boolean)
+      .join(', ');
+    const note = overlapNote(draftOverlaps(rota, draft));
+    dispatch(commit(changes, noted(message, note)));
   };
 }

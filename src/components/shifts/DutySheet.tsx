@@ -1,0 +1,83 @@
+import { memo, useState } from 'react';
+import {
+  BLANK_DUTY,
+  dutyFormSchema,
+  dutyOfForm,
+  formOfDuty,
+} from '../../domain/shifts/dutyForm';
+import { useForm } from '../../hooks/useForm';
+import type { ClockStyle } from '../../types/conventions';
+import type { Duty } from '../../types/records/rota';
+import Button from '../common/Button';
+import ConfirmDialog from '../common/ConfirmDialog';
+import Sheet from '../common/Sheet';
+import DutyFields from './DutyFields';
+import LocationField from './LocationField';
+import RecentDuties from './RecentDuties';
+
+interface Props {
+  /** The duty to edit. Without one, the sheet makes a new duty. */
+  duty?: Duty;
+  suggestions?: readonly Duty[];
+  clock: ClockStyle;
+  onDone(duty: Duty): void;
+  onRemove?(): void;
+  onClose(): void;
+}
+
+function DutySheet({
+  duty,
+  suggestions = [],
+  clock,
+  onDone,
+  onRemove,
+  onClose,
+}: Props) {
+  const form = useForm(dutyFormSchema, duty ? formOfDuty(duty) : BLANK_DUTY);
+  const [asking, setAsking] = useState(false);
+  const finish = form.submit(values => {
+    onDone(dutyOfForm(values));
+    onClose();
+  });
+  return (
+    <Sheet
+      title={duty ? 'Edit duty' : 'New duty'}
+      onClose={() => (form.dirty ? setAsking(true) : onClose())}
+      footer={<Button label="Use this duty" onPress={finish} />}
+    >
+      {suggestions.length > 0 && (
+        <RecentDuties
+          duties={suggestions}
+          current={dutyOfForm(form.values)}
+          clock={clock}
+          onPick={picked => form.patch(formOfDuty(picked))}
+        />
+      )}
+      <DutyFields
+        values={form.values}
+        errors={form.errors}
+        onChange={form.patch}
+      />
+      <LocationField {...form.field('location')} />
+      {onRemove && (
+        <Button
+          compact
+          variant="danger"
+          label="Remove duty"
+          onPress={onRemove}
+        />
+      )}
+      <ConfirmDialog
+        visible={asking}
+        danger
+        title="Discard your changes?"
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={onClose}
+        onCancel={() => setAsking(false)}
+      />
+    </Sheet>
+  );
+}
+
+export default memo(DutySheet);

@@ -1,0 +1,123 @@
+import type { Day } from '../../types/days';
+import type { Change } from '../../types/records';
+import type { Draft } from '../../types/records/kind';
+import type { Pattern } from '../../types/records/rota';
+import type { Rota } from '../../types/rota';
+import { addDays, earlierOf, laterOf } from '../days';
+import { freshId } from '../records/changes';
+import { liveOnShelf } from '../records/tables';
+import { dutyOf, isWork } from './duty';
+import { dutiesInUse, type PatternForm } from './patternForm';
+import {
+  endParts,
+  partsOfSeries,
+  putPart,
+  runsOnOrAfter,
+  sequelOf,
+  startingOn,
+} from './series';
+
+/** One part's cycle, over the dates of its whole series. */
+export function formOfPattern(
+  rota: Rota,
+  patternId?: string,
+): PatternForm | undefined {
+  const parts = partsOfSeries(rota, patternId);
+  const part = parts.find(({ id }) => id === patternId);
+  if (!part) {
+    return undefined;
+  }
+  const whole = startingOn(part, parts[0]!.startDate);
+  const { cycleDays, startDate, startOffset, duties } = whole;
+  const { endDate } = parts[parts.length - 1]!;
+  return { cycleDays, startDate, startOffset, endDate, duties };
+}
+
+type Identity = Pick<Pattern, 'id' | 'personId' | 'seriesId'>;
+
+function partOf(form: PatternForm, identity: Identity): Draft<Pattern> {
+  const { cycleDays, startDate, startOffset, endDate } = form;
+  const { id, personId, seriesId } = identity;
+  return {
+    id,
+    personId,
+    cycleDays,
+    startDate,
+    startOffset,
+    duties: dutiesInUse(form),
+    ...(endDate ? { endDate } : {}),
+    ...(seriesId ? { seriesId } : {}),
+  };
+}
+
+/** The working patterns that would run alongside a new one from this day. */
+export function patternsRunningFrom(rota: Rota, day: Day): Pattern[] {
+  return liveOnShelf(rota.patterns).filter(
+    pattern =>
+      runsOnOrAfter(pattern, day) &&
+      pattern.duties.some(duty => isWork(duty.templateShift)),
+  );
+}
+
+/** With `replacing`, the rota's other patterns end on the day before this one starts. */
+export function addPattern(
+  rota: Rota,
+  form: PatternForm,
+  replacing = false,
+): Change[] {
+  const { startDate } = form;
+  const others = replacing ? patternsRunningFrom(rota, startDate) : [];
+  const part = partOf(form, { id: freshId(), personId: rota.personId });
+  return [...endParts(others, startDate), ...putPart(rota, part)];
+}
+
+/** Whether anything but the end date differs, so that past days could change. */
+export function changesCycle(before: PatternForm, after: PatternForm): boolean {
+  const shape = (form: PatternForm) =>
+    JSON.stringify([
+      form.startDate,
+      form.startOffset,
+      dutiesInUse(form).map(duty => [duty.mask, dutyOf(duty.templateShift)]),
+    ]);
+  return shape(before) !== shape(after);
+}
+
+function moveEnd(rota: Rota, parts: Pattern[], endDate?: Day): Change[] {
+  const last = parts[parts.length - 1]!;
+  if (endDate && runsOnOrAfter(last, endDate)) {
+    return endParts(parts, addDays(endDate, 1));
+  }
+  return endDate === last.endDate
+    ? []
+    : putPart(rota, partOf({ ...last, endDate }, last));
+}
+
+/** Gives a series the form's cycle, from a day on or throughout. */
+export function editPattern(
+  rota: Rota,
+  patternId: string,
+  form: PatternForm,
+  from?: Day,
+): Change[] {
+  const parts = partsOfSeries(rota, patternId);
+  const before = formOfPattern(rota, patternId);
+  const [first, ...rest] = parts;
+  if (!before || !first) {
+    return addPattern(rota, form);
+  }
+  if (!changesCycle(before, form)) {
+    return moveEnd(rota, parts, form.endDate);
+  }
+  const whole = partOf(form, first);
+  if (!from) {
+    return [...endParts(rest), ...putPart(rota, whole)];
+  }
+  const start = laterOf(from, form.startDate);
+  const cut = form.endDate ? earlierOf(start, addDays(form.endDate, 1)) : start;
+  return [
+    ...endParts(parts, cut),
+    ...(runsOnOrAfter(whole, start)
+      ? putPart(rota, sequelOf(whole, start))
+      : []),
+  ];
+}
