@@ -13,19 +13,23 @@ interface Start {
   freshInstall?: boolean;
 }
 
-/** Sets the clock, fills the browser's storage from a page of its own, then starts the app. */
+/** Fills the browser's storage from a page of its own, on which the app does not run. */
+export async function seedStorage(page: Page, changes: readonly Change[]) {
+  await page.goto('/seed.html');
+  await page.evaluate(
+    json => window.seedPreview(JSON.parse(json)),
+    JSON.stringify(changes),
+  );
+}
+
 export async function openApp(
   page: Page,
   { now = '2027-03-10T09:00', changes = [], freshInstall }: Start = {},
 ): Promise<void> {
-  await page.goto('/seed.html');
   const time = await page.evaluate(text => new Date(text).getTime(), now);
   await page.clock.install({ time });
   const setup = freshInstall ? [] : [put('setup', { id: ONLY })];
-  await page.evaluate(
-    json => window.seedPreview(JSON.parse(json)),
-    JSON.stringify([...setup, ...changes]),
-  );
+  await seedStorage(page, [...setup, ...changes]);
   await page.goto('/');
   await page.getByRole('button').or(page.getByRole('tab')).first().waitFor();
 }

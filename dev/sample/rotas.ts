@@ -55,8 +55,12 @@ export function irregularShifts(
   chance: Chance,
 ): Change[] {
   const changes: Change[] = [];
-  for (let date = from; date <= to;) {
-    for (const shift of chance.oneOf(job)) {
+  let run: readonly Duty[] = [];
+  let date = from;
+  while (date <= to) {
+    const last = run;
+    run = chance.oneOf(job.filter(each => each !== last));
+    for (const shift of run) {
       if (date <= to) {
         const id = `${rotaShelf(personId)}_${date}`;
         changes.push(put('shifts', { ...shift, id, personId, date }));
