@@ -1,7 +1,7 @@
 import type { Day } from '../../types/days';
 import type { Person } from '../../types/records/rota';
 import type { Rota } from '../../types/rota';
-import { addDays, dayAt, daysBetween, earlierOf } from '../days';
+import { dayAt, daysBetween, earlierOf } from '../days';
 import { dayAndMonth, distanceInWords, shortDay } from '../dayWords';
 import { knownUntil, lastUpdatedAt, OPEN_ENDED } from './known';
 

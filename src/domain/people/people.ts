@@ -1,10 +1,26 @@
+import * as v from 'valibot';
 import { PEOPLE_COLORS } from '../../constants/colors';
 import type { Change } from '../../types/records';
 import type { Draft } from '../../types/records/kind';
-import type { Person } from '../../types/records/rota';
+import { personSchema, type Person } from '../../types/records/rota';
 import type { Rota } from '../../types/rota';
 import { drop, freshId } from '../records/changes';
 import { liveOnShelf } from '../records/tables';
+
+function asRead(name: string): string {
+  return name.normalize().replace(/\s+/g, ' ').toLowerCase();
+}
+
+/** Two people with one name could not be told apart in the selector. */
+export function nameFormSchema(others: readonly Person[]) {
+  const taken = new Set(others.map(person => asRead(person.name)));
+  return v.object({
+    name: v.pipe(
+      personSchema.entries.name,
+      v.check(name => !taken.has(asRead(name)), 'You already have someone with this name'),
+    ),
+  });
+}
 
 function leastUsedColour(people: readonly Person[]): number {
   const uses = PEOPLE_COLORS.map(

@@ -1,0 +1,71 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { SHIFT_TONES } from '../../constants/colors';
+import { SPACE } from '../../constants/layout';
+import { SHIFT_LETTERS } from '../../constants/shiftLooks';
+import { clockTime } from '../../domain/dayWords';
+import { stintHours, VERDICT_NAMES } from '../../domain/overlap/overlapWords';
+import { spanOf } from '../../domain/overlap/stints';
+import { themedStyles } from '../../hooks/useTheme';
+import type { ClockStyle } from '../../types/conventions';
+import type { Lane, Stint } from '../../types/overlap';
+import Hatch from '../calendar/Hatch';
+import Text from '../common/Text';
+import TimeTrack, { TRACK, TRACK_TEXT_SCALE, type Bar } from './TimeTrack';
+
+interface Props {
+  lane: Lane;
+  clock: ClockStyle;
+}
+
+function barFor(stint: Stint, clock: ClockStyle): Bar | undefined {
+  const { dutyName, type, start, end } = stint.shift;
+  const span = spanOf(stint);
+  const edge = stint.daysIn > 0 ? end : start;
+  if (!span || !edge) {
+    return undefined;
+  }
+  const hours = stintHours(stint, clock, '–');
+  return {
+    span,
+    tone: SHIFT_TONES[type],
+    labels: [`${dutyName} ${hours}`, hours, clockTime(edge, clock), SHIFT_LETTERS[type]],
+  };
+}
+
+/** One person's day. What has no hours is said in words, and never drawn as a bar. */
+function LaneTrack({ lane, clock }: Props) {
+  const styles = useStyles();
+  const bars = lane.stints.flatMap(stint => barFor(stint, clock) ?? []);
+  const untimed = lane.stints
+    .filter(stint => !spanOf(stint))
+    .map(stint => `${stint.shift.dutyName}, ${stintHours(stint, clock)}`);
+  const remarks = lane.known ? untimed : [...untimed, VERDICT_NAMES.notShared];
+  return (
+    <View style={styles.lane}>
+      {(bars.length > 0 || remarks.length === 0) && <TimeTrack bars={bars} />}
+      {remarks.length > 0 && (
+        <View style={styles.remarks}>
+          {!lane.known && <Hatch />}
+          <Text variant="label" tone="quiet" maxFontSizeMultiplier={TRACK_TEXT_SCALE}>
+            {remarks.join(' · ')}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export default memo(LaneTrack);
+
+const useStyles = themedStyles(palette => ({
+  lane: { flexGrow: 1, flexShrink: 1, gap: SPACE.xxs },
+  remarks: {
+    ...TRACK,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    paddingHorizontal: SPACE.sm,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+  },
+}));
