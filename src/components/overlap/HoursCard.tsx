@@ -21,8 +21,16 @@ function HoursCard({ comparison, days }: Props) {
   return (
     <>
       <Card divided>
-        <ListRow title={`${everyone} free`} detail={free} leading={<IconTile icon={VERDICT_ICONS.free} tone={TONES.free} />} />
-        <ListRow title={`${everyone} at work`} detail={atWork} leading={<IconTile icon={Briefcase} tone={TONES.violet} />} />
+        <ListRow
+          title={`${everyone} free`}
+          detail={free}
+          leading={<IconTile icon={VERDICT_ICONS.free} tone={TONES.free} />}
+        />
+        <ListRow
+          title={`${everyone} at work`}
+          detail={atWork}
+          leading={<IconTile icon={Briefcase} tone={TONES.violet} />}
+        />
       </Card>
       {!!caveat && <Banner message={caveat} />}
     </>

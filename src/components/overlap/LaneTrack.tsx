@@ -9,7 +9,7 @@ import { spanOf } from '../../domain/overlap/stints';
 import { themedStyles } from '../../hooks/useTheme';
 import type { ClockStyle } from '../../types/conventions';
 import type { Lane, Stint } from '../../types/overlap';
-import Hatch from '../calendar/Hatch';
+import Hatch from './Hatch';
 import Text from '../common/Text';
 import TimeTrack, { TRACK, TRACK_TEXT_SCALE, type Bar } from './TimeTrack';
 
@@ -29,7 +29,12 @@ function barFor(stint: Stint, clock: ClockStyle): Bar | undefined {
   return {
     span,
     tone: SHIFT_TONES[type],
-    labels: [`${dutyName} ${hours}`, hours, clockTime(edge, clock), SHIFT_LETTERS[type]],
+    labels: [
+      `${dutyName} ${hours}`,
+      hours,
+      clockTime(edge, clock),
+      SHIFT_LETTERS[type],
+    ],
   };
 }
 
@@ -47,7 +52,11 @@ function LaneTrack({ lane, clock }: Props) {
       {remarks.length > 0 && (
         <View style={styles.remarks}>
           {!lane.known && <Hatch />}
-          <Text variant="label" tone="quiet" maxFontSizeMultiplier={TRACK_TEXT_SCALE}>
+          <Text
+            variant="label"
+            tone="quiet"
+            maxFontSizeMultiplier={TRACK_TEXT_SCALE}
+          >
             {remarks.join(' · ')}
           </Text>
         </View>

@@ -22,9 +22,17 @@ interface Props {
 function NextFreeCard({ comparison, onPressDay }: Props) {
   const { days, weekend } = nextFreeTogether(comparison);
   const note = searchNote(comparison);
-  const finds = days.map(day => ({ day, label: shortDay(day, comparison.today), tone: TONES.free }));
+  const finds = days.map(day => ({
+    day,
+    label: shortDay(day, comparison.today),
+    tone: TONES.free,
+  }));
   if (weekend) {
-    finds.push({ day: weekend.from, label: `Weekend ${rangeTitle(weekend)}`, tone: TONES.freeStrong });
+    finds.push({
+      day: weekend.from,
+      label: `Weekend ${rangeTitle(weekend)}`,
+      tone: TONES.freeStrong,
+    });
   }
   return (
     <Card style={styles.snug}>
@@ -33,7 +41,11 @@ function NextFreeCard({ comparison, onPressDay }: Props) {
       </Text>
       <View role="group" aria-label={HEADING} style={styles.finds}>
         {finds.map(({ day, label, tone }) => (
-          <Touchable key={label} onPress={() => onPressDay(day)} style={styles.find}>
+          <Touchable
+            key={label}
+            onPress={() => onPressDay(day)}
+            style={styles.find}
+          >
             <Pill label={label} tone={tone} />
           </Touchable>
         ))}
@@ -51,7 +63,12 @@ export default memo(NextFreeCard);
 
 const styles = StyleSheet.create({
   snug: { gap: 0, paddingTop: SPACE.md, paddingBottom: SPACE.xxs },
-  finds: { minHeight: SPACE.xs, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+  finds: {
+    minHeight: SPACE.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACE.sm,
+  },
   find: { minHeight: SIZE.touch, justifyContent: 'center' },
   why: { paddingBottom: SPACE.md },
 });

@@ -14,13 +14,15 @@ interface Props {
 
 function NextFreeRow({ row: { person, comparison } }: Props) {
   const showInCalendar = useShowInCalendar();
-  const [day = comparison.today] = nextFreeTogether(comparison).days;
+  const [date = comparison.today] = nextFreeTogether(comparison).days;
   return (
     <ListRow
       title={`Free with ${person.name}`}
       detail={nextFreeInWords(comparison)}
       leading={<IconTile icon={VERDICT_ICONS.free} tone={TONES.free} />}
-      onPress={() => showInCalendar({ day, overlap: true, comparedIds: [person.id] })}
+      onPress={() =>
+        showInCalendar({ date, overlap: true, comparedIds: [person.id] })
+      }
     />
   );
 }

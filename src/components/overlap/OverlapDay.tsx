@@ -3,7 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { TONES } from '../../constants/colors';
 import { SIZE, SPACE } from '../../constants/layout';
 import { hoursAllFree } from '../../domain/overlap/hours';
-import { daySentence, everyoneIn, laneName, spanInWords } from '../../domain/overlap/overlapWords';
+import {
+  daySentence,
+  everyoneIn,
+  laneName,
+  spanInWords,
+} from '../../domain/overlap/overlapWords';
 import { dayTogether } from '../../domain/overlap/verdict';
 import type { Day } from '../../types/days';
 import type { Comparison } from '../../types/overlap';
@@ -35,7 +40,12 @@ function OverlapDay({ comparison, day }: Props) {
     <View style={styles.stacked}>
       <OverlapNote comparison={comparison} day={day} />
       <Card>
-        <View accessible role="img" aria-label={daySentence(together, clock)} style={styles.stacked}>
+        <View
+          accessible
+          role="img"
+          aria-label={daySentence(together, clock)}
+          style={styles.stacked}
+        >
           <TimeAxis clock={clock} />
           {together.lanes.map(lane => (
             <View key={lane.person?.id ?? ''}>
@@ -51,7 +61,12 @@ function OverlapDay({ comparison, day }: Props) {
           {freeBars && (
             <View>
               <View style={styles.whose}>
-                <IconTile round icon={VERDICT_ICONS.free} tone={TONES.free} size={SIZE.icon} />
+                <IconTile
+                  round
+                  icon={VERDICT_ICONS.free}
+                  tone={TONES.free}
+                  size={SIZE.icon}
+                />
                 <Text variant="detailStrong">{everyoneIn(party)} free</Text>
               </View>
               <TimeTrack bars={freeBars} />
@@ -59,7 +74,9 @@ function OverlapDay({ comparison, day }: Props) {
           )}
         </View>
       </Card>
-      {together.verdict !== 'free' && <HoursCard comparison={comparison} days={[together]} />}
+      {together.verdict !== 'free' && (
+        <HoursCard comparison={comparison} days={[together]} />
+      )}
     </View>
   );
 }
@@ -68,6 +85,11 @@ export default memo(OverlapDay);
 
 const styles = StyleSheet.create({
   stacked: { gap: SPACE.md },
-  whose: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingBottom: SPACE.xs },
+  whose: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingBottom: SPACE.xs,
+  },
   words: { flexShrink: 1 },
 });

@@ -1,6 +1,9 @@
 import { memo } from 'react';
 import { TONES } from '../../constants/colors';
-import { VERDICT_NAMES, verdictReason } from '../../domain/overlap/overlapWords';
+import {
+  VERDICT_NAMES,
+  verdictReason,
+} from '../../domain/overlap/overlapWords';
 import { filledInNote } from '../../domain/overlap/searchWords';
 import { dayTogether } from '../../domain/overlap/verdict';
 import type { Day } from '../../types/days';
@@ -29,7 +32,12 @@ function OverlapNote({ comparison, day }: Props) {
       <ListRow
         title={VERDICT_NAMES[verdict]}
         detail={caveat ? `${reason} ${caveat}` : reason}
-        leading={<IconTile icon={VERDICT_ICONS[verdict]} tone={verdict === 'notShared' ? TONES.slate : TONES.free} />}
+        leading={
+          <IconTile
+            icon={VERDICT_ICONS[verdict]}
+            tone={verdict === 'notShared' ? TONES.slate : TONES.free}
+          />
+        }
       />
     </Card>
   );

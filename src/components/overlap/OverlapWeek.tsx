@@ -1,8 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { eachDay } from '../../domain/days';
-import { dayTogether } from '../../domain/overlap/verdict';
+import { daysTogether } from '../../domain/overlap/verdict';
 import type { Day, DayRange } from '../../types/days';
 import type { Comparison } from '../../types/overlap';
 import Card from '../common/Card';
@@ -18,7 +17,7 @@ interface Props {
 
 function OverlapWeek({ comparison, week, onPressDay }: Props) {
   const { party, today, clock } = comparison;
-  const days = eachDay(week).map(day => dayTogether(party, day));
+  const days = daysTogether(party, week);
   return (
     <View style={styles.cards}>
       <Card style={styles.timeline}>
@@ -26,7 +25,13 @@ function OverlapWeek({ comparison, week, onPressDay }: Props) {
           <TimeAxis clock={clock} />
         </View>
         {days.map((together, place) => (
-          <WeekRow key={place} together={together} isToday={together.day === today} clock={clock} onPress={onPressDay} />
+          <WeekRow
+            key={place}
+            together={together}
+            isToday={together.day === today}
+            clock={clock}
+            onPress={onPressDay}
+          />
         ))}
       </Card>
       <HoursCard comparison={comparison} days={days} />

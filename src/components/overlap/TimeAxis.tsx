@@ -21,7 +21,11 @@ function TimeAxis({ clock }: Props) {
           variant="label"
           tone="quiet"
           allowFontScaling={false}
-          style={[styles.mark, place === 0 && styles.first, place === 4 && styles.last]}
+          style={[
+            styles.mark,
+            place === 0 && styles.first,
+            place === 4 && styles.last,
+          ]}
         >
           {mark}
         </Text>

@@ -44,9 +44,22 @@ function TimeTrack({ bars }: Props) {
         return (
           <View
             key={place}
-            style={[styles.bar, { left: shareOfDay(span.from), width: shareOfDay(minutes), backgroundColor: tone.fill }]}
+            style={[
+              styles.bar,
+              {
+                left: shareOfDay(span.from),
+                width: shareOfDay(minutes),
+                backgroundColor: tone.fill,
+              },
+            ]}
           >
-            <Text variant="cellStrong" color={tone.ink} centred numberOfLines={1} maxFontSizeMultiplier={TRACK_TEXT_SCALE}>
+            <Text
+              variant="cellStrong"
+              color={tone.ink}
+              centred
+              numberOfLines={1}
+              maxFontSizeMultiplier={TRACK_TEXT_SCALE}
+            >
               {labels.find(label => label.length * letterWidth <= room)}
             </Text>
           </View>
@@ -60,5 +73,10 @@ export default memo(TimeTrack);
 
 const useStyles = themedStyles(palette => ({
   track: { ...TRACK, backgroundColor: palette.raised },
-  bar: { ...TRACK, position: 'absolute', minWidth: SPACE.xs, justifyContent: 'center' },
+  bar: {
+    ...TRACK,
+    position: 'absolute',
+    minWidth: SPACE.xs,
+    justifyContent: 'center',
+  },
 }));

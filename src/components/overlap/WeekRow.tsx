@@ -4,7 +4,11 @@ import { TONES } from '../../constants/colors';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
 import { dayOfMonth, weekdayOf } from '../../domain/days';
 import { shortWeekdayName } from '../../domain/dayWords';
-import { daySentence, everyoneIn, VERDICT_NAMES } from '../../domain/overlap/overlapWords';
+import {
+  daySentence,
+  everyoneIn,
+  VERDICT_NAMES,
+} from '../../domain/overlap/overlapWords';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import type { ClockStyle } from '../../types/conventions';
 import type { Day } from '../../types/days';
@@ -41,7 +45,8 @@ function WeekRow({ together, isToday, clock, onPress }: Props) {
   const { day, verdict, lanes } = together;
   const onGreen = verdict === 'free' ? TONES.free.ink : undefined;
   const ink = onGreen ?? palette.success;
-  const Icon = (verdict === 'free' || verdict === 'off') && VERDICT_ICONS[verdict];
+  const Icon =
+    (verdict === 'free' || verdict === 'off') && VERDICT_ICONS[verdict];
   const drawsAll = verdict !== 'free' && lanes.length <= LANES_ALWAYS_DRAWN;
   return (
     <Touchable
@@ -50,11 +55,20 @@ function WeekRow({ together, isToday, clock, onPress }: Props) {
       style={[styles.day, grounds[verdict]]}
     >
       <View style={styles.date}>
-        <Text variant="label" tone="quiet" color={onGreen} maxFontSizeMultiplier={TRACK_TEXT_SCALE}>
+        <Text
+          variant="label"
+          tone="quiet"
+          color={onGreen}
+          maxFontSizeMultiplier={TRACK_TEXT_SCALE}
+        >
           {shortWeekdayName(weekdayOf(day))}
         </Text>
         <View style={isToday && styles.today}>
-          <Text variant="row" color={isToday ? palette.onAccent : onGreen} maxFontSizeMultiplier={TRACK_TEXT_SCALE}>
+          <Text
+            variant="row"
+            color={isToday ? palette.onAccent : onGreen}
+            maxFontSizeMultiplier={TRACK_TEXT_SCALE}
+          >
             {dayOfMonth(day)}
           </Text>
         </View>
@@ -64,7 +78,9 @@ function WeekRow({ together, isToday, clock, onPress }: Props) {
           <View style={styles.lane}>
             <Icon size={AVATAR_SIZE} color={ink} />
             <Text variant="detailStrong" color={ink} style={styles.verdict}>
-              {onGreen ? `${everyoneIn(lanes)} free all day` : VERDICT_NAMES.off}
+              {onGreen
+                ? `${everyoneIn(lanes)} free all day`
+                : VERDICT_NAMES.off}
             </Text>
           </View>
         )}

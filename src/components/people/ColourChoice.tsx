@@ -7,7 +7,18 @@ import { themedStyles } from '../../hooks/useTheme';
 import Touchable from '../common/Touchable';
 
 /** In the order of `PEOPLE_COLORS`. */
-const COLOUR_NAMES = ['Orange', 'Lime', 'Pink', 'Violet', 'Yellow', 'Green', 'Blue', 'Red', 'Sand', 'Lilac'];
+const COLOUR_NAMES = [
+  'Orange',
+  'Lime',
+  'Pink',
+  'Violet',
+  'Yellow',
+  'Green',
+  'Blue',
+  'Red',
+  'Sand',
+  'Lilac',
+];
 
 interface Props {
   value: number;
@@ -27,7 +38,13 @@ function ColourChoice({ value, onChange }: Props) {
           onPress={() => onChange(colour)}
           style={styles.slot}
         >
-          <View style={[styles.swatch, colour === value && styles.chosen, { backgroundColor }]}>
+          <View
+            style={[
+              styles.swatch,
+              colour === value && styles.chosen,
+              { backgroundColor },
+            ]}
+          >
             {colour === value && <Check size={SIZE.icon} color={ON_PERSON} />}
           </View>
         </Touchable>

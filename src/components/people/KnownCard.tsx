@@ -24,14 +24,18 @@ function KnownCard({ person }: Props) {
   const today = useAppSelector(selectToday);
   const until = knownUntil(rota);
   const runsOut = until !== OPEN_ENDED;
-  const hint = until ? 'Hatched days are not shared' : 'Tap a day to add their shifts';
+  const hint = until
+    ? 'Hatched days are not shared'
+    : 'Tap a day to add their shifts';
   return (
     <Card divided>
       <ListRow
         title={knownInWords(rota, today)}
         detail={runsOut ? hint : updatedInWords(person, rota, today)}
         leading={<Avatar person={person} />}
-        onPress={() => navigation.navigate('PersonDetail', { personId: person.id })}
+        onPress={() =>
+          navigation.navigate('PersonDetail', { personId: person.id })
+        }
         control={
           runsOut && (
             <Button

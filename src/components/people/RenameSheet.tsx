@@ -31,7 +31,9 @@ function RenameSheet({ person, people, onRename, onClose }: Props) {
       >
         <NameField autoFocus {...form.field('name')} onSubmitEditing={save} />
       </Sheet>
-      <LeaveDialog guard={{ asking, stay: () => setAsking(false), discard: onClose }} />
+      <LeaveDialog
+        guard={{ asking, stay: () => setAsking(false), discard: onClose }}
+      />
     </>
   );
 }

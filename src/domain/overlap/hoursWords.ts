@@ -18,7 +18,9 @@ export function hoursInWords(days: readonly DayTogether[], clock: ClockStyle) {
 
   function linesOf(hoursOn: (day: DayTogether) => Span[] | undefined) {
     const lines = days.flatMap(day => {
-      const hours = listed((hoursOn(day) ?? []).map(span => spanInWords(span, clock)));
+      const hours = listed(
+        (hoursOn(day) ?? []).map(span => spanInWords(span, clock)),
+      );
       if (!hours) {
         return [];
       }
@@ -33,6 +35,9 @@ export function hoursInWords(days: readonly DayTogether[], clock: ClockStyle) {
   return {
     free: linesOf(hoursAllFree),
     atWork: linesOf(hoursAllAtWork),
-    caveat: unsure.length > 0 ? `Not everyone’s times are shared for ${when}.` : undefined,
+    caveat:
+      unsure.length > 0
+        ? `Not everyone’s times are shared for ${when}.`
+        : undefined,
   };
 }

@@ -55,25 +55,29 @@ export function stintHours(
     : `${clockTime(start, clock)}${joiner}${clockTime(end, clock)}`;
 }
 
-/** What a screen reader says of a day: its date, its verdict, then who works when. */
-export function daySentence(
-  { day, verdict, lanes }: DayTogether,
+/** A day's verdict, then who works when. */
+export function dayInWords(
+  { verdict, lanes }: DayTogether,
   clock: ClockStyle,
 ): string {
-  let sentence = longDayWithYear(day);
-  if (verdict !== 'working') {
-    sentence += `, ${VERDICT_NAMES[verdict]}`;
-  }
+  const parts: string[] = [];
   if (verdict === 'notShared') {
-    sentence += ` by ${listed(unshared(lanes))}`;
+    parts.push(`${VERDICT_NAMES.notShared} by ${listed(unshared(lanes))}`);
+  } else if (verdict !== 'working') {
+    parts.push(VERDICT_NAMES[verdict]);
   }
   lanes.forEach(lane =>
     lane.stints.forEach(stint => {
       const duty = dutyTitle(stint.shift, ', ');
-      sentence += `, ${laneName(lane)}: ${duty}, ${stintHours(stint, clock)}`;
+      parts.push(`${laneName(lane)}: ${duty}`, stintHours(stint, clock));
     }),
   );
-  return sentence;
+  return parts.join(', ');
+}
+
+/** What a screen reader says of a day. */
+export function daySentence(together: DayTogether, clock: ClockStyle): string {
+  return `${longDayWithYear(together.day)}, ${dayInWords(together, clock)}`;
 }
 
 function unshared(lanes: readonly Lane[]): string[] {

@@ -7,7 +7,12 @@ import type {
 } from '../../types/overlap';
 import { addDays, eachDay } from '../days';
 import { isKnown } from '../people/known';
-import { endsInMorning, LOOKBACK_DAYS, lookbackFrom, stintsOn } from './stints';
+import {
+  endsInMorning,
+  LOOKBACK_DAYS,
+  stintsOn,
+  type Lookback,
+} from './stints';
 
 function verdictOn(lanes: readonly Lane[]): Verdict {
   if (lanes.some(lane => !lane.known)) {
@@ -21,17 +26,36 @@ function verdictOn(lanes: readonly Lane[]): Verdict {
     : 'working';
 }
 
+function withLookbacks({
+  from,
+  to,
+}: DayRange): { day: Day; lookback: Lookback }[] {
+  const days = eachDay({ from: addDays(from, -LOOKBACK_DAYS), to });
+  return days.slice(LOOKBACK_DAYS).map((day, index) => ({
+    day,
+    lookback: days.slice(index, index + LOOKBACK_DAYS + 1),
+  }));
+}
+
+export function daysTogether(
+  party: readonly Participant[],
+  range: DayRange,
+): DayTogether[] {
+  return withLookbacks(range).map(({ day, lookback }) => {
+    const lanes = party.map(({ person, rota }) => ({
+      person,
+      known: isKnown(rota, day),
+      stints: stintsOn(rota, lookback),
+    }));
+    return { day, verdict: verdictOn(lanes), lanes };
+  });
+}
+
 export function dayTogether(
   party: readonly Participant[],
   day: Day,
 ): DayTogether {
-  const lookback = lookbackFrom(day);
-  const lanes = party.map(({ person, rota }) => ({
-    person,
-    known: isKnown(rota, day),
-    stints: stintsOn(rota, lookback),
-  }));
-  return { day, verdict: verdictOn(lanes), lanes };
+  return daysTogether(party, { from: day, to: day })[0]!;
 }
 
 /**
@@ -40,13 +64,14 @@ export function dayTogether(
  */
 export function freeDaysIn(
   party: readonly Participant[],
-  { from, to }: DayRange,
+  range: DayRange,
 ): Day[] {
-  const days = eachDay({ from: addDays(from, -LOOKBACK_DAYS), to });
-  return days.slice(LOOKBACK_DAYS).filter((day, index) => {
-    const lookback = days.slice(index, index + LOOKBACK_DAYS + 1);
-    return party.every(
-      ({ rota }) => stintsOn(rota, lookback).length === 0 && isKnown(rota, day),
-    );
-  });
+  return withLookbacks(range)
+    .filter(({ day, lookback }) =>
+      party.every(
+        ({ rota }) =>
+          stintsOn(rota, lookback).length === 0 && isKnown(rota, day),
+      ),
+    )
+    .map(({ day }) => day);
 }

@@ -17,7 +17,10 @@ export function nameFormSchema(others: readonly Person[]) {
   return v.object({
     name: v.pipe(
       personSchema.entries.name,
-      v.check(name => !taken.has(asRead(name)), 'You already have someone with this name'),
+      v.check(
+        name => !taken.has(asRead(name)),
+        'You already have someone with this name',
+      ),
     ),
   });
 }

@@ -3,4 +3,8 @@ import PeopleScreen from '../../screens/people/PeopleScreen';
 import PersonDetailScreen from '../../screens/people/PersonDetailScreen';
 import type { RootScreens } from '../../types/navigation';
 
-export const peopleScreens: RootScreens = {People: PeopleScreen, AddPerson: AddPersonScreen, PersonDetail: PersonDetailScreen};
+export const peopleScreens: RootScreens = {
+  People: PeopleScreen,
+  AddPerson: AddPersonScreen,
+  PersonDetail: PersonDetailScreen,
+};

@@ -29,13 +29,21 @@ function AddPersonScreen({ navigation }: RootProps<'AddPerson'>) {
 
   const save = form.submit(({ name }) => {
     const personId = dispatch(addPerson(name));
-    guard.leave(() => showInCalendar({ personId, overlap: false }));
+    guard.leave(() => showInCalendar({ personId }));
   });
 
   return (
-    <FormScreen title="New person" guard={guard} saveLabel="Add person" onSave={save}>
+    <FormScreen
+      title="New person"
+      guard={guard}
+      saveLabel="Add person"
+      onSave={save}
+    >
       <Section title="Enter their rota yourself">
-        <Text tone="quiet">They don’t need the app. Add their shifts and patterns as you do your own.</Text>
+        <Text tone="quiet">
+          They don’t need the app. Add their shifts and patterns as you do your
+          own.
+        </Text>
         <NameField {...form.field('name')} onSubmitEditing={save} />
       </Section>
       <Section title="Or use a rota they sent">

@@ -16,8 +16,21 @@ import type { RootProps } from '../../types/navigation';
 function PeopleScreen({ navigation }: RootProps<'People'>) {
   const people = useAppSelector(selectPeople);
   const header = <Header title="People" onBack={navigation.goBack} />;
-  const byName = <Button label="Add person" icon={UserPlus} onPress={() => navigation.navigate('AddPerson')} />;
-  const byCode = <Button label="Import rota" variant="outline" icon={Download} onPress={() => navigation.navigate('ImportRota')} />;
+  const byName = (
+    <Button
+      label="Add person"
+      icon={UserPlus}
+      onPress={() => navigation.navigate('AddPerson')}
+    />
+  );
+  const byCode = (
+    <Button
+      label="Import rota"
+      variant="outline"
+      icon={Download}
+      onPress={() => navigation.navigate('ImportRota')}
+    />
+  );
 
   if (people.length === 0) {
     return (
@@ -34,10 +47,24 @@ function PeopleScreen({ navigation }: RootProps<'People'>) {
     );
   }
   return (
-    <Screen header={header} footer={<Columns>{byName}{byCode}</Columns>}>
+    <Screen
+      header={header}
+      footer={
+        <Columns>
+          {byName}
+          {byCode}
+        </Columns>
+      }
+    >
       <Card divided>
         {people.map(person => (
-          <PersonRow key={person.id} person={person} onPress={() => navigation.navigate('PersonDetail', { personId: person.id })} />
+          <PersonRow
+            key={person.id}
+            person={person}
+            onPress={() =>
+              navigation.navigate('PersonDetail', { personId: person.id })
+            }
+          />
         ))}
       </Card>
     </Screen>

@@ -19,7 +19,11 @@ import { TONES } from '../../constants/colors';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useShowInCalendar } from '../../hooks/useShowInCalendar';
 import { selectPeople, selectPerson } from '../../store/selectors/rotas';
-import { askForMore, changePerson, removePerson } from '../../store/thunks/people';
+import {
+  askForMore,
+  changePerson,
+  removePerson,
+} from '../../store/thunks/people';
 import type { RootProps } from '../../types/navigation';
 
 function PersonDetailScreen({ navigation, route }: RootProps<'PersonDetail'>) {
@@ -51,7 +55,14 @@ function PersonDetailScreen({ navigation, route }: RootProps<'PersonDetail'>) {
         <Header
           title={person.name}
           onBack={navigation.goBack}
-          actions={<IconButton icon={Pencil} label="Rename" variant="header" onPress={() => setQuestion('rename')} />}
+          actions={
+            <IconButton
+              icon={Pencil}
+              label="Rename"
+              variant="header"
+              onPress={() => setQuestion('rename')}
+            />
+          }
         />
       }
     >
@@ -62,7 +73,7 @@ function PersonDetailScreen({ navigation, route }: RootProps<'PersonDetail'>) {
         <ListRow
           title="View rota"
           leading={<IconTile icon={CalendarDays} tone={TONES.violet} />}
-          onPress={() => showInCalendar({ personId, overlap: false })}
+          onPress={() => showInCalendar({ personId })}
         />
         <ListRow
           title="Update from a code"
@@ -79,12 +90,24 @@ function PersonDetailScreen({ navigation, route }: RootProps<'PersonDetail'>) {
       </Card>
       <Section title="Colour">
         <Card>
-          <ColourChoice value={person.colour} onChange={colour => dispatch(changePerson(personId, { colour }))} />
+          <ColourChoice
+            value={person.colour}
+            onChange={colour => dispatch(changePerson(personId, { colour }))}
+          />
         </Card>
       </Section>
-      <Button label="Remove person" variant="danger" onPress={() => setQuestion('remove')} />
+      <Button
+        label="Remove person"
+        variant="danger"
+        onPress={() => setQuestion('remove')}
+      />
       {question === 'rename' && (
-        <RenameSheet person={person} people={people} onRename={name => dispatch(changePerson(personId, { name }))} onClose={dismiss} />
+        <RenameSheet
+          person={person}
+          people={people}
+          onRename={name => dispatch(changePerson(personId, { name }))}
+          onClose={dismiss}
+        />
       )}
       <ConfirmDialog
         danger

@@ -1,0 +1,111 @@
+import { memo } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import {
+  ON_PERSON,
+  personColor,
+  SHIFT_TONES,
+  type Tone,
+} from '../../constants/colors';
+import { SPACE } from '../../constants/layout';
+import { TYPE } from '../../constants/typography';
+import { rememberBy } from '../../domain/remember';
+import { initialOf } from '../../domain/words';
+import type { CellFormat } from '../../hooks/useCellFormat';
+import type { Person, ShiftType } from '../../types/records/rota';
+import { CELL_TEXT_GROWTH, DATE_LINE } from '../calendar/cellStyles';
+
+interface Props {
+  person: Person | null;
+  type: ShiftType;
+  label: string;
+  slot: LaneSlot;
+}
+
+/** One person's shift in a month cell: two bare texts, since a month mounts dozens. */
+function CellLane({ person, type, label, slot }: Props) {
+  const badge = person && badgeOf(person);
+  return (
+    <>
+      {badge && (
+        <Text allowFontScaling={false} style={[slot.initial, badge.edge]}>
+          {badge.initial}
+        </Text>
+      )}
+      <Text
+        numberOfLines={1}
+        maxFontSizeMultiplier={CELL_TEXT_GROWTH}
+        style={[person ? slot.theirs : slot.mine, tileOf(SHIFT_TONES[type])]}
+      >
+        {label}
+      </Text>
+    </>
+  );
+}
+
+export default memo(CellLane);
+
+const CORNER = 6;
+const TALLEST = 30;
+
+const tileOf = rememberBy(
+  ({ ink, fill }: Tone) =>
+    StyleSheet.create({ tile: { color: ink, backgroundColor: fill } }).tile,
+);
+
+const badgeOf = rememberBy((person: Person) => ({
+  initial: initialOf(person.name),
+  ...StyleSheet.create({ edge: { backgroundColor: personColor(person) } }),
+}));
+
+function slotAt(top: number, height: number, large: boolean) {
+  const edge = large ? 18 : 13;
+  const line = {
+    ...(large ? TYPE.detailStrong : TYPE.cellStrong),
+    position: 'absolute',
+    top,
+    lineHeight: height,
+  } as const;
+  return StyleSheet.create({
+    initial: {
+      ...line,
+      width: edge,
+      textAlign: 'center',
+      color: ON_PERSON,
+      borderTopLeftRadius: CORNER,
+      borderBottomLeftRadius: CORNER,
+    },
+    theirs: {
+      ...line,
+      left: edge,
+      right: 0,
+      paddingLeft: SPACE.xxs,
+      borderTopRightRadius: CORNER,
+      borderBottomRightRadius: CORNER,
+    },
+    mine: {
+      ...line,
+      left: 0,
+      right: 0,
+      paddingLeft: SPACE.xs,
+      borderRadius: CORNER,
+      borderLeftWidth: SPACE.xs,
+      borderLeftColor: personColor(null),
+    },
+  });
+}
+
+export type LaneSlot = ReturnType<typeof slotAt>;
+
+/** The places of a cell's lanes, by how many it has. */
+export const laneSlots = rememberBy(({ rowHeight, large }: CellFormat) => {
+  const byCount: LaneSlot[][] = [];
+  return (count: number) => {
+    const step = Math.min(
+      Math.floor((rowHeight - DATE_LINE - SPACE.xxs) / count),
+      TALLEST,
+    );
+    return (byCount[count] ??= Array.from({ length: count }, (_, place) =>
+      slotAt(DATE_LINE + 1 + place * step, step - 1, large),
+    ));
+  };
+});
