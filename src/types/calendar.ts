@@ -2,6 +2,7 @@ import type { Day } from './days';
 import type { Stint } from './overlap';
 import type { CalendarChoice } from './records/device';
 import type { Stamped } from './records/kind';
+import type { Person } from './records/rota';
 import type { RotaShift } from './rota';
 
 /** Whose rota the calendar shows, and how. */
@@ -17,4 +18,27 @@ export interface RotaDay {
   /** Earlier days' shifts that run into it. */
   running: readonly Stint[];
   known: boolean;
+}
+
+/** What the user's own calendar shows beside a date. */
+export interface DayMark {
+  /** "Payday, 1 bill due" */
+  words: string;
+  /** The sign on a payday's coin. */
+  coin?: string;
+}
+
+export type DayMarks = ReadonlyMap<Day, DayMark>;
+
+/** One line of a day's list of who is working. */
+export interface DayEntry {
+  key: string;
+  /** Null is the user. */
+  person: Person | null;
+  title: string;
+  detail: string;
+  /** What a tap opens. */
+  shift?: RotaShift;
+  /** Names the shift that it overlaps. */
+  note?: string;
 }

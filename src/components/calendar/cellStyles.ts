@@ -1,4 +1,4 @@
-import { TONES } from '../../constants/colors';
+import { TONES, type Palette } from '../../constants/colors';
 import { PRESSED_OPACITY, RADIUS } from '../../constants/layout';
 import { TYPE } from '../../constants/typography';
 import { themedStyles } from '../../hooks/useTheme';
@@ -9,8 +9,13 @@ export const CELL_TEXT_GROWTH = 1.15;
 /** The height of the line that holds a cell's date and marks. */
 export const DATE_LINE = 22;
 
-function stripes(color: string): string {
-  return `linear-gradient(135deg, transparent 44%, ${color} 44%, ${color} 56%, transparent 56%)`;
+/** The diagonal stripes of a day that is not shared. */
+export function hatching(palette: Palette) {
+  const color = `${palette.outline}55`;
+  return {
+    backgroundImage: `linear-gradient(135deg, ${color} 4%, transparent 4%, transparent 46%, ${color} 46%, ${color} 54%, transparent 54%, transparent 96%, ${color} 96%)`,
+    backgroundSize: '9px 9px',
+  };
 }
 
 /** Read once by the grid and handed down, so that no cell subscribes to the theme. */
@@ -36,11 +41,7 @@ export const useCellStyles = themedStyles(palette => {
   } as const;
   return {
     plain: frame,
-    hatched: {
-      ...frame,
-      backgroundImage: stripes(`${palette.outline}55`),
-      backgroundSize: '9px 9px',
-    },
+    hatched: { ...frame, ...hatching(palette) },
     free: { ...frame, boxShadow: [], backgroundColor: TONES.free.fill },
     dashed: { ...frame, boxShadow: [] },
     dashes: {

@@ -12,6 +12,13 @@ import {
   weekRange,
   wrap,
 } from '../days';
+import {
+  monthName,
+  monthTitle,
+  rangeTitle,
+  shortDay,
+  shortMonthName,
+} from '../dayWords';
 
 /** The days that a view shows around a day. */
 export function periodAround(
@@ -50,4 +57,19 @@ export function dayAtPoint(
   const date = Math.floor(down * rows) * 7 + Math.floor(across * 7) - lead + 1;
   const isOnDay = across >= 0 && across < 1 && date >= 1 && date <= length;
   return isOnDay ? dayIn(month, date) : undefined;
+}
+
+/** "March 2027", "8 – 14 March" or "Wed 10 Mar". `brief` fits a small phone's header. */
+export function periodTitle(
+  period: DayRange,
+  view: CalendarView,
+  brief: boolean,
+): string {
+  const { from } = period;
+  if (view === 'day') {
+    return shortDay(from);
+  }
+  const title =
+    view === 'week' ? rangeTitle(period) : monthTitle(monthOf(from));
+  return brief ? title.replace(monthName(from), shortMonthName(from)) : title;
 }

@@ -7,7 +7,12 @@ import type { Day } from '../../types/days';
 import { ONLY } from '../../types/records/kind';
 import type { RotaId } from '../../types/records/rota';
 import { commit } from '../commit';
-import { selectCalendarChoice, selectFocusedDay } from '../selectors/calendar';
+import {
+  selectCalendarChoice,
+  selectFocusedDay,
+  selectShownRotaId,
+  selectView,
+} from '../selectors/calendar';
 import { selectPeople } from '../selectors/rotas';
 import { selectToday, selectWeekStart } from '../selectors/surroundings';
 import { dayFocused, dayOpened } from '../slices/calendar';
@@ -42,7 +47,7 @@ function choose(wanted: Partial<Showing>): Thunk {
 export function showInCalendar({ date, openDay, ...wanted }: Sight): Thunk {
   return (dispatch, getState) => {
     dispatch(choose(wanted));
-    if (date && openDay) {
+    if (date && openDay && selectView(getState()) !== 'day') {
       dispatch(dayOpened(date));
     } else if (date) {
       dispatch(dayFocused(date === selectToday(getState()) ? null : date));
@@ -76,5 +81,17 @@ export function turnPeriod(count: number): Thunk {
 export function closeDay(): Thunk {
   return (dispatch, getState) => {
     dispatch(showInCalendar({ date: selectFocusedDay(getState()) }));
+  };
+}
+
+/** Closes the day sheet, and gives the rota and day that the next screen should start from. */
+export function leaveCalendar(): Thunk<{ personId: RotaId; date: Day }> {
+  return (dispatch, getState) => {
+    dispatch(closeDay());
+    const state = getState();
+    return {
+      personId: selectShownRotaId(state),
+      date: selectFocusedDay(state),
+    };
   };
 }

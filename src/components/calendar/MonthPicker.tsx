@@ -1,0 +1,87 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { monthIn, yearOf } from '../../domain/days';
+import { monthTitle, shortMonthName } from '../../domain/dayWords';
+import type { Month } from '../../types/days';
+import Button from '../common/Button';
+import Chip from '../common/Chip';
+import Columns from '../common/Columns';
+import IconButton from '../common/IconButton';
+import Sheet from '../common/Sheet';
+import Text from '../common/Text';
+
+const QUARTERS = [1, 4, 7, 10].map(first => [first, first + 1, first + 2]);
+
+interface Props {
+  month: Month;
+  onPick(month: Month): void;
+  onToday(): void;
+  onClose(): void;
+}
+
+function MonthPicker({ month, onPick, onToday, onClose }: Props) {
+  const [year, setYear] = useState(yearOf(month));
+  const closing = (act: () => void) => () => {
+    onClose();
+    act();
+  };
+  return (
+    <Sheet
+      title="Go to a month"
+      onClose={onClose}
+      footer={
+        <Button
+          variant="outline"
+          label="Go to today"
+          onPress={closing(onToday)}
+        />
+      }
+    >
+      <View style={styles.years}>
+        <IconButton
+          variant="tinted"
+          icon={ChevronLeft}
+          label="Previous year"
+          onPress={() => setYear(year - 1)}
+        />
+        <Text variant="heading" aria-live="polite">
+          {year}
+        </Text>
+        <IconButton
+          variant="tinted"
+          icon={ChevronRight}
+          label="Next year"
+          onPress={() => setYear(year + 1)}
+        />
+      </View>
+      {QUARTERS.map(quarter => (
+        <Columns key={quarter[0]}>
+          {quarter.map(number => {
+            const each = monthIn(year, number);
+            return (
+              <Chip
+                key={number}
+                label={shortMonthName(each)}
+                name={monthTitle(each)}
+                selected={each === month}
+                onPress={closing(() => onPick(each))}
+              />
+            );
+          })}
+        </Columns>
+      ))}
+    </Sheet>
+  );
+}
+
+export default memo(MonthPicker);
+
+const styles = StyleSheet.create({
+  years: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

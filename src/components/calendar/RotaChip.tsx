@@ -1,0 +1,60 @@
+import { memo } from 'react';
+import { RADIUS, SIZE, SPACE } from '../../constants/layout';
+import { themedStyles } from '../../hooks/useTheme';
+import type { Person, RotaId } from '../../types/records/rota';
+import Avatar from '../common/Avatar';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
+import { Platform, type LayoutRectangle } from 'react-native';
+
+const BUTTON_IS_ON = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
+
+interface Props {
+  /** `null` is the user. */
+  person: Person | null;
+  shown: boolean;
+  onPress(personId: RotaId): void;
+  onPlaced(personId: RotaId, place: LayoutRectangle): void;
+}
+
+function RotaChip({ person, shown, onPress, onPlaced }: Props) {
+  const styles = useStyles();
+  const personId = person?.id ?? null;
+  return (
+    <Touchable
+      {...{ [BUTTON_IS_ON]: shown }}
+      onPress={() => onPress(personId)}
+      onLayout={event => onPlaced(personId, event.nativeEvent.layout)}
+      style={[styles.pill, shown && styles.litPill]}
+    >
+      <Avatar person={person} />
+      <Text
+        variant="detailStrong"
+        tone="onHeader"
+        numberOfLines={1}
+        style={[styles.name, shown && styles.litName]}
+      >
+        {person?.name ?? 'My rota'}
+      </Text>
+    </Touchable>
+  );
+}
+
+export default memo(RotaChip);
+
+const useStyles = themedStyles(palette => ({
+  pill: {
+    maxWidth: 180,
+    minHeight: SIZE.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingLeft: 7,
+    paddingRight: 11,
+    borderRadius: RADIUS.round,
+    backgroundColor: palette.headerGlass,
+  },
+  litPill: { backgroundColor: palette.onHeader },
+  name: { flexShrink: 1 },
+  litName: { color: palette.header },
+}));

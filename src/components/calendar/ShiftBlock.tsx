@@ -1,0 +1,46 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SHIFT_TONES } from '../../constants/colors';
+import { RADIUS, SIZE, SPACE } from '../../constants/layout';
+import { SHIFT_ICONS } from '../../constants/shiftLooks';
+import { dutyHours, dutyTitle } from '../../domain/shifts/dutyWords';
+import type { ClockStyle } from '../../types/conventions';
+import type { Duty } from '../../types/records/rota';
+import Text from '../common/Text';
+
+interface Props {
+  duty: Duty;
+  clock: ClockStyle;
+}
+
+function ShiftBlock({ duty, clock }: Props) {
+  const { ink, fill } = SHIFT_TONES[duty.type];
+  const Icon = SHIFT_ICONS[duty.type];
+  return (
+    <View style={[styles.block, { backgroundColor: fill }]}>
+      <View style={styles.words}>
+        <Text variant="row" color={ink}>
+          {dutyTitle(duty)}
+        </Text>
+        <Text variant="detail" color={ink}>
+          {[dutyHours(duty, clock), duty.location].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      <Icon size={SIZE.icon} color={ink} />
+    </View>
+  );
+}
+
+export default memo(ShiftBlock);
+
+const styles = StyleSheet.create({
+  block: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.field,
+  },
+  words: { flex: 1 },
+});

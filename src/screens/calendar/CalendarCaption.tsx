@@ -1,0 +1,63 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Text from '../../components/common/Text';
+import Touchable from '../../components/common/Touchable';
+import { SIZE, SPACE } from '../../constants/layout';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import {
+  selectCaption,
+  selectShowsToday,
+} from '../../store/selectors/calendar';
+import { dayFocused } from '../../store/slices/calendar';
+
+function Totals() {
+  return (
+    <Text
+      variant="detailStrong"
+      tone="quiet"
+      numberOfLines={2}
+      style={styles.totals}
+    >
+      {useAppSelector(selectCaption)}
+    </Text>
+  );
+}
+
+/** The shifts and hours on screen, and the way back to today. */
+function CalendarCaption() {
+  const dispatch = useAppDispatch();
+  const showsToday = useAppSelector(selectShowsToday);
+  return (
+    <View style={styles.line}>
+      <Totals />
+      {!showsToday && (
+        <Touchable
+          onPress={() => dispatch(dayFocused(null))}
+          style={styles.link}
+        >
+          <Text variant="detailStrong" tone="link">
+            Back to today
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+export default memo(CalendarCaption);
+
+const styles = StyleSheet.create({
+  // It reaches into the gaps above and below, to give its link a full touch target.
+  line: {
+    minHeight: SIZE.touch,
+    marginVertical: -SPACE.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  totals: { flex: 1, paddingLeft: SPACE.md },
+  link: {
+    minHeight: SIZE.touch,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.md,
+  },
+});

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { memo, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import RotaSwitch from '../../components/calendar/RotaSwitch';
+import Header from '../../components/common/Header';
+import IconButton from '../../components/common/IconButton';
+import { SPACE } from '../../constants/layout';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useLayout } from '../../hooks/useLayout';
+import {
+  selectCalendarChoice,
+  selectView,
+} from '../../store/selectors/calendar';
+import { selectPeople } from '../../store/selectors/rotas';
+import { leaveCalendar, tapRota } from '../../store/thunks/calendar';
+import type { RotaId } from '../../types/records/rota';
+import CalendarTitle from './CalendarTitle';
+
+interface Props {
+  onTurn(count: number): void;
+}
+
+function Rotas() {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const people = useAppSelector(selectPeople);
+  const { overlap, comparedIds, personId } =
+    useAppSelector(selectCalendarChoice);
+  return (
+    <RotaSwitch
+      people={people}
+      shownIds={overlap ? [null, ...comparedIds] : [personId]}
+      onPress={useCallback((id: RotaId) => dispatch(tapRota(id)), [dispatch])}
+      onAddPerson={useCallback(
+        () => navigation.navigate('AddPerson'),
+        [navigation],
+      )}
+    />
+  );
+}
+
+function CalendarHeader({ onTurn }: Props) {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const view = useAppSelector(selectView);
+  const { isTablet } = useLayout();
+  const share = () =>
+    navigation.navigate('ShareCard', { date: dispatch(leaveCalendar()).date });
+  return (
+    <Header
+      titleNode={
+        <View style={styles.line}>
+          <CalendarTitle />
+          {isTablet && <Rotas />}
+        </View>
+      }
+      actions={
+        <>
+          <IconButton
+            variant="header"
+            icon={ChevronLeft}
+            label={`Previous ${view}`}
+            onPress={() => onTurn(-1)}
+          />
+          <IconButton
+            variant="header"
+            icon={ChevronRight}
+            label={`Next ${view}`}
+            onPress={() => onTurn(1)}
+          />
+          <IconButton
+            variant="header"
+            icon={Share2}
+            label="Share my rota"
+            onPress={share}
+          />
+        </>
+      }
+    >
+      {!isTablet && <Rotas />}
+    </Header>
+  );
+}
+
+export default memo(CalendarHeader);
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+});

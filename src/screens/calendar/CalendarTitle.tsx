@@ -1,0 +1,75 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { memo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import MonthPicker from '../../components/calendar/MonthPicker';
+import Text from '../../components/common/Text';
+import Touchable from '../../components/common/Touchable';
+import { SIZE, SPACE } from '../../constants/layout';
+import { periodTitle } from '../../domain/calendar/periods';
+import { dayIn, monthOf } from '../../domain/days';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useLayout } from '../../hooks/useLayout';
+import { useTheme } from '../../hooks/useTheme';
+import {
+  selectFocusedDay,
+  selectPeriod,
+  selectView,
+} from '../../store/selectors/calendar';
+import { dayFocused } from '../../store/slices/calendar';
+import { showPeriod } from '../../store/thunks/calendar';
+
+const Arrow = memo(ChevronDown);
+
+/** Names what is on screen, and opens the month picker. */
+function CalendarTitle() {
+  const dispatch = useAppDispatch();
+  const palette = useTheme();
+  const { isNarrow, isTablet } = useLayout();
+  const period = useAppSelector(selectPeriod);
+  const view = useAppSelector(selectView);
+  const month = useAppSelector(state => monthOf(selectFocusedDay(state)));
+  const [picking, setPicking] = useState(false);
+  return (
+    <>
+      <Touchable
+        accessibilityHint="Chooses a month"
+        onPress={() => setPicking(true)}
+        style={[styles.line, isTablet && styles.steady]}
+      >
+        <Text
+          aria-live="polite"
+          variant={isNarrow ? 'heading' : 'title'}
+          tone="onHeader"
+          maxFontSizeMultiplier={1.3}
+          style={styles.words}
+        >
+          {periodTitle(period, view, isNarrow)}
+        </Text>
+        <Arrow size={SIZE.iconSmall} color={palette.onHeader} />
+      </Touchable>
+      {picking && (
+        <MonthPicker
+          month={month}
+          onPick={picked => dispatch(showPeriod(dayIn(picked, 1)))}
+          onToday={() => dispatch(dayFocused(null))}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export default memo(CalendarTitle);
+
+const styles = StyleSheet.create({
+  line: {
+    flexShrink: 1,
+    minHeight: SIZE.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+  },
+  // The chips beside it stay put from one month to the next.
+  steady: { flexShrink: 0, minWidth: 196 },
+  words: { flexShrink: 1 },
+});

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import Blend from 'lucide-react-native/icons/blend';
+import Paintbrush from 'lucide-react-native/icons/paintbrush';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Chip from '../../components/common/Chip';
+import Segmented from '../../components/common/Segmented';
+import { TONES } from '../../constants/colors';
+import { SPACE } from '../../constants/layout';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useLayout } from '../../hooks/useLayout';
+import { selectIsOverlap, selectView } from '../../store/selectors/calendar';
+import { selectPeople } from '../../store/selectors/rotas';
+import { leaveCalendar, showInCalendar } from '../../store/thunks/calendar';
+
+const VIEWS = [
+  { value: 'month', label: 'Month' },
+  { value: 'week', label: 'Week' },
+  { value: 'day', label: 'Day' },
+] as const;
+
+function CalendarTools() {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { isNarrow } = useLayout();
+  const view = useAppSelector(selectView);
+  const overlap = useAppSelector(selectIsOverlap);
+  const isAlone = useAppSelector(selectPeople).length === 0;
+  return (
+    <View style={styles.line}>
+      <View style={styles.views}>
+        <Segmented
+          hideLabel
+          label="View"
+          options={VIEWS}
+          value={view}
+          onChange={chosen => dispatch(showInCalendar({ view: chosen }))}
+        />
+      </View>
+      <Chip
+        label="Overlap"
+        icon={isNarrow ? undefined : Blend}
+        selected={overlap}
+        selectedTone={TONES.freeStrong}
+        onPress={() =>
+          isAlone
+            ? navigation.navigate('AddPerson')
+            : dispatch(showInCalendar({ overlap: !overlap }))
+        }
+      />
+      <Chip
+        label="Fill in"
+        icon={isNarrow ? undefined : Paintbrush}
+        onPress={() => navigation.navigate('FillIn', dispatch(leaveCalendar()))}
+      />
+    </View>
+  );
+}
+
+export default memo(CalendarTools);
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  views: { flexGrow: 1 },
+});

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import DayEntryList from '../../components/calendar/DayEntryList';
+import Card from '../../components/common/Card';
+import Coin from '../../components/common/Coin';
+import ListRow from '../../components/common/ListRow';
+import { signOf } from '../../domain/calendar/marks';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import {
+  selectCalendarChoice,
+  selectDayEntries,
+  selectFocusedDay,
+  selectShownPerson,
+} from '../../store/selectors/calendar';
+import { selectPaydayOn } from '../../store/selectors/pay';
+import { selectCurrency } from '../../store/selectors/surroundings';
+import { closeDay } from '../../store/thunks/calendar';
+import type { RotaShift } from '../../types/rota';
+
+/** Everything on the focused day: the body of its sheet, its pane and the day view. */
+function DayDetail() {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const day = useAppSelector(selectFocusedDay);
+  const { view, overlap } = useAppSelector(selectCalendarChoice);
+  const shown = useAppSelector(selectShownPerson) ?? null;
+  const entries = useAppSelector(selectDayEntries);
+  const payday = useAppSelector(state => selectPaydayOn(state, day));
+  const currency = useAppSelector(selectCurrency);
+
+  const edit = ({ personId, date, id }: RotaShift) => {
+    dispatch(closeDay());
+    navigation.navigate('ShiftEditor', { personId, date, shiftId: id });
+  };
+
+  return (
+    <>
+      {view === 'day' && !overlap ? (
+        <>
+          <DayEntryList
+            title={shown?.name ?? 'My rota'}
+            entries={entries.filter(({ person }) => person === shown)}
+            onPressShift={edit}
+          />
+          <DayEntryList
+            title="Everyone else"
+            entries={entries.filter(({ person }) => person !== shown)}
+            onPressShift={edit}
+          />
+        </>
+      ) : (
+        <DayEntryList title="Shifts" entries={entries} onPressShift={edit} />
+      )}
+      {payday && (
+        <Card divided>
+          <ListRow
+            leading={<Coin symbol={signOf(currency)} size={28} />}
+            title={payday.reason ? `Payday, ${payday.reason}` : 'Payday'}
+          />
+        </Card>
+      )}
+    </>
+  );
+}
+
+export default memo(DayDetail);

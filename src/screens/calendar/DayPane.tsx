@@ -1,0 +1,55 @@
+import { memo } from 'react';
+import { ScrollView, View } from 'react-native';
+import Text from '../../components/common/Text';
+import { SPACE } from '../../constants/layout';
+import { longDay } from '../../domain/dayWords';
+import { useAppSelector } from '../../hooks/store';
+import { useLayout } from '../../hooks/useLayout';
+import { themedStyles } from '../../hooks/useTheme';
+import { selectFocusedDay, selectView } from '../../store/selectors/calendar';
+import CalendarFooter from './CalendarFooter';
+import DayActions from './DayActions';
+import DayDetail from './DayDetail';
+
+/** A tablet's focused day: beside the calendar, or under it when held upright. */
+function DayPane() {
+  const styles = useStyles();
+  const { isWide } = useLayout();
+  const title = longDay(useAppSelector(selectFocusedDay));
+  const showsDay = useAppSelector(selectView) !== 'day';
+  if (!showsDay && !isWide) {
+    return null;
+  }
+  return (
+    <View
+      role="region"
+      aria-label={title}
+      style={isWide ? styles.beside : styles.under}
+    >
+      <ScrollView
+        contentContainerStyle={[styles.column, isWide && styles.close]}
+      >
+        {showsDay && (
+          <>
+            <Text role="heading" variant="title" style={isWide && styles.level}>
+              {title}
+            </Text>
+            <DayDetail />
+            <DayActions />
+          </>
+        )}
+        {isWide && <CalendarFooter />}
+      </ScrollView>
+    </View>
+  );
+}
+
+export default memo(DayPane);
+
+const useStyles = themedStyles(palette => ({
+  beside: { width: '31%' },
+  under: { height: '35%', borderTopWidth: 1, borderTopColor: palette.hairline },
+  column: { gap: SPACE.md, padding: SPACE.lg, paddingBottom: SPACE.xl },
+  close: { paddingLeft: SPACE.xs },
+  level: { paddingVertical: SPACE.sm },
+}));

@@ -1,0 +1,26 @@
+import { memo } from 'react';
+import Sheet from '../../components/common/Sheet';
+import { longDay } from '../../domain/dayWords';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { selectOpenDay } from '../../store/selectors/calendar';
+import { closeDay } from '../../store/thunks/calendar';
+import DayActions from './DayActions';
+import DayDetail from './DayDetail';
+
+function DaySheet() {
+  const dispatch = useAppDispatch();
+  const day = useAppSelector(selectOpenDay);
+  return (
+    day !== null && (
+      <Sheet
+        title={longDay(day)}
+        onClose={() => dispatch(closeDay())}
+        footer={<DayActions />}
+      >
+        <DayDetail />
+      </Sheet>
+    )
+  );
+}
+
+export default memo(DaySheet);
