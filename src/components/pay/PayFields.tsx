@@ -1,4 +1,6 @@
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { memo } from 'react';
+import { TONES } from '../../constants/colors';
 import { dayAndMonth, weekdayName } from '../../domain/dayWords';
 import {
   nextUsualChoices,
@@ -6,7 +8,11 @@ import {
   type PayAnswers,
 } from '../../domain/paydays/payAnswers';
 import type { PayForm } from '../../hooks/usePayForm';
+import Card from '../common/Card';
 import Columns from '../common/Columns';
+import IconTile from '../common/IconTile';
+import ListRow from '../common/ListRow';
+import Section from '../common/Section';
 import Segmented from '../common/Segmented';
 import SelectField from '../common/SelectField';
 import ChipChoice from './ChipChoice';
@@ -96,13 +102,23 @@ function PayFields({ form }: Props) {
           {...field('region')}
         />
       )}
-      {schedule && (
-        <PaydayPreview
-          schedule={schedule}
-          today={today}
-          onMove={field('handMoves').onChange}
-        />
-      )}
+      <Section title="Next paydays">
+        {schedule ? (
+          <PaydayPreview
+            schedule={schedule}
+            today={today}
+            onMove={field('handMoves').onChange}
+          />
+        ) : (
+          <Card divided>
+            <ListRow
+              title="Choose your day to see them"
+              detail="You can move any that come early or late."
+              leading={<IconTile icon={HandCoins} tone={TONES.amber} />}
+            />
+          </Card>
+        )}
+      </Section>
     </>
   );
 }

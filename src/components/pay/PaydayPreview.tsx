@@ -5,7 +5,6 @@ import type { Day } from '../../types/days';
 import type { PayRule } from '../../types/records/pay';
 import Button from '../common/Button';
 import Card from '../common/Card';
-import Section from '../common/Section';
 import MovePaydaySheet from './MovePaydaySheet';
 import PaydayRow from './PaydayRow';
 
@@ -24,7 +23,7 @@ function PaydayPreview({ schedule, today, onMove }: Props) {
   const paydays = comingPaydays(schedule, today, shown);
   const soonest = paydays.find(({ date }) => date >= today);
   return (
-    <Section title="Next paydays">
+    <>
       <Card divided>
         {paydays.map(payday => (
           <PaydayRow
@@ -52,7 +51,7 @@ function PaydayPreview({ schedule, today, onMove }: Props) {
           }}
         />
       )}
-    </Section>
+    </>
   );
 }
 

@@ -15,7 +15,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useLayout } from '../../hooks/useLayout';
 import { selectClock, selectToday } from '../../store/selectors/surroundings';
 import { selectHasOwnShifts, selectOutlook } from '../../store/selectors/today';
-import { dayFocused } from '../../store/slices/calendar';
+import { showInCalendar } from '../../store/thunks/calendar';
 import type { Day } from '../../types/days';
 import type { TabbedProps } from '../../types/navigation';
 
@@ -29,8 +29,8 @@ function TodayScreen({ navigation }: TabbedProps<'Today'>) {
 
   const addShift = () => navigation.navigate('ShiftEditor', { personId: null });
 
-  function onOpen(day: Day) {
-    dispatch(dayFocused(day));
+  function onOpen(date: Day) {
+    dispatch(showInCalendar({ date, openDay: true, personId: null }));
     navigation.navigate('CalendarArea', { screen: 'Calendar' });
   }
 
