@@ -8,31 +8,30 @@ import EmptyState from '../../components/common/EmptyState';
 import Header from '../../components/common/Header';
 import Screen from '../../components/common/Screen';
 import Text from '../../components/common/Text';
+import NextFreeRow from '../../components/overlap/NextFreeRow';
 import FurtherShift from '../../components/today/FurtherShift';
 import LeadingShift from '../../components/today/LeadingShift';
 import { longDay } from '../../domain/dayWords';
-import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useAppSelector } from '../../hooks/store';
 import { useLayout } from '../../hooks/useLayout';
+import { useShowInCalendar } from '../../hooks/useShowInCalendar';
+import { selectNextFreeRows } from '../../store/selectors/overlap';
 import { selectClock, selectToday } from '../../store/selectors/surroundings';
 import { selectHasOwnShifts, selectOutlook } from '../../store/selectors/today';
-import { showInCalendar } from '../../store/thunks/calendar';
 import type { Day } from '../../types/days';
 import type { TabbedProps } from '../../types/navigation';
 
 function TodayScreen({ navigation }: TabbedProps<'Today'>) {
-  const dispatch = useAppDispatch();
+  const show = useShowInCalendar();
   const { isNarrow } = useLayout();
   const today = useAppSelector(selectToday);
   const clock = useAppSelector(selectClock);
   const [leading, ...further] = useAppSelector(selectOutlook);
+  const freeRows = useAppSelector(selectNextFreeRows);
   const started = useAppSelector(selectHasOwnShifts);
 
   const addShift = () => navigation.navigate('ShiftEditor', { personId: null });
-
-  function onOpen(date: Day) {
-    dispatch(showInCalendar({ date, openDay: true, personId: null }));
-    navigation.navigate('CalendarArea', { screen: 'Calendar' });
-  }
+  const onOpen = (date: Day) => show({ date, openDay: true, personId: null });
 
   // The header does not scroll, so it holds two shifts at most.
   const inHeader = further.length === 1 && !isNarrow;
@@ -71,6 +70,13 @@ function TodayScreen({ navigation }: TabbedProps<'Today'>) {
   return (
     <Screen header={header}>
       {!inHeader && further.length > 0 && <Card divided>{furtherRows}</Card>}
+      {freeRows.length > 0 && (
+        <Card divided>
+          {freeRows.map(row => (
+            <NextFreeRow key={row.person.id} row={row} />
+          ))}
+        </Card>
+      )}
       <Columns>
         <Button
           variant="outline"
