@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { memo } from 'react';
 import ChoiceSheet from '../components/common/ChoiceSheet';
@@ -22,6 +23,13 @@ function AddMenu({ onClose }: Props) {
           icon: CalendarPlus,
           tone: TONES.amber,
           onPress: () => navigate('ShiftEditor', { personId: null }),
+        },
+        {
+          label: 'Add bill',
+          detail: 'Count it towards your payday total',
+          icon: ReceiptText,
+          tone: TONES.violet,
+          onPress: () => navigate('BillEditor'),
         },
         {
           label: 'Add person',

@@ -18,6 +18,8 @@ export type CalendarRoutes = {
 
 export type MoneyRoutes = {
   Money: undefined;
+  /** A null account is Unassigned. */
+  AccountDetail: { accountId: string | null };
 };
 
 export type SettingsRoutes = {
@@ -55,6 +57,9 @@ export type RootRoutes = {
   ImportRota: { personId?: string; paste?: boolean } | undefined;
 
   PaySchedule: undefined;
+
+  /** With `billId`, edits that bill. */
+  BillEditor: { billId?: string; date?: Day; accountId?: string } | undefined;
 };
 
 export type RootProps<Name extends keyof RootRoutes> = NativeStackScreenProps<

@@ -1,5 +1,6 @@
 import { deviceKinds } from './device';
 import type { Draft, KindRow, Table } from './kind';
+import { moneyKinds } from './money';
 import { payKinds } from './pay';
 import { rotaKinds } from './rota';
 import { sharingKinds } from './sharing';
@@ -9,6 +10,7 @@ export const KINDS = {
   ...rotaKinds,
   ...sharingKinds,
   ...payKinds,
+  ...moneyKinds,
   ...deviceKinds,
 };
 
