@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { selectClock } from '../store/selectors/surroundings';
 import type { ClockStyle } from '../types/conventions';
 import { useAppSelector } from './store';
@@ -15,12 +16,12 @@ export interface CellFormat {
 /** `small` keeps the phone's cells on a tablet, for a month in a narrow column. */
 export function useCellFormat(small = false): CellFormat {
   const clock = useAppSelector(selectClock);
-  const { isNarrow, isTablet } = useLayout();
-  const large = isTablet && !small;
+  const large = useLayout().isTablet && !small;
+  const isTextLarger = useWindowDimensions().fontScale > 1;
   return useMemo(() => {
-    // Where the finish takes the cell's width, the type's letter needs a line of its own.
-    const phoneRow = isNarrow || clock === 12 ? 88 : 74;
+    // On a tablet the 12-hour times can take two lines.
     const tabletRow = clock === 12 ? 106 : 90;
-    return { clock, large, rowHeight: large ? tabletRow : phoneRow };
-  }, [clock, isNarrow, large]);
+    const rowHeight = (large ? tabletRow : 84) + (isTextLarger ? 14 : 0);
+    return { clock, large, rowHeight };
+  }, [clock, isTextLarger, large]);
 }

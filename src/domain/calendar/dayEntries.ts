@@ -3,7 +3,7 @@ import type { ClockStyle } from '../../types/conventions';
 import type { Day } from '../../types/days';
 import type { Participant } from '../../types/overlap';
 import { overlapNote, overlappingShifts } from '../shifts/clashes';
-import { dutyHours, dutyTitle } from '../shifts/dutyWords';
+import { dutyHours, dutyTitle, rotaName } from '../shifts/dutyWords';
 import { runningWords } from './cellWords';
 import { rotaDays } from './rotaDays';
 
@@ -18,7 +18,7 @@ export function dayEntries(
   clock: ClockStyle,
 ): DayEntry[] {
   const { shifts, running, known } = rotaDays(rota, { from: day, to: day })[0]!;
-  const whose = person?.name ?? 'My rota';
+  const whose = person?.name ?? rotaName();
   const entries: DayEntry[] = [
     ...running.map(stint => ({
       key: stint.shift.id,

@@ -2,19 +2,12 @@ import type { RotaDay } from '../../types/calendar';
 import type { RotaShift } from '../../types/rota';
 import { rememberBy } from '../remember';
 import { isWork, minutesWorked } from '../shifts/duty';
+import { lengthInWords } from '../shifts/dutyWords';
 import { counted } from '../words';
-
-/** "8 h", "12 h 30 min", "45 min". */
-export function lengthInWords(minutes: number): string {
-  const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
-  return [hours && `${hours} h`, rest && `${rest} min`]
-    .filter(Boolean)
-    .join(' ');
-}
 
 const lengthOf = rememberBy<RotaShift, number>(minutesWorked);
 
-/** "17 shifts · 154 h 30 min". A shift counts whole on the day it starts, and leave does not count. */
+/** "17 shifts · 154 hours". A shift counts whole on the day it starts, and leave does not count. */
 export function totalsInWords(days: readonly RotaDay[]): string {
   const worked = days.flatMap(day => day.shifts).filter(isWork);
   if (worked.length === 0) {

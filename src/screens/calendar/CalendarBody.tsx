@@ -2,12 +2,17 @@ import { memo, useCallback } from 'react';
 import RotaMonth from '../../components/calendar/RotaMonth';
 import RotaWeekDay from '../../components/calendar/RotaWeekDay';
 import Card from '../../components/common/Card';
+import OverlapDay from '../../components/overlap/OverlapDay';
+import OverlapKey from '../../components/overlap/OverlapKey';
+import OverlapMonth from '../../components/overlap/OverlapMonth';
+import OverlapWeek from '../../components/overlap/OverlapWeek';
 import { monthOf } from '../../domain/days';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useLayout } from '../../hooks/useLayout';
 import {
   selectFocusedDay,
   selectPeriod,
+  selectShownComparison,
   selectShownDays,
   selectShownMarks,
   selectView,
@@ -67,6 +72,7 @@ function CalendarBody() {
   const { isTablet } = useLayout();
   const view = useAppSelector(selectView);
   const period = useAppSelector(selectPeriod);
+  const comparison = useAppSelector(selectShownComparison);
   // A tablet always shows the focused day, where a phone opens a sheet.
   const selected = useAppSelector(state =>
     isTablet ? selectFocusedDay(state) : undefined,
@@ -78,12 +84,39 @@ function CalendarBody() {
   if (view === 'day') {
     return (
       <>
+        {comparison && <OverlapDay comparison={comparison} day={period.from} />}
         <DayDetail />
         <DayActions />
       </>
     );
   }
-  return <OneRota {...{ view, period, selected, onPressDay }} />;
+  if (!comparison) {
+    return (
+      <OneRota
+        view={view}
+        period={period}
+        selected={selected}
+        onPressDay={onPressDay}
+      />
+    );
+  }
+  return view === 'week' ? (
+    <OverlapWeek
+      comparison={comparison}
+      week={period}
+      onPressDay={onPressDay}
+    />
+  ) : (
+    <>
+      <OverlapMonth
+        comparison={comparison}
+        month={monthOf(period.from)}
+        selected={selected}
+        onPressDay={onPressDay}
+      />
+      <OverlapKey />
+    </>
+  );
 }
 
 export default memo(CalendarBody);

@@ -4,19 +4,33 @@ import { memo } from 'react';
 import Card from '../../components/common/Card';
 import IconTile from '../../components/common/IconTile';
 import ListRow from '../../components/common/ListRow';
-import { useAppSelector } from '../../hooks/store';
+import NextFreeCard from '../../components/overlap/NextFreeCard';
+import KnownCard from '../../components/people/KnownCard';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import {
   selectIsMyRotaEmpty,
+  selectShownComparison,
   selectShownPerson,
 } from '../../store/selectors/calendar';
+import { showInCalendar } from '../../store/thunks/calendar';
 
 /** The one thing most worth knowing about what is on screen. */
 function CalendarFooter() {
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const comparison = useAppSelector(selectShownComparison);
   const person = useAppSelector(selectShownPerson);
   const isEmpty = useAppSelector(selectIsMyRotaEmpty);
+  if (comparison) {
+    return (
+      <NextFreeCard
+        comparison={comparison}
+        onPressDay={date => dispatch(showInCalendar({ date, openDay: true }))}
+      />
+    );
+  }
   if (person) {
-    return null;
+    return <KnownCard person={person} />;
   }
   return (
     isEmpty && (

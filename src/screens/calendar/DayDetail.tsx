@@ -4,13 +4,16 @@ import DayEntryList from '../../components/calendar/DayEntryList';
 import Card from '../../components/common/Card';
 import Coin from '../../components/common/Coin';
 import ListRow from '../../components/common/ListRow';
+import OverlapNote from '../../components/overlap/OverlapNote';
 import { signOf } from '../../domain/calendar/marks';
+import { rotaName } from '../../domain/shifts/dutyWords';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import {
-  selectCalendarChoice,
   selectDayEntries,
   selectFocusedDay,
+  selectShownComparison,
   selectShownPerson,
+  selectView,
 } from '../../store/selectors/calendar';
 import { selectPaydayOn } from '../../store/selectors/pay';
 import { selectCurrency } from '../../store/selectors/surroundings';
@@ -22,7 +25,8 @@ function DayDetail() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const day = useAppSelector(selectFocusedDay);
-  const { view, overlap } = useAppSelector(selectCalendarChoice);
+  const isDayView = useAppSelector(selectView) === 'day';
+  const comparison = useAppSelector(selectShownComparison);
   const shown = useAppSelector(selectShownPerson) ?? null;
   const entries = useAppSelector(selectDayEntries);
   const payday = useAppSelector(state => selectPaydayOn(state, day));
@@ -35,10 +39,13 @@ function DayDetail() {
 
   return (
     <>
-      {view === 'day' && !overlap ? (
+      {comparison && !isDayView && (
+        <OverlapNote comparison={comparison} day={day} />
+      )}
+      {isDayView && !comparison ? (
         <>
           <DayEntryList
-            title={shown?.name ?? 'My rota'}
+            title={rotaName(shown ?? undefined)}
             entries={entries.filter(({ person }) => person === shown)}
             onPressShift={edit}
           />
