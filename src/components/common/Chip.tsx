@@ -8,7 +8,8 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 /** Browsers call a button that is on "pressed"; phones call it "selected". */
-const BUTTON_IS_ON = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
+export const BUTTON_IS_ON =
+  Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
 interface Props {
   label: string;
