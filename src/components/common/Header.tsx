@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactNode } from 'react';
+import { createContext, memo, useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HEADER_CIRCLES } from '../../constants/colors';
@@ -8,6 +8,9 @@ import { SIZE, SPACE } from '../../constants/layout';
 import { themedStyles } from '../../hooks/useTheme';
 import IconButton from './IconButton';
 import Text from './Text';
+
+/** The screen's body is a centred column, which the header lines up with. */
+export const CentredColumnContext = createContext(false);
 
 interface Props {
   title?: string;
@@ -30,6 +33,7 @@ function Header({
   children,
 }: Props) {
   const styles = useStyles();
+  const isCentred = useContext(CentredColumnContext);
   const { top, left, right } = useSafeAreaInsets();
   const clearance = {
     paddingTop: Math.max(top + SPACE.sm, SPACE.xl),
@@ -43,38 +47,40 @@ function Header({
         <View style={styles.cyan} />
         <View style={styles.white} />
       </View>
-      <View style={styles.line}>
-        {onBack && (
-          <IconButton
-            variant="header"
-            icon={ChevronLeft}
-            label="Back"
-            onPress={onBack}
-          />
-        )}
-        {onClose && (
-          <IconButton
-            variant="header"
-            icon={X}
-            label="Close"
-            onPress={onClose}
-          />
-        )}
-        <View style={styles.words}>
-          {!!eyebrow && (
-            <Text variant="detail" tone="onHeaderQuiet" numberOfLines={1}>
-              {eyebrow}
-            </Text>
+      <View style={[styles.column, isCentred && styles.capped]}>
+        <View style={styles.line}>
+          {onBack && (
+            <IconButton
+              variant="header"
+              icon={ChevronLeft}
+              label="Back"
+              onPress={onBack}
+            />
           )}
-          {titleNode ?? (
-            <Text role="heading" variant="title" tone="onHeader">
-              {title}
-            </Text>
+          {onClose && (
+            <IconButton
+              variant="header"
+              icon={X}
+              label="Close"
+              onPress={onClose}
+            />
           )}
+          <View style={styles.words}>
+            {!!eyebrow && (
+              <Text variant="detail" tone="onHeaderQuiet" numberOfLines={1}>
+                {eyebrow}
+              </Text>
+            )}
+            {titleNode ?? (
+              <Text role="heading" variant="title" tone="onHeader">
+                {title}
+              </Text>
+            )}
+          </View>
+          {!!actions && <View style={styles.buttons}>{actions}</View>}
         </View>
-        {!!actions && <View style={styles.buttons}>{actions}</View>}
+        {children}
       </View>
-      {children}
     </View>
   );
 }
@@ -92,8 +98,9 @@ function circle(size: number, backgroundColor: string) {
 }
 
 const useStyles = themedStyles(palette => ({
+  column: { width: '100%', alignSelf: 'center', gap: SPACE.md },
+  capped: { maxWidth: SIZE.content - 2 * SPACE.lg },
   band: {
-    gap: SPACE.md,
     paddingBottom: SPACE.lg,
     backgroundColor: palette.header,
   },

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACE } from '../../constants/layout';
 import { themedStyles } from '../../hooks/useTheme';
 import FieldScroller from './FieldScroller';
+import { CentredColumnContext } from './Header';
 
 interface Props {
   header?: ReactNode;
@@ -28,7 +29,9 @@ function Screen({ header, children, footer, scroll = true, wide }: Props) {
       keyboardVerticalOffset={footer ? -bottom : 0}
       style={styles.page}
     >
-      {header}
+      <CentredColumnContext value={scroll && !wide}>
+        {header}
+      </CentredColumnContext>
       <View style={[styles.rest, { marginLeft: left, marginRight: right }]}>
         {scroll ? (
           <FieldScroller
