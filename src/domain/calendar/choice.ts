@@ -18,7 +18,7 @@ export function choiceAmong(
 ): Showing {
   const { view, personId, overlap, comparedIds } = choice ?? FIRST_SHOWING;
   const ids = people.map(person => person.id);
-  const compared = ids.filter(id => comparedIds.includes(id));
+  const compared = comparedIds.filter(id => ids.includes(id));
   return {
     view,
     personId: ids.find(id => id === personId) ?? null,

@@ -59,6 +59,8 @@ export function dayAtPoint(
   return isOnDay ? dayIn(month, date) : undefined;
 }
 
+const LONGEST_TITLE = 'September 2027'.length;
+
 /** "March 2027", "8 – 14 March" or "Wed 10 Mar". `brief` fits a small phone's header. */
 export function periodTitle(
   period: DayRange,
@@ -71,5 +73,7 @@ export function periodTitle(
   }
   const title =
     view === 'week' ? rangeTitle(period) : monthTitle(monthOf(from));
-  return brief ? title.replace(monthName(from), shortMonthName(from)) : title;
+  return brief || title.length > LONGEST_TITLE
+    ? title.replace(monthName(from), shortMonthName(from))
+    : title;
 }
