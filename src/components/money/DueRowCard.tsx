@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { memo } from 'react';
+import { TONES } from '../../constants/colors';
+import { shortDay } from '../../domain/dayWords';
+import { totalInWords } from '../../domain/money/amounts';
+import { useAppSelector } from '../../hooks/store';
+import { useShowMoney } from '../../hooks/useShowMoney';
+import { selectHasBills, selectStanding } from '../../store/selectors/money';
+import { selectNextPayday } from '../../store/selectors/pay';
+import { selectCurrency } from '../../store/selectors/surroundings';
+import Card from '../common/Card';
+import IconTile from '../common/IconTile';
+import ListRow from '../common/ListRow';
+
+function DueRowCard() {
+  const navigation = useNavigation();
+  const showMoney = useShowMoney();
+  const hasBills = useAppSelector(selectHasBills);
+  const { due, overdue } = useAppSelector(selectStanding);
+  const payday = useAppSelector(selectNextPayday);
+  const currency = useAppSelector(selectCurrency);
+  if (!hasBills) {
+    return null;
+  }
+  const row = payday
+    ? {
+        title: `${totalInWords(due, currency)} due before payday`,
+        detail: `Payday ${shortDay(payday.date)}`,
+        onPress: showMoney,
+      }
+    : {
+        title: 'Set your payday',
+        detail: 'See what is due before it',
+        onPress: () => navigation.navigate('PaySchedule'),
+      };
+  const late =
+    overdue.length > 0 ? ` · + ${totalInWords(overdue, currency)} overdue` : '';
+  return (
+    <Card divided>
+      <ListRow
+        {...row}
+        detail={row.detail + late}
+        leading={<IconTile icon={Wallet} tone={TONES.amber} />}
+      />
+    </Card>
+  );
+}
+
+export default memo(DueRowCard);

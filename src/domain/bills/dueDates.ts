@@ -1,0 +1,151 @@
+import type { Day, DayRange } from '../../types/days';
+import type { BillFrequency, Terms } from '../../types/records/money';
+import {
+  addDays,
+  addMonths,
+  dayIn,
+  dayOfMonth,
+  daysBetween,
+  earlierOf,
+  laterOf,
+  monthOf,
+  monthsBetween,
+  yearOf,
+} from '../days';
+
+type Scheduled = Terms & { earlierTerms?: readonly Terms[] };
+
+/** A due date as a bill's terms give it, before any record is laid over it. */
+export interface Slot {
+  terms: Terms;
+  date: Day;
+  period: string;
+}
+
+/** Payments are numbered from 0, the first due date. Empty when `last` is the lesser. */
+type Turns = readonly [first: number, last: number];
+
+export const ALL_TIME: DayRange = { from: '0001-01-01', to: '9000-12-31' };
+
+const STEPS: Record<BillFrequency, { size: number; inMonths?: boolean }> = {
+  once: { size: 1 },
+  weekly: { size: 7 },
+  fortnightly: { size: 14 },
+  fourWeekly: { size: 28 },
+  monthly: { size: 1, inMonths: true },
+  quarterly: { size: 3, inMonths: true },
+  yearly: { size: 12, inMonths: true },
+};
+
+/** Always counted from `start`, so a short month never pulls later dates forward. */
+export function dateAtTurn(
+  frequency: BillFrequency,
+  start: Day,
+  turn: number,
+): Day {
+  const { size, inMonths } = STEPS[frequency];
+  return inMonths
+    ? dayIn(addMonths(monthOf(start), turn * size), dayOfMonth(start))
+    : addDays(start, turn * size);
+}
+
+/** A whole number on a due date, and a fraction between two. */
+export function turnAt(frequency: BillFrequency, start: Day, day: Day): number {
+  const { size, inMonths } = STEPS[frequency];
+  if (!inMonths) {
+    return daysBetween(start, day) / size;
+  }
+  const month = monthOf(day);
+  const daysPast =
+    dayOfMonth(day) - dayOfMonth(dayIn(month, dayOfMonth(start)));
+  return (monthsBetween(monthOf(start), month) + daysPast / 31) / size;
+}
+
+function turnsIn(terms: Terms, { from, to }: DayRange): Turns {
+  const { frequency, firstDue, appliesFrom, lastDue } = terms;
+  const first = turnAt(frequency, firstDue, laterOf(from, appliesFrom ?? from));
+  const last = turnAt(frequency, firstDue, earlierOf(to, lastDue ?? to));
+  return [
+    Math.max(0, Math.ceil(first)),
+    Math.min(frequency === 'once' ? 0 : Infinity, Math.floor(last)),
+  ];
+}
+
+function slotAt(terms: Terms, turn: number): Slot {
+  const { frequency, firstDue, movedFrom } = terms;
+  const date = dateAtTurn(frequency, firstDue, turn);
+  const unmoved = movedFrom ? dateAtTurn(frequency, movedFrom, turn) : date;
+  const start = STEPS[frequency].inMonths ? monthOf(unmoved) : unmoved;
+  return { terms, date, period: `${start}-${frequency}` };
+}
+
+export function allTermsOf(bill: Scheduled): Terms[] {
+  return bill.earlierTerms ? [...bill.earlierTerms, bill] : [bill];
+}
+
+function slotsBy(bill: Scheduled, turnsOf: (terms: Terms) => Turns): Slot[] {
+  const slots: Slot[] = [];
+  for (const terms of allTermsOf(bill)) {
+    const [first, last] = turnsOf(terms);
+    for (let turn = first; turn <= last; turn++) {
+      slots.push(slotAt(terms, turn));
+    }
+  }
+  return slots;
+}
+
+export function slotsIn(bill: Scheduled, range: DayRange): Slot[] {
+  return slotsBy(bill, terms => turnsIn(terms, range));
+}
+
+export function dueDatesBetween(bill: Scheduled, from: Day, to: Day): Day[] {
+  return slotsIn(bill, { from, to }).map(({ date }) => date);
+}
+
+/** The first slot in the range under each of the bill's terms. */
+export function firstSlots(bill: Scheduled, range: DayRange): Slot[] {
+  return slotsBy(bill, terms => {
+    const [first, last] = turnsIn(terms, range);
+    return [first, Math.min(first, last)];
+  });
+}
+
+/** The last slot in the range under each of the bill's terms. */
+export function lastSlots(bill: Scheduled, range: DayRange): Slot[] {
+  return slotsBy(bill, terms => {
+    const [first, last] = turnsIn(terms, range);
+    return [Math.max(first, last), last];
+  });
+}
+
+export function slotFrom(bill: Scheduled, from: Day): Slot | undefined {
+  return firstSlots(bill, { ...ALL_TIME, from })[0];
+}
+
+export function before(day: Day): DayRange {
+  return { ...ALL_TIME, to: addDays(day, -1) };
+}
+
+/** The years that name the periods of the slots in a range. */
+export function periodYears(bill: Scheduled, range: DayRange): number[] {
+  const years = [...firstSlots(bill, range), ...lastSlots(bill, range)].map(
+    ({ period }) => yearOf(period),
+  );
+  const first = Math.min(...years);
+  const length = years.length && Math.max(...years) - first + 1;
+  return Array.from({ length }, (_, index) => first + index);
+}
+
+/** The slots whose records would share a year's page. */
+export function slotsOfYear(bill: Scheduled, year: number): Slot[] {
+  return slotsBy(bill, terms => {
+    const [first, last] = turnsIn(terms, ALL_TIME);
+    const start = terms.movedFrom ?? terms.firstDue;
+    const turnOn = (day: string) =>
+      turnAt(terms.frequency, start, `${year}-${day}`);
+    return [
+      Math.max(first, Math.ceil(turnOn('01-01'))),
+      Math.min(last, Math.floor(turnOn('12-31'))),
+    ];
+  });
+}

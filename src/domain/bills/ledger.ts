@@ -1,0 +1,148 @@
+import type { Day, DayRange } from '../../types/days';
+import type { Due, Ledger } from '../../types/money';
+import type { Change } from '../../types/records';
+import type { Draft, Page } from '../../types/records/kind';
+import type { Bill, BillOccurrence } from '../../types/records/money';
+import { addDays, earlierOf, isWithin, laterOf, yearOf } from '../days';
+import { put } from '../records/changes';
+import { isLive, liveOnPage } from '../records/tables';
+import { rememberBy } from '../remember';
+import {
+  ALL_TIME,
+  before,
+  periodYears,
+  slotFrom,
+  slotsIn,
+  slotsOfYear,
+  type Slot,
+} from './dueDates';
+
+type YearPage = Page<BillOccurrence>;
+
+const BLANK = {};
+
+const ledgers = rememberBy((bill: Draft<Bill>) =>
+  rememberBy((shelf: Ledger['shelf']): Ledger => ({ bill, shelf })),
+);
+
+/** The same object until the bill or one of its due dates changes. */
+export function ledgerOf(
+  bill: Draft<Bill>,
+  shelf: Ledger['shelf'] = BLANK,
+): Ledger {
+  return ledgers(bill)(shelf);
+}
+
+/** Nothing where a payment's record stands in the slot's place. */
+function openDue(
+  { bill, shelf }: Ledger,
+  { terms, date, period }: Slot,
+): Due[] {
+  const id = `${bill.id}_${period}`;
+  const page = shelf[yearOf(period)] ?? (BLANK as YearPage);
+  const record = page[id] && isLive(page[id]) ? page[id] : undefined;
+  // A date paid in advance under another frequency has another period.
+  if (record?.status === 'paid' || paymentsOn(page).dates.has(date)) {
+    return [];
+  }
+  const { amountMinor, currency, paidBefore = date } = terms;
+  const status = record?.status ?? (date < paidBefore ? 'paid' : 'unpaid');
+  return bill.historyOnly && status === 'unpaid'
+    ? []
+    : [{ id, bill, period, date, amountMinor, currency, status }];
+}
+
+/** A page's payments with their bounds, by which most pages are passed over. */
+const paymentsOn = rememberBy((page: YearPage) => {
+  const payments = liveOnPage(page).filter(({ status }) => status === 'paid');
+  const dates = payments.map(({ dueDate }) => dueDate);
+  return {
+    payments,
+    dates: new Set(dates),
+    from: dates.reduce(earlierOf, ALL_TIME.to),
+    to: dates.reduce(laterOf, ALL_TIME.from),
+    lastPaidAt: Math.max(...payments.map(({ paidAt = 0 }) => paidAt)),
+  };
+});
+
+function recordedDue(bill: Draft<Bill>, record: BillOccurrence): Due {
+  const { id, period, dueDate: date, amountMinor, currency, status } = record;
+  return { id, bill, period, date, amountMinor, currency, status };
+}
+
+/** By date, then by name. */
+export function inDueOrder(a: Due, b: Due): number {
+  if (a.date !== b.date) {
+    return a.date < b.date ? -1 : 1;
+  }
+  return `${a.bill.name} ${a.id}` < `${b.bill.name} ${b.id}` ? -1 : 1;
+}
+
+/** Payments come from their records alone, so no edit of the bill can alter them. */
+export function duesIn(ledger: Ledger, range: DayRange): Due[] {
+  const recorded = Object.values(ledger.shelf)
+    .map(paymentsOn)
+    .filter(({ from, to }) => from <= range.to && to >= range.from)
+    .flatMap(({ payments }) => payments)
+    .filter(({ dueDate }) => isWithin(dueDate, range))
+    .map(record => recordedDue(ledger.bill, record));
+  return slotsIn(ledger.bill, range)
+    .flatMap(slot => openDue(ledger, slot))
+    .concat(recorded)
+    .sort(inDueOrder);
+}
+
+/** What was marked paid from an instant on, whenever it was due. */
+export function paidSince({ bill, shelf }: Ledger, instant: number): Due[] {
+  return Object.values(shelf)
+    .map(paymentsOn)
+    .filter(({ lastPaidAt }) => lastPaidAt >= instant)
+    .flatMap(({ payments }) => payments)
+    .filter(({ paidAt = 0 }) => paidAt >= instant)
+    .map(record => recordedDue(bill, record));
+}
+
+const unpaidByYear = rememberBy((_bill: Draft<Bill>) =>
+  rememberBy((_page: YearPage): Record<number, Due[]> => ({})),
+);
+
+/** Worked out a page at a time, so a payment revisits only its own year. */
+export function overdueOn(ledger: Ledger, today: Day): Due[] {
+  const { bill, shelf } = ledger;
+  return periodYears(bill, before(today))
+    .flatMap(year => {
+      const known = unpaidByYear(bill)(shelf[year] ?? BLANK);
+      known[year] ??= slotsOfYear(bill, year)
+        .flatMap(slot => openDue(ledger, slot))
+        .filter(({ status }) => status === 'unpaid');
+      return known[year];
+    })
+    .filter(({ date }) => date < today);
+}
+
+export function nextUnpaid(ledger: Ledger, from: Day): Due | undefined {
+  let slot = slotFrom(ledger.bill, from);
+  while (slot && !ledger.bill.historyOnly) {
+    const [due] = openDue(ledger, slot);
+    if (due?.status === 'unpaid') {
+      return due;
+    }
+    slot = slotFrom(ledger.bill, addDays(slot.date, 1));
+  }
+  return undefined;
+}
+
+/** "Unpaid" is written down too: it is the user's word against any default. */
+export function markedAs(due: Due, status: Due['status'], now: number): Change {
+  const { id, bill, period, date, amountMinor, currency } = due;
+  return put('occurrences', {
+    id,
+    billId: bill.id,
+    period,
+    dueDate: date,
+    amountMinor,
+    currency,
+    status,
+    ...(status === 'paid' && { paidAt: now }),
+  });
+}

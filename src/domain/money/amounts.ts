@@ -1,0 +1,38 @@
+import type { Sum } from '../../types/money';
+import { currencySymbol, decimalsOf } from './currencies';
+
+/** "1,234.56" */
+export function figureOf({ amountMinor, currency }: Sum): string {
+  const decimals = decimalsOf(currency);
+  const digits = String(amountMinor).padStart(decimals + 1, '0');
+  const point = digits.length - decimals;
+  const whole = digits.slice(0, point).replace(/\B(?=(\d{3})+$)/g, ',');
+  return decimals === 0 ? whole : `${whole}.${digits.slice(point)}`;
+}
+
+/** "£1,234.56", or "CHF 12.00". */
+export function moneyInWords(sum: Sum): string {
+  const symbol = currencySymbol(sum.currency);
+  const last = symbol.slice(-1);
+  const isLetter = last.toLowerCase() !== last.toUpperCase();
+  return `${symbol}${isLetter ? '\u00a0' : ''}${figureOf(sum)}`;
+}
+
+/** One sum for each currency: `home` first, then by code. */
+export function totalsOf(sums: readonly Sum[], home: string): Sum[] {
+  const totals = new Map<string, number>();
+  for (const { amountMinor, currency } of sums) {
+    totals.set(currency, (totals.get(currency) ?? 0) + amountMinor);
+  }
+  const rank = ({ currency }: Sum) => (currency === home ? '' : currency);
+  return [...totals]
+    .map(([currency, amountMinor]) => ({ amountMinor, currency }))
+    .sort((a, b) => (rank(a) < rank(b) ? -1 : 1));
+}
+
+/** "£420.00 + €30.00". Nothing at all is a zero in the `home` currency. */
+export function totalInWords(sums: readonly Sum[], home: string): string {
+  return sums.length === 0
+    ? moneyInWords({ amountMinor: 0, currency: home })
+    : totalsOf(sums, home).map(moneyInWords).join(' + ');
+}
