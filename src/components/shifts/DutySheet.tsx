@@ -9,7 +9,7 @@ import { useForm } from '../../hooks/useForm';
 import type { ClockStyle } from '../../types/conventions';
 import type { Duty } from '../../types/records/rota';
 import Button from '../common/Button';
-import ConfirmDialog from '../common/ConfirmDialog';
+import LeaveDialog from '../common/LeaveDialog';
 import Sheet from '../common/Sheet';
 import DutyFields from './DutyFields';
 import LocationField from './LocationField';
@@ -67,14 +67,8 @@ function DutySheet({
           onPress={onRemove}
         />
       )}
-      <ConfirmDialog
-        visible={asking}
-        danger
-        title="Discard your changes?"
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={onClose}
-        onCancel={() => setAsking(false)}
+      <LeaveDialog
+        guard={{ asking, stay: () => setAsking(false), discard: onClose }}
       />
     </Sheet>
   );

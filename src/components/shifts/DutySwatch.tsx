@@ -1,14 +1,14 @@
 import { memo } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { SHIFT_TONES } from '../../constants/colors';
-import { RADIUS, SIZE, SPACE } from '../../constants/layout';
+import { SPACE } from '../../constants/layout';
 import { SHIFT_ICONS } from '../../constants/shiftLooks';
 import { briefHours, dutySentence } from '../../domain/shifts/dutyWords';
-import { themedStyles } from '../../hooks/useTheme';
 import type { ClockStyle } from '../../types/conventions';
 import type { Duty } from '../../types/records/rota';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
+import { useSwatchStyles } from './swatchStyles';
 
 interface Props {
   duty: Duty;
@@ -20,7 +20,7 @@ interface Props {
 
 /** A duty to pick, in its type's colours. */
 function DutySwatch({ duty, clock, chosen, onPress, style }: Props) {
-  const styles = useStyles();
+  const styles = useSwatchStyles();
   const { ink, fill } = SHIFT_TONES[duty.type];
   const Icon = SHIFT_ICONS[duty.type];
   return (
@@ -45,20 +45,3 @@ function DutySwatch({ duty, clock, chosen, onPress, style }: Props) {
 }
 
 export default memo(DutySwatch);
-
-const useStyles = themedStyles(palette => ({
-  halo: {
-    padding: 1.5,
-    borderWidth: 2,
-    borderColor: 'transparent',
-    borderRadius: RADIUS.card,
-  },
-  lit: { borderColor: palette.accentText },
-  face: {
-    flexGrow: 1,
-    minHeight: SIZE.touch,
-    padding: SPACE.sm,
-    borderRadius: RADIUS.field,
-    boxShadow: `0 0 0 1px ${palette.hairline}`,
-  },
-}));

@@ -2,6 +2,7 @@ import type { Day, Weekday } from '../../types/days';
 import type { Change } from '../../types/records';
 import type { Duty } from '../../types/records/rota';
 import type { Rota } from '../../types/rota';
+import { counted } from '../words';
 import { overlapsAmong } from './clashes';
 import { isSameDuty, missingFrom } from './duty';
 import { setDay, weeksMadeKnown } from './edits';
@@ -105,4 +106,13 @@ export function draftChanges(
       weekStart,
     ),
   ];
+}
+
+/** "Save 10 shifts", or "Remove 2 shifts" where the draft only clears days. */
+export function saveWording(rota: Rota, draft: FillDraft): string {
+  const { added, removed } = draftTally(rota, draft);
+  if (added > 0) {
+    return `Save ${counted(added, 'shift')}`;
+  }
+  return removed > 0 ? `Remove ${counted(removed, 'shift')}` : 'Save';
 }

@@ -1,17 +1,17 @@
 import type { Day } from '../../types/days';
 import type { Change } from '../../types/records';
 import type { Draft } from '../../types/records/kind';
-import type { Pattern } from '../../types/records/rota';
+import type { Pattern, Shift } from '../../types/records/rota';
 import type { Rota } from '../../types/rota';
-import { addDays, earlierOf, laterOf } from '../days';
-import { freshId } from '../records/changes';
-import { liveOnShelf } from '../records/tables';
-import { dutyOf, isWork } from './duty';
+import { addDays, earlierOf, laterOf, monthOf } from '../days';
+import { drop, freshId, put } from '../records/changes';
+import { liveOnPage, liveOnShelf } from '../records/tables';
+import { dutyOf, isIdenticalDuty, isWork } from './duty';
 import { dutiesInUse, type PatternForm } from './patternForm';
+import { patternShifts } from './rota';
 import {
   endParts,
   partsOfSeries,
-  putPart,
   runsOnOrAfter,
   sequelOf,
   startingOn,
@@ -59,6 +59,18 @@ export function patternsRunningFrom(rota: Rota, day: Day): Pattern[] {
   );
 }
 
+/** A new pattern takes these over, so that they follow its later edits. */
+function shiftsRepeatedBy(rota: Rota, part: Draft<Pattern>): Shift[] {
+  return Object.entries(rota.shifts ?? {})
+    .filter(([month]) => month >= monthOf(part.startDate))
+    .flatMap(([, page]) => liveOnPage(page))
+    .filter(shift =>
+      patternShifts(part, { from: shift.date, to: shift.date }).some(given =>
+        isIdenticalDuty(given, shift),
+      ),
+    );
+}
+
 /** With `replacing`, the rota's other patterns end on the day before this one starts. */
 export function addPattern(
   rota: Rota,
@@ -68,7 +80,11 @@ export function addPattern(
   const { startDate } = form;
   const others = replacing ? patternsRunningFrom(rota, startDate) : [];
   const part = partOf(form, { id: freshId(), personId: rota.personId });
-  return [...endParts(others, startDate), ...putPart(rota, part)];
+  return [
+    ...endParts(others, startDate),
+    put('patterns', part),
+    ...shiftsRepeatedBy(rota, part).map(shift => drop('shifts', shift)),
+  ];
 }
 
 /** Whether anything but the end date differs, so that past days could change. */
@@ -89,7 +105,7 @@ function moveEnd(rota: Rota, parts: Pattern[], endDate?: Day): Change[] {
   }
   return endDate === last.endDate
     ? []
-    : putPart(rota, partOf({ ...last, endDate }, last));
+    : [put('patterns', partOf({ ...last, endDate }, last))];
 }
 
 /** Gives a series the form's cycle, from a day on or throughout. */
@@ -110,14 +126,14 @@ export function editPattern(
   }
   const whole = partOf(form, first);
   if (!from) {
-    return [...endParts(rest), ...putPart(rota, whole)];
+    return [...endParts(rest), put('patterns', whole)];
   }
   const start = laterOf(from, form.startDate);
   const cut = form.endDate ? earlierOf(start, addDays(form.endDate, 1)) : start;
   return [
     ...endParts(parts, cut),
     ...(runsOnOrAfter(whole, start)
-      ? putPart(rota, sequelOf(whole, start))
+      ? [put('patterns', sequelOf(whole, start))]
       : []),
   ];
 }

@@ -3,11 +3,11 @@ import type { Change } from '../../types/records';
 import type { Draft } from '../../types/records/kind';
 import type { Duty, Pattern } from '../../types/records/rota';
 import type { Rota, RotaShift } from '../../types/rota';
-import { addDays, daysBetween, monthOf, wrap } from '../days';
+import { addDays, daysBetween, wrap } from '../days';
 import { drop, freshId, put } from '../records/changes';
-import { liveOnPage, liveOnShelf } from '../records/tables';
+import { liveOnShelf } from '../records/tables';
 import { dutyOf, isIdenticalDuty, isSameDuty } from './duty';
-import { seriesOf, standingShifts } from './rota';
+import { seriesOf } from './rota';
 
 // What the user calls one pattern is a series of records: each change to
 // "this and later days" ends one part and starts the next.
@@ -90,20 +90,4 @@ export function editPatternDuty(
         ? [...endParts([part], from), edited(sequelOf(part, from))]
         : [edited(part)],
     );
-}
-
-/** Stores a part, which takes over any single shifts that it would repeat. */
-export function putPart(rota: Rota, part: Part): Change[] {
-  const repeated = Object.entries(rota.shifts ?? {})
-    .filter(([month]) => month >= monthOf(part.startDate))
-    .flatMap(([, page]) => liveOnPage(page))
-    .filter(shift =>
-      standingShifts(rota, part, { from: shift.date, to: shift.date }).some(
-        given => isIdenticalDuty(given, shift),
-      ),
-    );
-  return [
-    put('patterns', part),
-    ...repeated.map(shift => drop('shifts', shift)),
-  ];
 }

@@ -1,3 +1,4 @@
+import FillInScreen from '../../screens/shifts/FillInScreen';
 import PatternEditorScreen from '../../screens/shifts/PatternEditorScreen';
 import ShiftEditorScreen from '../../screens/shifts/ShiftEditorScreen';
 import type { RootScreens } from '../../types/navigation';
@@ -5,4 +6,5 @@ import type { RootScreens } from '../../types/navigation';
 export const shiftScreens: RootScreens = {
   ShiftEditor: ShiftEditorScreen,
   PatternEditor: PatternEditorScreen,
+  FillIn: FillInScreen,
 };
