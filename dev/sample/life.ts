@@ -4,7 +4,12 @@ import type { Day } from '../../src/types/days';
 import type { Change } from '../../src/types/records';
 import { ONLY } from '../../src/types/records/kind';
 import { seededChance } from './chance';
-import { fourWeeklyPay } from './money';
+import {
+  ACCOUNTS,
+  billWithHistory,
+  fourWeeklyPay,
+  type SampleBill,
+} from './money';
 import {
   fireWatch,
   irregularShifts,
@@ -13,6 +18,24 @@ import {
   person,
   SHOP_WORK,
 } from './rotas';
+
+const BILLS: SampleBill[] = [
+  { name: 'Rent', amountMinor: 795_00, dueIn: -9 },
+  { name: 'Union fees', amountMinor: 16_82, dueIn: -6 },
+  { name: 'Water', amountMinor: 38_60, dueIn: -2 },
+  { name: 'Electricity', amountMinor: 84_30, dueIn: 1 },
+  { name: 'Council tax', amountMinor: 139_00, dueIn: 4 },
+  { name: 'Phone', amountMinor: 18_50, dueIn: 6, accountId: 'card' },
+  { name: 'Broadband', amountMinor: 29_99, dueIn: 9 },
+  { name: 'Gym', amountMinor: 26_00, dueIn: 11, accountId: 'card' },
+  {
+    name: 'Car insurance',
+    amountMinor: 548_20,
+    dueIn: 75,
+    frequency: 'yearly',
+    accountId: 'card',
+  },
+];
 
 /** A nurse, with a partner on a repeating watch and a sister whose rota runs out soon. */
 export function sampleLife(today: Day): Change[] {
@@ -24,6 +47,8 @@ export function sampleLife(today: Day): Change[] {
   return [
     put('setup', { id: ONLY }),
     fourWeeklyPay(today),
+    ...ACCOUNTS,
+    ...BILLS.flatMap(bill => billWithHistory(bill, 1, today)),
     ...irregularShifts(null, NURSING, rostered, chance),
     person('partner', 'Partner', 0),
     fireWatch('partner', from),
