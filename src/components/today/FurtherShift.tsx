@@ -37,7 +37,7 @@ function FurtherShift({ entry, today, clock, onOpen, onHeader }: Props) {
           variant="detail"
           tone="onHeader"
           style={styles.duty}
-        >{`${shift.dutyName} · ${hours}`}</Text>
+        >{`${dutyTitle(shift)} · ${hours}`}</Text>
       </View>
       <ChevronRight size={SIZE.iconSmall} color={palette.onHeader} />
     </Touchable>

@@ -3,6 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZE, SPACE } from '../../constants/layout';
+import { isWork } from '../../domain/shifts/duty';
 import { dutyHours, dutyTitle } from '../../domain/shifts/dutyWords';
 import type { ShiftInView } from '../../domain/today/outlook';
 import {
@@ -32,6 +33,8 @@ function LeadingShift({ entry, today, clock, onOpen }: OutlookProps) {
   const { shift } = entry;
   const roomy = isTablet || (clock === 24 && !isNarrow);
   const stage = [stageInWords(entry, today), finishInWords(entry, today)];
+  // The stage says which day it ends, which keeps the large times short.
+  const bareHours = dutyHours({ ...shift, midnights: 0 }, clock);
   return (
     <Touchable
       aria-label={shiftAloud(entry, today, clock)}
@@ -40,14 +43,16 @@ function LeadingShift({ entry, today, clock, onOpen }: OutlookProps) {
     >
       <ShiftTile type={shift.type} size={isNarrow ? SIZE.touch : 56} />
       <View style={styles.words}>
-        <Text variant="detailStrong" color={palette.tabOn}>
-          {stage.filter(Boolean).join(' · ')}
-        </Text>
+        {entry.stage !== 'allDay' && (
+          <Text variant="detailStrong" color={palette.tabOn}>
+            {stage.filter(Boolean).join(' · ')}
+          </Text>
+        )}
         <Text tone="onHeaderQuiet" numberOfLines={2}>
           {dutyTitle(shift)}
         </Text>
         <Text variant={roomy ? 'figure' : 'title'} tone="onHeader">
-          {dutyHours({ ...shift, midnights: 0 }, clock)}
+          {isWork(shift) ? bareHours : 'Day off'}
         </Text>
         {!!shift.location && (
           <View style={styles.where}>
