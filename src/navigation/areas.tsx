@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import CalendarScreen from '../screens/calendar/CalendarScreen';
+import AccountDetailScreen from '../screens/money/AccountDetailScreen';
 import MoneyScreen from '../screens/money/MoneyScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import TodayScreen from '../screens/today/TodayScreen';
@@ -29,6 +30,7 @@ export function MoneyArea() {
   return (
     <Stack.Navigator screenOptions={OWN_HEADER}>
       <Stack.Screen name="Money" component={MoneyScreen} />
+      <Stack.Screen name="AccountDetail" component={AccountDetailScreen} />
     </Stack.Navigator>
   );
 }

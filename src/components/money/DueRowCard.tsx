@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { memo } from 'react';
 import { TONES } from '../../constants/colors';
+import { withOverdue } from '../../domain/bills/billWords';
 import { shortDay } from '../../domain/dayWords';
 import { totalInWords } from '../../domain/money/amounts';
 import { useAppSelector } from '../../hooks/store';
@@ -34,13 +35,11 @@ function DueRowCard() {
         detail: 'See what is due before it',
         onPress: () => navigation.navigate('PaySchedule'),
       };
-  const late =
-    overdue.length > 0 ? ` · + ${totalInWords(overdue, currency)} overdue` : '';
   return (
     <Card divided>
       <ListRow
         {...row}
-        detail={row.detail + late}
+        detail={withOverdue(row.detail, overdue, currency)}
         leading={<IconTile icon={Wallet} tone={TONES.amber} />}
       />
     </Card>

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { memo } from 'react';
 import { TONES } from '../../constants/colors';
-import { totalInWords } from '../../domain/money/amounts';
+import { overdueInWords } from '../../domain/bills/billWords';
 import type { Due } from '../../types/money';
 import Pill from '../common/Pill';
 
@@ -15,7 +15,7 @@ function OverduePill({ overdue, currency }: Props) {
     <Pill
       icon={CircleAlert}
       tone={TONES.overdue}
-      label={`+ ${totalInWords(overdue, currency)} overdue`}
+      label={overdueInWords(overdue, currency)}
     />
   );
 }

@@ -3,6 +3,7 @@ import type { Due, LaterBill, Standing } from '../../types/money';
 import type { Account, BillFrequency } from '../../types/records/money';
 import { daysBetween } from '../days';
 import { distanceInWords, shortDay } from '../dayWords';
+import { totalInWords } from '../money/amounts';
 import { counted } from '../words';
 import { DAYS_WITHOUT_PAYDAY, stateOf } from './standing';
 
@@ -55,13 +56,29 @@ export function laterInWords({ bill, next }: LaterBill, today: Day): string {
     : 'Nothing more to pay';
 }
 
-/** "2 bills · 1 more overdue" */
-export function countInWords({ due, overdue }: Standing): string {
-  if (due.length === 0) {
-    return overdue.length > 0
-      ? `${counted(overdue.length, 'bill')} overdue`
-      : 'Nothing due';
-  }
-  const more = overdue.length > 0 ? ` · ${overdue.length} more overdue` : '';
-  return counted(due.length, 'bill') + more;
+/** "2 bills + £42.00 overdue" */
+export function countInWords(
+  { due, overdue }: Standing,
+  currency: string,
+): string {
+  const count =
+    due.length === 0 ? 'Nothing coming up' : counted(due.length, 'bill');
+  return withOverdue(count, overdue, currency);
+}
+
+export function overdueInWords(
+  overdue: readonly Due[],
+  currency: string,
+): string {
+  return `+\u00a0${totalInWords(overdue, currency)}\u00a0overdue`;
+}
+
+export function withOverdue(
+  words: string,
+  overdue: readonly Due[],
+  currency: string,
+): string {
+  return overdue.length === 0
+    ? words
+    : `${words} ${overdueInWords(overdue, currency)}`;
 }

@@ -93,14 +93,9 @@ export function standingOf(
   };
 }
 
-export function hasEntries({
-  overdue,
-  due,
-  onPayday,
-  paid,
-  later,
-}: Standing): boolean {
-  return [overdue, due, onPayday, paid, later].some(part => part.length > 0);
+/** Every bill that is not deleted stands in one of these lists. */
+export function hasBills({ overdue, due, onPayday, later }: Standing): boolean {
+  return [overdue, due, onPayday, later].some(part => part.length > 0);
 }
 
 /** Unassigned comes last, and takes every bill whose account is not among `accounts`. */

@@ -1,3 +1,4 @@
+import BillEditorScreen from '../../screens/money/BillEditorScreen';
 import type { RootScreens } from '../../types/navigation';
 
-export const moneyScreens: RootScreens = {};
+export const moneyScreens: RootScreens = { BillEditor: BillEditorScreen };

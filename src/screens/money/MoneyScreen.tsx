@@ -1,8 +1,94 @@
-import { memo } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { memo, useState } from 'react';
+import Button from '../../components/common/Button';
+import EmptyState from '../../components/common/EmptyState';
 import Header from '../../components/common/Header';
+import IconButton from '../../components/common/IconButton';
+import Screen from '../../components/common/Screen';
+import Section from '../../components/common/Section';
+import AccountCard from '../../components/money/AccountCard';
+import AccountSheet from '../../components/money/AccountSheet';
+import BillLists from '../../components/money/BillLists';
+import HeaderTotal from '../../components/money/HeaderTotal';
+import { hasBills } from '../../domain/bills/standing';
+import { useAppSelector } from '../../hooks/store';
+import {
+  selectAccountStandings,
+  selectStanding,
+} from '../../store/selectors/money';
+import { selectNextPayday } from '../../store/selectors/pay';
+import { selectCurrency } from '../../store/selectors/surroundings';
+import type { TabbedProps } from '../../types/navigation';
 
-function MoneyScreen() {
-  return <Header title="Money" />;
+function MoneyScreen({ navigation }: TabbedProps<'Money'>) {
+  const [addingAccount, setAddingAccount] = useState(false);
+  const standing = useAppSelector(selectStanding);
+  const currency = useAppSelector(selectCurrency);
+  const hasPayday = !!useAppSelector(selectNextPayday);
+  const cards = useAppSelector(selectAccountStandings).filter(
+    card => card.account || hasBills(card),
+  );
+
+  const newBill = {
+    icon: Plus,
+    label: 'Add bill',
+    onPress: () => navigation.navigate('BillEditor'),
+  };
+  const newAccount = {
+    icon: Plus,
+    label: 'Add account',
+    onPress: () => setAddingAccount(true),
+  };
+
+  return (
+    <Screen
+      header={
+        <Header
+          title="Money"
+          actions={<IconButton variant="header" {...newBill} />}
+        >
+          <HeaderTotal standing={standing} />
+        </Header>
+      }
+    >
+      {cards.length > 0 && (
+        <Section
+          title="Accounts"
+          trailing={<Button compact variant="ghost" {...newAccount} />}
+        >
+          {cards.map(card => {
+            const accountId = card.account?.id ?? null;
+            return (
+              <AccountCard
+                key={String(accountId)}
+                standing={card}
+                currency={currency}
+                hasPayday={hasPayday}
+                onPress={() =>
+                  navigation.navigate('AccountDetail', { accountId })
+                }
+              />
+            );
+          })}
+        </Section>
+      )}
+      {!hasBills(standing) && (
+        <EmptyState
+          icon={Wallet}
+          title="No bills yet"
+          message="Add your bills to see what each account has to cover before payday."
+        >
+          <Button {...newBill} label="Add your first bill" />
+          {cards.length === 0 && <Button variant="outline" {...newAccount} />}
+        </EmptyState>
+      )}
+      <BillLists standing={standing} />
+      {addingAccount && (
+        <AccountSheet onClose={() => setAddingAccount(false)} />
+      )}
+    </Screen>
+  );
 }
 
 export default memo(MoneyScreen);

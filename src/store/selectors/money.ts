@@ -63,6 +63,15 @@ export const selectAccountStandings = createSelector(
   byAccount,
 );
 
+/** Unassigned stands in for an account that has gone, as it holds its bills. */
+export const selectAccountStanding = (
+  state: RootState,
+  accountId: string | null,
+) =>
+  selectAccountStandings(state).find(
+    ({ account }) => !account || account.id === accountId,
+  )!;
+
 const selectMonthDues = createSelector(
   selectLedgers,
   (_: RootState, month: Month) => month,

@@ -51,7 +51,6 @@ export const billSchema = v.object({
   logoKey: idField,
   /** Oldest first. Each has a `lastDue`. */
   earlierTerms: v.optional(v.array(termsSchema)),
-  addedOn: v.optional(dayField),
   /** Deleted by the user, who chose to keep what was paid. */
   historyOnly: v.optional(v.boolean()),
 });

@@ -1,0 +1,55 @@
+import { memo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Button from '../common/Button';
+import Card from '../common/Card';
+import Section from '../common/Section';
+import Text from '../common/Text';
+
+const FIRST_ROWS = 8;
+const MORE_ROWS = 30;
+
+interface Props<Item> {
+  title: string;
+  total?: string;
+  items: readonly Item[];
+  rowFor(item: Item): ReactNode;
+}
+
+/** A titled card that draws a long list a few rows at a time, and an empty one not at all. */
+function ShortList<Item>({ title, total, items, rowFor }: Props<Item>) {
+  const [shown, setShown] = useState(FIRST_ROWS);
+  if (items.length === 0) {
+    return null;
+  }
+  const more = Math.min(items.length - shown, MORE_ROWS);
+  return (
+    <Section
+      title={title}
+      trailing={
+        !!total && (
+          <Text variant="detailStrong" tone="quiet" style={styles.sum}>
+            {total}
+          </Text>
+        )
+      }
+    >
+      <Card divided>
+        {items.slice(0, shown).map(rowFor)}
+        {more > 0 && (
+          <Button
+            compact
+            variant="ghost"
+            label={`Show ${more} more`}
+            onPress={() => setShown(shown + more)}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+export default memo(ShortList) as typeof ShortList;
+
+const styles = StyleSheet.create({
+  sum: { maxWidth: '60%', textAlign: 'right' },
+});

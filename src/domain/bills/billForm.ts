@@ -1,0 +1,94 @@
+import * as v from 'valibot';
+import { dayField } from '../../types/records/fields';
+import type { Draft } from '../../types/records/kind';
+import {
+  accountSchema,
+  billSchema,
+  type Account,
+  type Bill,
+} from '../../types/records/money';
+import { figureOf } from '../money/amounts';
+import { parseAmount } from '../money/parseAmount';
+import { UNASSIGNED } from './billWords';
+import { suggestedLogo } from './logos';
+
+const answersSchema = v.object({
+  ...v.pick(billSchema, [
+    'name',
+    'currency',
+    'frequency',
+    'firstDue',
+    'accountId',
+  ]).entries,
+  amount: v.string(),
+  lastDue: v.optional(dayField),
+  /** Absent while the logo follows the name. */
+  logoKey: v.optional(v.string()),
+});
+
+export const billFormSchema = v.pipe(
+  answersSchema,
+  v.forward(
+    v.partialCheck(
+      [['amount'], ['currency']],
+      ({ amount, currency }) => parseAmount(amount, currency).ok,
+      ({ input }) => {
+        const read = parseAmount(input.amount, input.currency);
+        return read.ok ? '' : read.reason;
+      },
+    ),
+    ['amount'],
+  ),
+  v.forward(
+    v.partialCheck(
+      [['frequency'], ['firstDue'], ['lastDue']],
+      ({ frequency, firstDue, lastDue = firstDue }) =>
+        frequency === 'once' || lastDue >= firstDue,
+      'The last due date is before the first',
+    ),
+    ['lastDue'],
+  ),
+  v.rawTransform(({ dataset, NEVER }) => {
+    const { amount, ...answers } = dataset.value;
+    const read = parseAmount(amount, answers.currency);
+    return {
+      ...answers,
+      amountMinor: read.ok ? read.value : NEVER,
+      lastDue: answers.frequency === 'once' ? undefined : answers.lastDue,
+      logoKey: answers.logoKey ?? suggestedLogo(answers.name),
+    };
+  }),
+);
+
+export type BillAnswers = v.InferInput<typeof billFormSchema>;
+export type BillEntry = v.InferOutput<typeof billFormSchema>;
+
+export function answersFor(bill: Draft<Bill>): BillAnswers {
+  const { name, currency, frequency, firstDue, lastDue, accountId } = bill;
+  const logoKey =
+    bill.logoKey === suggestedLogo(name) ? undefined : bill.logoKey;
+  return {
+    name,
+    amount: figureOf(bill),
+    currency,
+    frequency,
+    firstDue,
+    lastDue,
+    accountId,
+    logoKey,
+  };
+}
+
+export const accountFormSchema = v.pick(accountSchema, ['name', 'kind']);
+
+export type AccountEntry = v.InferOutput<typeof accountFormSchema>;
+
+/** Two cards with one name could not be told apart. */
+export function isAccountNameTaken(
+  name: string,
+  accounts: readonly Account[],
+): boolean {
+  return [UNASSIGNED, ...accounts.map(account => account.name)].some(
+    taken => taken.toLowerCase() === name.toLowerCase(),
+  );
+}

@@ -1,0 +1,25 @@
+import * as v from 'valibot';
+import type { Day } from '../../types/days';
+import type { Ledger } from '../../types/money';
+import { shortDay } from '../dayWords';
+import { moneyInWords } from '../money/amounts';
+import { billFormSchema, type BillAnswers } from './billForm';
+import { billAfter, keepsPast } from './edits';
+import { ledgerOf, nextUnpaid } from './ledger';
+
+/** What saving would make the next payment, where the fields alone do not show it. */
+export function editPreview(ledger: Ledger, answers: BillAnswers, today: Day) {
+  const parsed = v.safeParse(billFormSchema, answers);
+  if (!parsed.success || !keepsPast(ledger, parsed.output, today)) {
+    return undefined;
+  }
+  const bill = billAfter(ledger, parsed.output, today);
+  const next = nextUnpaid(ledgerOf(bill, ledger.shelf), today);
+  return {
+    title: next
+      ? `Next: ${moneyInWords(next)} on ${shortDay(next.date, today)}`
+      : 'No more due dates',
+    message:
+      'Changes apply from today. Earlier and paid ones stay as they are.',
+  };
+}

@@ -1,0 +1,63 @@
+import Plus from 'lucide-react-native/icons/plus';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { memo } from 'react';
+import Button from '../../components/common/Button';
+import EmptyState from '../../components/common/EmptyState';
+import Header from '../../components/common/Header';
+import IconButton from '../../components/common/IconButton';
+import Screen from '../../components/common/Screen';
+import BillLists from '../../components/money/BillLists';
+import HeaderTotal from '../../components/money/HeaderTotal';
+import { ACCOUNT_KIND_NAMES, UNASSIGNED } from '../../domain/bills/billWords';
+import { hasBills } from '../../domain/bills/standing';
+import { useAppSelector } from '../../hooks/store';
+import { selectAccountStanding } from '../../store/selectors/money';
+import type { TabbedProps } from '../../types/navigation';
+
+function AccountDetailScreen({
+  navigation,
+  route,
+}: TabbedProps<'AccountDetail'>) {
+  const standing = useAppSelector(state =>
+    selectAccountStanding(state, route.params.accountId),
+  );
+  const { account } = standing;
+  const openEditor = () =>
+    navigation.navigate('BillEditor', { accountId: account?.id });
+  return (
+    <Screen
+      header={
+        <Header
+          title={account?.name ?? UNASSIGNED}
+          eyebrow={
+            account ? ACCOUNT_KIND_NAMES[account.kind] : 'Bills with no account'
+          }
+          onBack={() => navigation.popTo('Money')}
+          actions={
+            <IconButton
+              variant="header"
+              icon={Plus}
+              label="Add bill"
+              onPress={openEditor}
+            />
+          }
+        >
+          <HeaderTotal standing={standing} />
+        </Header>
+      }
+    >
+      {!hasBills(standing) && (
+        <EmptyState
+          icon={ReceiptText}
+          title="No bills here"
+          message="Add a bill, or open one and change its payment account."
+        >
+          <Button icon={Plus} label="Add a bill here" onPress={openEditor} />
+        </EmptyState>
+      )}
+      <BillLists standing={standing} />
+    </Screen>
+  );
+}
+
+export default memo(AccountDetailScreen);

@@ -1,0 +1,129 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Trash from 'lucide-react-native/icons/trash';
+import { memo, useState } from 'react';
+import Banner from '../../components/common/Banner';
+import ChoiceSheet from '../../components/common/ChoiceSheet';
+import FormScreen from '../../components/common/FormScreen';
+import IconButton from '../../components/common/IconButton';
+import BillFields from '../../components/money/BillFields';
+import PastDatesQuestion from '../../components/money/PastDatesQuestion';
+import {
+  answersFor,
+  billFormSchema,
+  type BillAnswers,
+  type BillEntry,
+} from '../../domain/bills/billForm';
+import { editPreview } from '../../domain/bills/editPreview';
+import { hasPayments, newPastDates } from '../../domain/bills/edits';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useForm } from '../../hooks/useForm';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { selectLedger } from '../../store/selectors/money';
+import {
+  selectCurrency,
+  selectToday,
+} from '../../store/selectors/surroundings';
+import { removeBill, saveBill } from '../../store/thunks/money';
+import type { Day } from '../../types/days';
+import type { RootProps } from '../../types/navigation';
+
+function BillEditorScreen({ route }: RootProps<'BillEditor'>) {
+  const { billId, date, accountId } = route.params ?? {};
+  const dispatch = useAppDispatch();
+  const today = useAppSelector(selectToday);
+  const currency = useAppSelector(selectCurrency);
+  const ledger = useAppSelector(state => selectLedger(state, billId));
+  const form = useForm(billFormSchema, (): BillAnswers =>
+    ledger
+      ? answersFor(ledger.bill)
+      : {
+          name: '',
+          amount: '',
+          currency,
+          frequency: 'monthly',
+          firstDue: date ?? today,
+          accountId: accountId ?? null,
+        },
+  );
+  const guard = useLeaveGuard(form.dirty);
+  const [pastDates, setPastDates] = useState<Day[]>();
+  const [askingToKeep, setAskingToKeep] = useState(false);
+  const preview = ledger && editPreview(ledger, form.values, today);
+
+  function finish(entry: BillEntry, paidBefore?: Day) {
+    dispatch(saveBill(billId, entry, paidBefore));
+    guard.leave();
+  }
+
+  const save = form.submit(entry => {
+    const dates = newPastDates(ledger, entry, today);
+    if (dates.length === 0) {
+      return finish(entry);
+    }
+    setPastDates(dates);
+    return false;
+  });
+
+  function remove(keepHistory: boolean) {
+    if (ledger) {
+      dispatch(removeBill(ledger, keepHistory));
+      guard.leave();
+    }
+  }
+
+  return (
+    <FormScreen
+      title={billId ? 'Edit bill' : 'New bill'}
+      guard={guard}
+      saveLabel="Save bill"
+      onSave={save}
+      actions={
+        ledger && (
+          <IconButton
+            variant="header"
+            icon={Trash}
+            label="Delete bill"
+            onPress={() =>
+              hasPayments(ledger) ? setAskingToKeep(true) : remove(false)
+            }
+          />
+        )
+      }
+    >
+      <BillFields form={form} homeCurrency={currency} />
+      {preview && <Banner {...preview} />}
+      {pastDates && (
+        <PastDatesQuestion
+          dates={pastDates}
+          today={today}
+          onAnswer={paidBefore =>
+            form.submit(entry => finish(entry, paidBefore))()
+          }
+          onClose={() => setPastDates(undefined)}
+        />
+      )}
+      <ChoiceSheet
+        visible={askingToKeep}
+        title="Keep its paid history?"
+        message="Either way, nothing more will be due."
+        onClose={() => setAskingToKeep(false)}
+        choices={[
+          {
+            label: 'Delete and keep history',
+            detail: 'What you paid stays on the calendar',
+            icon: Archive,
+            onPress: () => remove(true),
+          },
+          {
+            label: 'Delete with its history',
+            icon: Trash,
+            danger: true,
+            onPress: () => remove(false),
+          },
+        ]}
+      />
+    </FormScreen>
+  );
+}
+
+export default memo(BillEditorScreen);
