@@ -5,6 +5,7 @@ const LIGHT_INK = 'rgb(241, 245, 249)';
 const CHOICES = [
   ['Week starts on', 'Sunday'],
   ['Clock', '12-hour'],
+  ['Currency', 'EUR'],
   ['Appearance', 'Dark'],
 ];
 

@@ -30,6 +30,20 @@ test('acceptance 1: a shift added during setup is on Today for tomorrow', async 
   await expect(button(page, /^People/)).toContainText('See someone’s rota');
 });
 
+test('setup can start with a bill', async ({ page }) => {
+  await openApp(page, { freshInstall: true });
+  await page.getByRole('radio', { name: 'Weekly' }).click();
+  await button(page, 'Save payday').click();
+  await button(page, 'Add bill').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Energy');
+  await page.getByRole('textbox', { name: 'Amount' }).fill('131.75');
+  await page.getByLabel('First due date').fill('2027-03-11');
+  await button(page, 'Save bill').click();
+  await expect(page.getByText('£131.75 · Monthly')).toBeVisible();
+  await button(page, 'Finish setup').click();
+  await expect(button(page, 'Mark Energy paid')).toBeVisible();
+});
+
 test('setup asks for a missing payday, and keeps the one it is given', async ({
   page,
 }) => {

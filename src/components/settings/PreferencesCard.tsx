@@ -1,8 +1,10 @@
+import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Clock from 'lucide-react-native/icons/clock';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { memo } from 'react';
 import { TONES } from '../../constants/colors';
+import { currencyOptions } from '../../domain/money/currencies';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { selectPreferences } from '../../store/selectors/surroundings';
 import {
@@ -54,6 +56,17 @@ function PreferencesCard() {
         options={CLOCK_OPTIONS}
         deviceValue={device.clock}
         {...setting('clock')}
+      />
+      <PreferenceRow
+        title="Currency for new bills"
+        icon={Banknote}
+        tone={TONES.green}
+        options={currencyOptions(
+          device.currency,
+          chosen?.currency ?? device.currency,
+        )}
+        deviceValue={device.currency}
+        {...setting('currency')}
       />
       <PreferenceRow
         title="Appearance"

@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { memo } from 'react';
 import { TONES } from '../../constants/colors';
+import { repeatInWords } from '../../domain/bills/billWords';
+import { moneyInWords } from '../../domain/money/amounts';
 import { dutyHours, dutyTitle } from '../../domain/shifts/dutyWords';
 import { useAppSelector } from '../../hooks/store';
 import { useTheme } from '../../hooks/useTheme';
+import { selectBills } from '../../store/selectors/money';
 import { selectClock } from '../../store/selectors/surroundings';
 import { selectEnteredDuties } from '../../store/selectors/today';
 import Button from '../common/Button';
@@ -14,6 +18,7 @@ import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
 import Section from '../common/Section';
 import ShiftTile from '../common/ShiftTile';
+import BillLogo from '../money/BillLogo';
 import SetupFrame, { type SetupPlace } from './SetupFrame';
 
 interface Props {
@@ -25,7 +30,8 @@ function FirstEntryStep({ place }: Props) {
   const palette = useTheme();
   const clock = useAppSelector(selectClock);
   const duties = useAppSelector(selectEnteredDuties);
-  const started = duties.length > 0;
+  const bills = useAppSelector(selectBills);
+  const started = duties.length + bills.length > 0;
   const onward = place.position === place.length ? 'Finish setup' : 'Continue';
   const tick = <CircleCheck color={palette.success} />;
   return (
@@ -53,6 +59,15 @@ function FirstEntryStep({ place }: Props) {
                 trailing={tick}
               />
             ))}
+            {bills.map(bill => (
+              <ListRow
+                key={bill.id}
+                title={bill.name}
+                detail={`${moneyInWords(bill)} · ${repeatInWords(bill)}`}
+                leading={<BillLogo bill={bill} />}
+                trailing={tick}
+              />
+            ))}
           </Card>
         </Section>
       )}
@@ -63,6 +78,13 @@ function FirstEntryStep({ place }: Props) {
           detail="One date, several, or a repeating pattern"
           leading={<IconTile icon={CalendarPlus} tone={TONES.cyan} />}
           onPress={() => navigation.navigate('ShiftEditor', { personId: null })}
+        />
+        <ListRow
+          title="Add bill"
+          label="Add bill"
+          detail="Rent, energy, a subscription or a one-off"
+          leading={<IconTile icon={ReceiptText} tone={TONES.amber} />}
+          onPress={() => navigation.navigate('BillEditor')}
         />
       </Card>
       {!started && (

@@ -41,7 +41,7 @@ function SettingsScreen({ navigation }: TabbedProps<'Settings'>) {
           />
         </Card>
       </Section>
-      <Section title="Display">
+      <Section title="Preferences">
         <PreferencesCard />
       </Section>
     </Screen>

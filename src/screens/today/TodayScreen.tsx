@@ -8,6 +8,7 @@ import EmptyState from '../../components/common/EmptyState';
 import Header from '../../components/common/Header';
 import Screen from '../../components/common/Screen';
 import Text from '../../components/common/Text';
+import DueCard from '../../components/money/DueCard';
 import NextFreeRow from '../../components/overlap/NextFreeRow';
 import FurtherShift from '../../components/today/FurtherShift';
 import LeadingShift from '../../components/today/LeadingShift';
@@ -15,6 +16,7 @@ import { longDay } from '../../domain/dayWords';
 import { useAppSelector } from '../../hooks/store';
 import { useLayout } from '../../hooks/useLayout';
 import { useShowInCalendar } from '../../hooks/useShowInCalendar';
+import { selectHasBills } from '../../store/selectors/money';
 import { selectNextFreeRows } from '../../store/selectors/overlap';
 import { selectClock, selectToday } from '../../store/selectors/surroundings';
 import { selectHasOwnShifts, selectOutlook } from '../../store/selectors/today';
@@ -28,29 +30,36 @@ function TodayScreen({ navigation }: TabbedProps<'Today'>) {
   const clock = useAppSelector(selectClock);
   const [leading, ...further] = useAppSelector(selectOutlook);
   const freeRows = useAppSelector(selectNextFreeRows);
-  const started = useAppSelector(selectHasOwnShifts);
+  const started = useAppSelector(
+    state => selectHasOwnShifts(state) || selectHasBills(state),
+  );
 
   const addShift = () => navigation.navigate('ShiftEditor', { personId: null });
+  const addBill = () => navigation.navigate('BillEditor');
   const onOpen = (date: Day) => show({ date, openDay: true, personId: null });
 
   // The header does not scroll, so it holds two shifts at most.
-  const inHeader = further.length === 1 && !isNarrow;
+  const inHeader = isNarrow ? 0 : 1;
   const shared = { today, clock, onOpen };
-  const furtherRows = further.map(entry => (
+  const furtherRows = further.map((entry, place) => (
     <FurtherShift
       key={entry.shift.id}
       entry={entry}
-      onHeader={inHeader}
+      onHeader={place < inHeader}
       {...shared}
     />
   ));
+  const rows = [
+    ...furtherRows.slice(inHeader),
+    ...freeRows.map(row => <NextFreeRow key={row.person.id} row={row} />),
+  ];
   const header = (
     <Header eyebrow={longDay(today)} title="Today">
       {leading && <LeadingShift entry={leading} {...shared} />}
       {!leading && started && (
         <Text tone="onHeaderQuiet">No shifts coming up</Text>
       )}
-      {inHeader && furtherRows}
+      {furtherRows.slice(0, inHeader)}
     </Header>
   );
 
@@ -63,26 +72,27 @@ function TodayScreen({ navigation }: TabbedProps<'Today'>) {
           message="Add your next shift or a bill, and see what is due before payday."
         >
           <Button label="Add shift" onPress={addShift} />
+          <Button variant="outline" label="Add bill" onPress={addBill} />
         </EmptyState>
       </Screen>
     );
   }
   return (
     <Screen header={header}>
-      {!inHeader && further.length > 0 && <Card divided>{furtherRows}</Card>}
-      {freeRows.length > 0 && (
-        <Card divided>
-          {freeRows.map(row => (
-            <NextFreeRow key={row.person.id} row={row} />
-          ))}
-        </Card>
-      )}
+      <DueCard />
+      {rows.length > 0 && <Card divided>{rows}</Card>}
       <Columns>
         <Button
           variant="outline"
           icon={Plus}
           label="Add shift"
           onPress={addShift}
+        />
+        <Button
+          variant="outline"
+          icon={Plus}
+          label="Add bill"
+          onPress={addBill}
         />
       </Columns>
     </Screen>
