@@ -1,14 +1,21 @@
-import type { Day } from './days';
+import type { Day, Month } from './days';
+import type { BillMarks } from './money';
 import type { Stint } from './overlap';
 import type { CalendarChoice } from './records/device';
 import type { Stamped } from './records/kind';
-import type { Person } from './records/rota';
+import type { Person, RotaId } from './records/rota';
 import type { RotaShift } from './rota';
 
 /** Whose rota the calendar shows, and how. */
 export type Showing = Omit<CalendarChoice, keyof Stamped>;
 
 export type CalendarView = Showing['view'];
+
+/** One month of one rota. */
+export interface MonthPage {
+  personId: RotaId;
+  month: Month;
+}
 
 /** One day of one rota. */
 export interface RotaDay {
@@ -22,10 +29,12 @@ export interface RotaDay {
 
 /** What the user's own calendar shows beside a date. */
 export interface DayMark {
-  /** "Payday, 1 bill due" */
+  /** "1 bill due, Payday" */
   words: string;
   /** The sign on a payday's coin. */
   coin?: string;
+  /** The state of its most pressing bill. */
+  bill?: keyof BillMarks;
 }
 
 export type DayMarks = ReadonlyMap<Day, DayMark>;

@@ -1,13 +1,13 @@
 import { memo } from 'react';
+import type { LayoutRectangle } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
+import { rotaName } from '../../domain/shifts/dutyWords';
 import { themedStyles } from '../../hooks/useTheme';
 import type { Person, RotaId } from '../../types/records/rota';
 import Avatar from '../common/Avatar';
+import { BUTTON_IS_ON } from '../common/Chip';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
-import { Platform, type LayoutRectangle } from 'react-native';
-
-const BUTTON_IS_ON = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
 interface Props {
   /** `null` is the user. */
@@ -34,7 +34,7 @@ function RotaChip({ person, shown, onPress, onPlaced }: Props) {
         numberOfLines={1}
         style={[styles.name, shown && styles.litName]}
       >
-        {person?.name ?? 'My rota'}
+        {person?.name ?? rotaName()}
       </Text>
     </Touchable>
   );

@@ -36,12 +36,11 @@ function RotaSwitch({ people, shownIds, onPress, onAddPerson }: Props) {
     if (!place || strip.width === 0) {
       return;
     }
-    const least = place.x + place.width + PEEK - strip.width;
-    const most = Math.max(place.x - PEEK, 0);
-    const x = Math.min(Math.max(strip.offset, least), most);
-    if (x !== strip.offset) {
-      strip.offset = x;
-      scroller.current?.scrollTo({ x });
+    const least = place.x + place.width - strip.width;
+    if (strip.offset < least || strip.offset > place.x) {
+      const x = strip.offset < least ? least + PEEK : place.x - PEEK;
+      strip.offset = Math.max(x, 0);
+      scroller.current?.scrollTo({ x: strip.offset });
     }
   }, [strip]);
 

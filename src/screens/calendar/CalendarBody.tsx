@@ -1,7 +1,4 @@
 import { memo, useCallback } from 'react';
-import RotaMonth from '../../components/calendar/RotaMonth';
-import RotaWeekDay from '../../components/calendar/RotaWeekDay';
-import Card from '../../components/common/Card';
 import OverlapDay from '../../components/overlap/OverlapDay';
 import OverlapKey from '../../components/overlap/OverlapKey';
 import OverlapMonth from '../../components/overlap/OverlapMonth';
@@ -13,59 +10,14 @@ import {
   selectFocusedDay,
   selectPeriod,
   selectShownComparison,
-  selectShownDays,
-  selectShownMarks,
   selectView,
 } from '../../store/selectors/calendar';
-import {
-  selectClock,
-  selectToday,
-  selectWeekStart,
-} from '../../store/selectors/surroundings';
 import { dayFocused, dayOpened } from '../../store/slices/calendar';
-import type { Day, DayRange } from '../../types/days';
+import type { Day } from '../../types/days';
 import DayActions from './DayActions';
 import DayDetail from './DayDetail';
-
-interface PeriodProps {
-  view: 'month' | 'week';
-  period: DayRange;
-  selected?: Day;
-  onPressDay(day: Day): void;
-}
-
-function OneRota({ view, period, selected, onPressDay }: PeriodProps) {
-  const days = useAppSelector(selectShownDays);
-  const marks = useAppSelector(selectShownMarks);
-  const today = useAppSelector(selectToday);
-  const weekStart = useAppSelector(selectWeekStart);
-  const clock = useAppSelector(selectClock);
-  return view === 'month' ? (
-    <RotaMonth
-      month={monthOf(period.from)}
-      weekStart={weekStart}
-      today={today}
-      days={days}
-      marks={marks}
-      selectedDay={selected}
-      onPressDay={onPressDay}
-    />
-  ) : (
-    <Card divided>
-      {days.map((rotaDay, place) => (
-        <RotaWeekDay
-          key={place}
-          rotaDay={rotaDay}
-          mark={marks.get(rotaDay.day)}
-          clock={clock}
-          isToday={rotaDay.day === today}
-          selected={rotaDay.day === selected}
-          onPress={onPressDay}
-        />
-      ))}
-    </Card>
-  );
-}
+import MonthPages from './MonthPages';
+import RotaWeek from './RotaWeek';
 
 function CalendarBody() {
   const dispatch = useAppDispatch();
@@ -81,40 +33,39 @@ function CalendarBody() {
     (day: Day) => dispatch(isTablet ? dayFocused(day) : dayOpened(day)),
     [dispatch, isTablet],
   );
-  if (view === 'day') {
-    return (
-      <>
-        {comparison && <OverlapDay comparison={comparison} day={period.from} />}
-        <DayDetail />
-        <DayActions />
-      </>
-    );
-  }
-  if (!comparison) {
-    return (
-      <OneRota
-        view={view}
-        period={period}
-        selected={selected}
-        onPressDay={onPressDay}
-      />
-    );
-  }
-  return view === 'week' ? (
-    <OverlapWeek
-      comparison={comparison}
-      week={period}
-      onPressDay={onPressDay}
-    />
-  ) : (
+  return (
     <>
-      <OverlapMonth
-        comparison={comparison}
-        month={monthOf(period.from)}
-        selected={selected}
-        onPressDay={onPressDay}
-      />
-      <OverlapKey />
+      <MonthPages selectedDay={selected} onPressDay={onPressDay} />
+      {view === 'month' && comparison && (
+        <>
+          <OverlapMonth
+            comparison={comparison}
+            month={monthOf(period.from)}
+            selected={selected}
+            onPressDay={onPressDay}
+          />
+          <OverlapKey />
+        </>
+      )}
+      {view === 'week' && comparison && (
+        <OverlapWeek
+          comparison={comparison}
+          week={period}
+          onPressDay={onPressDay}
+        />
+      )}
+      {view === 'week' && !comparison && (
+        <RotaWeek selectedDay={selected} onPressDay={onPressDay} />
+      )}
+      {view === 'day' && (
+        <>
+          {comparison && (
+            <OverlapDay comparison={comparison} day={period.from} />
+          )}
+          <DayDetail />
+          <DayActions />
+        </>
+      )}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { memo } from 'react';
 import Card from '../../components/common/Card';
 import IconTile from '../../components/common/IconTile';
 import ListRow from '../../components/common/ListRow';
+import DueRowCard from '../../components/money/DueRowCard';
 import NextFreeCard from '../../components/overlap/NextFreeCard';
 import KnownCard from '../../components/people/KnownCard';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
@@ -14,7 +15,6 @@ import {
 } from '../../store/selectors/calendar';
 import { showInCalendar } from '../../store/thunks/calendar';
 
-/** The one thing most worth knowing about what is on screen. */
 function CalendarFooter() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -33,16 +33,21 @@ function CalendarFooter() {
     return <KnownCard person={person} />;
   }
   return (
-    isEmpty && (
-      <Card divided>
-        <ListRow
-          leading={<IconTile icon={CalendarPlus} />}
-          title="Add your first shift"
-          detail="Enter one, or a pattern that repeats"
-          onPress={() => navigation.navigate('ShiftEditor', { personId: null })}
-        />
-      </Card>
-    )
+    <>
+      {isEmpty && (
+        <Card divided>
+          <ListRow
+            leading={<IconTile icon={CalendarPlus} />}
+            title="Add your first shift"
+            detail="Enter one, or a pattern that repeats"
+            onPress={() =>
+              navigation.navigate('ShiftEditor', { personId: null })
+            }
+          />
+        </Card>
+      )}
+      <DueRowCard />
+    </>
   );
 }
 

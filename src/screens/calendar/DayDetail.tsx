@@ -4,8 +4,9 @@ import DayEntryList from '../../components/calendar/DayEntryList';
 import Card from '../../components/common/Card';
 import Coin from '../../components/common/Coin';
 import ListRow from '../../components/common/ListRow';
+import DayBills from '../../components/money/DayBills';
 import OverlapNote from '../../components/overlap/OverlapNote';
-import { signOf } from '../../domain/calendar/marks';
+import { currencySymbol } from '../../domain/money/currencies';
 import { rotaName } from '../../domain/shifts/dutyWords';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import {
@@ -58,10 +59,11 @@ function DayDetail() {
       ) : (
         <DayEntryList title="Shifts" entries={entries} onPressShift={edit} />
       )}
+      <DayBills day={day} onLeave={() => dispatch(closeDay())} />
       {payday && (
         <Card divided>
           <ListRow
-            leading={<Coin symbol={signOf(currency)} size={28} />}
+            leading={<Coin symbol={currencySymbol(currency)} size={28} />}
             title={payday.reason ? `Payday, ${payday.reason}` : 'Payday'}
           />
         </Card>

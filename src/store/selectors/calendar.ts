@@ -1,16 +1,20 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { choiceAmong } from '../../domain/calendar/choice';
 import { dayEntries } from '../../domain/calendar/dayEntries';
-import { marksOf } from '../../domain/calendar/marks';
+import { dayMarks } from '../../domain/calendar/marks';
+import { pagesAround } from '../../domain/calendar/pages';
 import { periodAround } from '../../domain/calendar/periods';
 import { rotaDays } from '../../domain/calendar/rotaDays';
 import { totalsInWords } from '../../domain/calendar/totals';
-import { isWithin, monthOf, yearOf } from '../../domain/days';
+import { isWithin, monthOf, monthRange, yearOf } from '../../domain/days';
 import { filledInUntil } from '../../domain/people/known';
 import { liveById } from '../../domain/records/tables';
 import { listed } from '../../domain/words';
-import type { DayMarks } from '../../types/calendar';
+import type { DayMarks, MonthPage } from '../../types/calendar';
+import type { Day, Month } from '../../types/days';
+import type { RotaId } from '../../types/records/rota';
 import type { RootState } from '../state';
+import { selectMonthBillMarks } from './money';
 import { selectComparison } from './overlap';
 import { selectMonthPaydays } from './pay';
 import { selectPeople, selectPerson, selectRota } from './rotas';
@@ -58,7 +62,7 @@ export function selectShownComparison(state: RootState) {
 export const selectIsMyRotaEmpty = (state: RootState) =>
   !filledInUntil(selectRota(state, null), selectWeekStart(state));
 
-const rangeOf = weakMapMemoize((from: string, to: string) => ({ from, to }));
+const rangeOf = weakMapMemoize((from: Day, to: Day) => ({ from, to }));
 
 /** The same object for the same days, so that what was worked out for them is kept. */
 export const selectPeriod = createSelector(
@@ -74,11 +78,10 @@ export const selectPeriod = createSelector(
 export const selectShowsToday = (state: RootState) =>
   isWithin(selectToday(state), selectPeriod(state));
 
-export const selectShownDays = createSelector(
-  selectShownRota,
-  selectPeriod,
-  rotaDays,
-);
+const daysOf = weakMapMemoize(rotaDays);
+
+export const selectShownDays = (state: RootState) =>
+  daysOf(selectShownRota(state), selectPeriod(state));
 
 const selectTotals = createSelector(selectShownDays, totalsInWords);
 
@@ -94,27 +97,59 @@ export function selectCaption(state: RootState): string {
   return needsYear ? `${year} · ${words}` : words;
 }
 
+const pageOf = weakMapMemoize((personId: RotaId, month: Month): MonthPage => ({
+  personId,
+  month,
+}));
+
+/** The page on screen, then those to draw ahead. None in Overlap, or by week or day. */
+export const selectMonthPages = createSelector(
+  (state: RootState) =>
+    selectView(state) === 'month' && !selectIsOverlap(state)
+      ? monthOf(selectFocusedDay(state))
+      : undefined,
+  selectShownRotaId,
+  selectPeople,
+  (month, personId, people) => {
+    const ids = people.map(person => person.id);
+    const pages = month ? pagesAround({ personId, month }, ids) : [];
+    return pages.map(page => pageOf(page.personId, page.month));
+  },
+);
+
+const wholeMonth = weakMapMemoize((month: Month) => {
+  const { from, to } = monthRange(month);
+  return rangeOf(from, to);
+});
+
+export const selectPageDays = (state: RootState, page: MonthPage) =>
+  daysOf(selectRota(state, page.personId), wholeMonth(page.month));
+
 const NO_MARKS: DayMarks = new Map();
 
 const selectMonthMarks = createSelector(
   selectMonthPaydays,
+  selectMonthBillMarks,
   selectCurrency,
-  marksOf,
-);
-
-const joined = weakMapMemoize((first: DayMarks, second: DayMarks): DayMarks =>
-  first === second ? first : new Map([...first, ...second]),
+  dayMarks,
 );
 
 /** Money is the user's own, so another person's rota has no marks. */
+export const selectPageMarks = (state: RootState, page: MonthPage) =>
+  page.personId === null ? selectMonthMarks(state, page.month) : NO_MARKS;
+
+const joined = weakMapMemoize(
+  (first: DayMarks, second: DayMarks): DayMarks =>
+    new Map([...first, ...second]),
+);
+
+/** A week can lie in two months. */
 export function selectShownMarks(state: RootState): DayMarks {
-  if (selectShownRotaId(state) !== null) {
-    return NO_MARKS;
-  }
+  const personId = selectShownRotaId(state);
   const { from, to } = selectPeriod(state);
   return joined(
-    selectMonthMarks(state, monthOf(from)),
-    selectMonthMarks(state, monthOf(to)),
+    selectPageMarks(state, { personId, month: monthOf(from) }),
+    selectPageMarks(state, { personId, month: monthOf(to) }),
   );
 }
 

@@ -1,0 +1,39 @@
+import { memo } from 'react';
+import RotaWeekDay from '../../components/calendar/RotaWeekDay';
+import Card from '../../components/common/Card';
+import { useAppSelector } from '../../hooks/store';
+import {
+  selectShownDays,
+  selectShownMarks,
+} from '../../store/selectors/calendar';
+import { selectClock, selectToday } from '../../store/selectors/surroundings';
+import type { Day } from '../../types/days';
+
+interface Props {
+  selectedDay?: Day;
+  onPressDay(day: Day): void;
+}
+
+function RotaWeek({ selectedDay, onPressDay }: Props) {
+  const days = useAppSelector(selectShownDays);
+  const marks = useAppSelector(selectShownMarks);
+  const today = useAppSelector(selectToday);
+  const clock = useAppSelector(selectClock);
+  return (
+    <Card divided>
+      {days.map((rotaDay, place) => (
+        <RotaWeekDay
+          key={place}
+          rotaDay={rotaDay}
+          mark={marks.get(rotaDay.day)}
+          clock={clock}
+          isToday={rotaDay.day === today}
+          selected={rotaDay.day === selectedDay}
+          onPress={onPressDay}
+        />
+      ))}
+    </Card>
+  );
+}
+
+export default memo(RotaWeek);
