@@ -1,7 +1,7 @@
 import type { Day } from '../../types/days';
 import type { Span, Stint } from '../../types/overlap';
 import type { Rota } from '../../types/rota';
-import { addDays, DAY_MINUTES } from '../days';
+import { DAY_MINUTES } from '../days';
 import { clockSpan, isWork } from '../shifts/duty';
 import { shiftsOn } from '../shifts/rota';
 
@@ -9,10 +9,6 @@ import { shiftsOn } from '../shifts/rota';
 export type Lookback = readonly Day[];
 
 export const LOOKBACK_DAYS = 2;
-
-export function lookbackFrom(day: Day): Lookback {
-  return [addDays(day, -2), addDays(day, -1), day];
-}
 
 /** The work that falls on the lookback's last day, earliest first. */
 export function stintsOn(rota: Rota, lookback: Lookback): Stint[] {
@@ -26,13 +22,6 @@ export function stintsOn(rota: Rota, lookback: Lookback): Stint[] {
     });
   });
   return stints;
-}
-
-/** Earlier days' shifts that run into this one. */
-export function carriedInto(rota: Rota, day: Day) {
-  return stintsOn(rota, lookbackFrom(day))
-    .filter(stint => stint.daysIn > 0)
-    .map(stint => stint.shift);
 }
 
 /** Undefined where the sender hid their times. */
