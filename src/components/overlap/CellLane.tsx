@@ -44,8 +44,9 @@ function CellLane({ person, type, label, slot }: Props) {
 
 export default memo(CellLane);
 
-const CORNER = 6;
+const LANE_ROUNDING = 6;
 const TALLEST = 30;
+const PHONE_ROW = 66;
 
 const tileOf = rememberBy(
   ({ ink, fill }: Tone) =>
@@ -71,23 +72,23 @@ function slotAt(top: number, height: number, large: boolean) {
       width: edge,
       textAlign: 'center',
       color: ON_PERSON,
-      borderTopLeftRadius: CORNER,
-      borderBottomLeftRadius: CORNER,
+      borderTopLeftRadius: LANE_ROUNDING,
+      borderBottomLeftRadius: LANE_ROUNDING,
     },
     theirs: {
       ...line,
       left: edge,
       right: 0,
       paddingLeft: SPACE.xxs,
-      borderTopRightRadius: CORNER,
-      borderBottomRightRadius: CORNER,
+      borderTopRightRadius: LANE_ROUNDING,
+      borderBottomRightRadius: LANE_ROUNDING,
     },
     mine: {
       ...line,
       left: 0,
       right: 0,
       paddingLeft: SPACE.xs,
-      borderRadius: CORNER,
+      borderRadius: LANE_ROUNDING,
       borderLeftWidth: SPACE.xs,
       borderLeftColor: personColor(null),
     },
@@ -96,8 +97,14 @@ function slotAt(top: number, height: number, large: boolean) {
 
 export type LaneSlot = ReturnType<typeof slotAt>;
 
+/** A phone's rows are lower than a rota's, to leave the next free days in view. */
+export function overlapRowHeight({ large, rowHeight }: CellFormat): number {
+  return large ? rowHeight : PHONE_ROW;
+}
+
 /** The places of a cell's lanes, by how many it has. */
-export const laneSlots = rememberBy(({ rowHeight, large }: CellFormat) => {
+export const laneSlots = rememberBy((format: CellFormat) => {
+  const rowHeight = overlapRowHeight(format);
   const byCount: LaneSlot[][] = [];
   return (count: number) => {
     const step = Math.min(
@@ -105,7 +112,7 @@ export const laneSlots = rememberBy(({ rowHeight, large }: CellFormat) => {
       TALLEST,
     );
     return (byCount[count] ??= Array.from({ length: count }, (_, place) =>
-      slotAt(DATE_LINE + 1 + place * step, step - 1, large),
+      slotAt(DATE_LINE + 1 + place * step, step - 1, format.large),
     ));
   };
 });

@@ -9,7 +9,7 @@ import { spanOf } from '../../domain/overlap/stints';
 import { themedStyles } from '../../hooks/useTheme';
 import type { ClockStyle } from '../../types/conventions';
 import type { Lane, Stint } from '../../types/overlap';
-import Hatch from './Hatch';
+import { hatching } from '../calendar/cellStyles';
 import Text from '../common/Text';
 import TimeTrack, { TRACK, TRACK_TEXT_SCALE, type Bar } from './TimeTrack';
 
@@ -50,8 +50,7 @@ function LaneTrack({ lane, clock }: Props) {
     <View style={styles.lane}>
       {(bars.length > 0 || remarks.length === 0) && <TimeTrack bars={bars} />}
       {remarks.length > 0 && (
-        <View style={styles.remarks}>
-          {!lane.known && <Hatch />}
+        <View style={[styles.remarks, !lane.known && styles.hatched]}>
           <Text
             variant="label"
             tone="quiet"
@@ -69,6 +68,7 @@ export default memo(LaneTrack);
 
 const useStyles = themedStyles(palette => ({
   lane: { flexGrow: 1, flexShrink: 1, gap: SPACE.xxs },
+  hatched: hatching(palette),
   remarks: {
     ...TRACK,
     justifyContent: 'center',

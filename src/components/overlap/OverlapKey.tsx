@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { SIZE, SPACE } from '../../constants/layout';
 import { VERDICT_NAMES } from '../../domain/overlap/overlapWords';
 import { themedStyles } from '../../hooks/useTheme';
+import { hatching } from '../calendar/cellStyles';
 import Text from '../common/Text';
-import Hatch from './Hatch';
 import { useVerdictGrounds } from './verdictLooks';
 
 const MARKS = ['free', 'off', 'notShared'] as const;
@@ -17,9 +17,12 @@ function OverlapKey() {
     <View aria-hidden style={styles.key}>
       {MARKS.map(mark => (
         <View key={mark} style={styles.entry}>
-          <View style={[styles.swatch, grounds[mark]]}>
-            {mark === 'notShared' && <Hatch />}
-          </View>
+          <View
+            style={[
+              styles.swatch,
+              mark === 'notShared' ? styles.hatched : grounds[mark],
+            ]}
+          />
           <Text variant="label" tone="quiet">
             {VERDICT_NAMES[mark]}
           </Text>
@@ -39,6 +42,7 @@ const useStyles = themedStyles(palette => ({
     columnGap: SPACE.sm,
   },
   entry: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  hatched: hatching(palette),
   swatch: {
     width: SIZE.iconSmall,
     height: SIZE.iconSmall,

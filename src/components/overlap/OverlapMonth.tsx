@@ -18,7 +18,7 @@ import type { Duty } from '../../types/records/rota';
 import { CELL_TEXT_GROWTH, DATE_LINE } from '../calendar/cellStyles';
 import type { DayCell } from '../calendar/MonthCell';
 import MonthGrid from '../calendar/MonthGrid';
-import CellLane, { laneSlots } from './CellLane';
+import CellLane, { laneSlots, overlapRowHeight } from './CellLane';
 import CellVerdict from './CellVerdict';
 
 const LOOKS = {
@@ -109,7 +109,7 @@ function OverlapMonth({ comparison, month, selected, onPressDay }: Props) {
       month={month}
       weekStart={weekStart}
       today={today}
-      rowHeight={format.rowHeight}
+      rowHeight={overlapRowHeight(format)}
       selectedDay={selected}
       cellFor={(_, index) => cellOf(days[index]!)}
       onPressDay={onPressDay}
