@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { SHIFT_TONES } from '../../constants/colors';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
 import { SHIFT_LETTERS } from '../../constants/shiftLooks';
@@ -14,10 +13,9 @@ interface Props {
   /** How its accessible name begins. */
   name: string;
   duties: readonly PatternDuty[];
-  onPress?(): void;
+  onPress(): void;
 }
 
-/** One day of a pattern, in its cycle or in the preview. */
 function CycleDay({ caption, name, duties, onPress }: Props) {
   const styles = useStyles();
   const palette = useTheme();
@@ -25,11 +23,8 @@ function CycleDay({ caption, name, duties, onPress }: Props) {
   const { ink, fill } = shifts[0]
     ? SHIFT_TONES[shifts[0].type]
     : { ink: palette.quiet, fill: palette.card };
-  const Frame = onPress ? Touchable : View;
   return (
-    <Frame
-      accessible
-      role={onPress ? 'button' : 'img'}
+    <Touchable
       aria-label={`${name}, ${dayOfDutiesInWords(shifts)}`}
       onPress={onPress}
       style={[styles.day, { backgroundColor: fill }]}
@@ -40,7 +35,7 @@ function CycleDay({ caption, name, duties, onPress }: Props) {
       <Text variant="row" color={ink} numberOfLines={1}>
         {shifts.map(shift => SHIFT_LETTERS[shift.type]).join('') || '–'}
       </Text>
-    </Frame>
+    </Touchable>
   );
 }
 

@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { addDays, weekdayOf } from '../../domain/days';
 import { shortWeekdayName, weekdayName } from '../../domain/dayWords';
@@ -18,7 +18,9 @@ import Stepper from '../common/Stepper';
 import CycleDay from './CycleDay';
 import PaintHint from './PaintHint';
 import PatternDuties from './PatternDuties';
-import SevenAcross from './SevenAcross';
+
+/** The strip uses the first of these that leaves no short row. */
+const ROW_LENGTHS = [7, 8, 6, 5];
 
 interface Props {
   form: PatternForm;
@@ -42,6 +44,8 @@ function CycleFields({ form, error, suggestions, clock, onChange }: Props) {
   const brush =
     form.duties.find(({ key }) => key === brushKey) ?? form.duties[0];
   const fresh = lastTap?.result === form.duties ? lastTap : undefined;
+  const across = ROW_LENGTHS.find(days => form.cycleDays % days === 0) ?? 7;
+  const width = `${Math.floor(1000 / across) / 10}%` as const;
 
   function paint(step: number, duty: PatternDuty) {
     const held = dutiesOnStep(form, step);
@@ -96,11 +100,13 @@ function CycleFields({ form, error, suggestions, clock, onChange }: Props) {
             replaced={fresh?.replaced.map(duty => duty.templateShift) ?? []}
             onKeepBoth={() => fresh && keepBoth(fresh)}
           />
-          <SevenAcross>
-            {Array.from({ length: form.cycleDays }, (_, step) =>
-              drawStep(step, brush),
-            )}
-          </SevenAcross>
+          <View style={styles.rows}>
+            {Array.from({ length: form.cycleDays }, (_, step) => (
+              <View key={step} style={[styles.place, { width }]}>
+                {drawStep(step, brush)}
+              </View>
+            ))}
+          </View>
         </Card>
       )}
     </>
@@ -111,4 +117,6 @@ export default memo(CycleFields);
 
 const styles = StyleSheet.create({
   strip: { gap: 0, padding: SPACE.sm, paddingTop: 0 },
+  rows: { flexDirection: 'row', flexWrap: 'wrap' },
+  place: { padding: SPACE.xxs },
 });

@@ -1,23 +1,23 @@
+import Check from 'lucide-react-native/icons/check';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SIZE } from '../../constants/layout';
 import { SHIFT_LETTERS } from '../../constants/shiftLooks';
-import { dayOfMonth } from '../../domain/days';
-import { longDayWithYear } from '../../domain/dayWords';
-import { dutyTitle } from '../../domain/shifts/dutyWords';
+import { dayOfDutiesInWords } from '../../domain/shifts/dutyWords';
 import { shiftsOn } from '../../domain/shifts/rota';
 import { counted } from '../../domain/words';
-import { themedStyles } from '../../hooks/useTheme';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
 import type { Day, Month, Weekday } from '../../types/days';
 import type { Rota } from '../../types/rota';
+import { CELL_TEXT_GROWTH } from '../calendar/cellStyles';
+import type { DayCell } from '../calendar/MonthCell';
 import Button from '../common/Button';
 import Sheet from '../common/Sheet';
 import Text from '../common/Text';
-import Touchable from '../common/Touchable';
 import SmallMonth from './SmallMonth';
 
 /** Room for six weeks, so that the arrows stay put from month to month. */
-const TALLEST_MONTH = 364;
+const TALLEST_MONTH = 346;
 
 interface Props {
   rota: Rota;
@@ -40,38 +40,34 @@ function DatesSheet({
 }: Props) {
   const styles = useStyles();
 
-  function renderDay(day: Day) {
-    const chosen = dates.includes(day);
+  const palette = useTheme();
+
+  function cellFor(day: Day): DayCell {
+    const selected = dates.includes(day);
     const held = shiftsOn(rota, day);
-    const names = held.map(shift => dutyTitle(shift, ', '));
-    const toggled = chosen
-      ? dates.filter(date => date !== day)
-      : [...dates, day].sort();
-    return (
-      <Touchable
-        role="checkbox"
-        aria-checked={chosen}
-        aria-label={[longDayWithYear(day), ...names].join(', ')}
-        onPress={() => onChange(toggled)}
-        style={[
-          styles.day,
-          day === today && styles.today,
-          chosen && styles.chosen,
-        ]}
+    const content = selected ? (
+      <View style={styles.ticked}>
+        <Check size={SIZE.iconSmall} color={palette.onPrimary} />
+      </View>
+    ) : (
+      <Text
+        variant="cell"
+        tone="quiet"
+        centred
+        numberOfLines={1}
+        maxFontSizeMultiplier={CELL_TEXT_GROWTH}
       >
-        <Text variant="row" tone={chosen ? 'onPrimary' : 'text'}>
-          {dayOfMonth(day)}
-        </Text>
-        {held.length > 0 && (
-          <Text
-            variant="cell"
-            tone={chosen ? 'onPrimary' : 'quiet'}
-            numberOfLines={1}
-          >
-            {held.map(shift => SHIFT_LETTERS[shift.type]).join(' ')}
-          </Text>
-        )}
-      </Touchable>
+        {held.map(shift => SHIFT_LETTERS[shift.type]).join(' ')}
+      </Text>
+    );
+    return { selected, content, words: held[0] && dayOfDutiesInWords(held) };
+  }
+
+  function flip(day: Day) {
+    onChange(
+      dates.includes(day)
+        ? dates.filter(date => date !== day)
+        : [...dates, day].sort(),
     );
   }
 
@@ -90,7 +86,11 @@ function DatesSheet({
         <SmallMonth
           opensAt={opensAt}
           weekStart={weekStart}
-          renderDay={renderDay}
+          today={today}
+          rowHeight={SIZE.touch}
+          cellRole="checkbox"
+          cellFor={cellFor}
+          onPressDay={flip}
         />
       </View>
     </Sheet>
@@ -101,12 +101,12 @@ export default memo(DatesSheet);
 
 const useStyles = themedStyles(palette => ({
   steady: { minHeight: TALLEST_MONTH },
-  day: {
-    minHeight: SIZE.touch,
+  ticked: {
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.field,
+    borderBottomLeftRadius: RADIUS.cell,
+    borderBottomRightRadius: RADIUS.cell,
+    backgroundColor: palette.primary,
   },
-  today: { borderWidth: 1, borderColor: palette.accentText },
-  chosen: { backgroundColor: palette.primary },
 }));

@@ -1,35 +1,23 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useState, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../constants/layout';
-import {
-  addMonths,
-  eachDay,
-  monthRange,
-  weekdayOf,
-  weekRange,
-} from '../../domain/days';
-import { monthTitle, shortWeekdayName } from '../../domain/dayWords';
-import type { Day, Month, Weekday } from '../../types/days';
-import Card from '../common/Card';
+import { addMonths } from '../../domain/days';
+import { monthTitle } from '../../domain/dayWords';
+import type { Month } from '../../types/days';
+import MonthGrid from '../calendar/MonthGrid';
 import IconButton from '../common/IconButton';
 import Text from '../common/Text';
-import SevenAcross from './SevenAcross';
 
-interface Props {
+interface Props extends Omit<ComponentProps<typeof MonthGrid>, 'month'> {
   opensAt: Month;
-  weekStart: Weekday;
-  renderDay(day: Day): ReactNode;
 }
 
 /** A month with its own arrows, for use inside a form. */
-function SmallMonth({ opensAt, weekStart, renderDay }: Props) {
+function SmallMonth({ opensAt, ...grid }: Props) {
   const [month, setMonth] = useState(opensAt);
-  const { from, to } = monthRange(month);
-  const firstWeek = weekRange(from, weekStart);
   return (
-    <Card style={styles.tight}>
+    <>
       <View style={styles.turner}>
         <IconButton
           icon={ChevronLeft}
@@ -45,33 +33,14 @@ function SmallMonth({ opensAt, weekStart, renderDay }: Props) {
           onPress={() => setMonth(addMonths(month, 1))}
         />
       </View>
-      <SevenAcross>
-        {[
-          ...eachDay(firstWeek).map(day => (
-            <Text
-              key={day}
-              aria-hidden
-              variant="label"
-              tone="quiet"
-              centred
-              numberOfLines={1}
-            >
-              {shortWeekdayName(weekdayOf(day))}
-            </Text>
-          )),
-          ...eachDay({ from: firstWeek.from, to }).map(day =>
-            day < from ? null : renderDay(day),
-          ),
-        ]}
-      </SevenAcross>
-    </Card>
+      <MonthGrid {...grid} grow month={month} />
+    </>
   );
 }
 
 export default memo(SmallMonth);
 
 const styles = StyleSheet.create({
-  tight: { padding: SPACE.sm, gap: 0 },
   turner: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { SHIFT_TONES } from '../../constants/colors';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
 import { SHIFT_ICONS } from '../../constants/shiftLooks';
@@ -18,6 +18,7 @@ interface Props {
 function TypeField({ value, onChange }: Props) {
   const styles = useStyles();
   const palette = useTheme();
+  const flexBasis = SIZE.touch * useWindowDimensions().fontScale;
   return (
     <Field label="Type">
       <View role="radiogroup" aria-label="Type" style={styles.types}>
@@ -36,7 +37,7 @@ function TypeField({ value, onChange }: Props) {
               style={[
                 styles.type,
                 chosen && styles.lit,
-                { backgroundColor: fill },
+                { flexBasis, backgroundColor: fill },
               ]}
             >
               <Icon size={SIZE.icon} color={ink} />

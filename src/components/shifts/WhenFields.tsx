@@ -69,11 +69,13 @@ function WhenFields({
       )}
       <Columns weights={WIDTHS}>
         <Chip label="Assign to dates" icon={CalendarDays} onPress={assign} />
-        <Chip
-          label={repeats ? 'Edit pattern' : 'Repeat'}
-          icon={Repeat}
-          onPress={onRepeat}
-        />
+        {dates.length < 2 && (
+          <Chip
+            label={repeats ? 'Edit pattern' : 'Repeat'}
+            icon={Repeat}
+            onPress={onRepeat}
+          />
+        )}
       </Columns>
       {assigning && (
         <DatesSheet

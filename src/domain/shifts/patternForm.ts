@@ -130,10 +130,10 @@ export function dutiesOnStep(form: PatternForm, step: number): PatternDuty[] {
   return form.duties.filter(duty => duty.mask[step]);
 }
 
-export function dutiesOnDate(form: PatternForm, date: Day): PatternDuty[] {
+export function dutiesOnDate(form: PatternForm, date: Day): Duty[] {
   const step = form.startOffset + daysBetween(form.startDate, date);
   return isWithin(date, { from: form.startDate, to: form.endDate ?? date })
-    ? dutiesOnStep(form, step % form.cycleDays)
+    ? dutiesOnStep(form, step % form.cycleDays).map(duty => duty.templateShift)
     : [];
 }
 

@@ -1,16 +1,15 @@
 import { memo, useMemo, useState } from 'react';
+import { rotaCell } from '../../components/calendar/rotaCell';
 import Card from '../../components/common/Card';
 import Field from '../../components/common/Field';
 import FormScreen from '../../components/common/FormScreen';
 import SwitchRow from '../../components/common/SwitchRow';
-import CycleDay from '../../components/shifts/CycleDay';
 import CycleFields from '../../components/shifts/CycleFields';
 import PatternDates from '../../components/shifts/PatternDates';
 import PresetField from '../../components/shifts/PresetField';
 import ScopeSheet from '../../components/shifts/ScopeSheet';
 import SmallMonth from '../../components/shifts/SmallMonth';
-import { dayOfMonth, laterOf, monthOf } from '../../domain/days';
-import { longDayWithYear } from '../../domain/dayWords';
+import { laterOf, monthOf } from '../../domain/days';
 import { rotaName } from '../../domain/shifts/dutyWords';
 import {
   changesCycle,
@@ -26,11 +25,11 @@ import {
 } from '../../domain/shifts/patternForm';
 import { recentDuties } from '../../domain/shifts/recentDuties';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useCellFormat } from '../../hooks/useCellFormat';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { selectPerson, selectRota } from '../../store/selectors/rotas';
 import {
-  selectClock,
   selectToday,
   selectWeekStart,
 } from '../../store/selectors/surroundings';
@@ -45,7 +44,7 @@ function PatternEditorScreen({
   const { personId, patternId } = params;
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
-  const clock = useAppSelector(selectClock);
+  const format = useCellFormat(true);
   const weekStart = useAppSelector(selectWeekStart);
   const person = useAppSelector(state => selectPerson(state, personId));
   const rota = useAppSelector(state => selectRota(state, personId));
@@ -124,7 +123,7 @@ function PatternEditorScreen({
         form={values}
         error={form.errors.duties}
         suggestions={recent}
-        clock={clock}
+        clock={format.clock}
         onChange={form.patch}
       />
       <PatternDates
@@ -137,13 +136,11 @@ function PatternEditorScreen({
           key={monthOf(firstChanged)}
           opensAt={monthOf(firstChanged)}
           weekStart={weekStart}
-          renderDay={day => (
-            <CycleDay
-              caption={`${dayOfMonth(day)}`}
-              name={longDayWithYear(day)}
-              duties={dutiesOnDate(values, day)}
-            />
-          )}
+          today={today}
+          rowHeight={format.rowHeight}
+          cellFor={day =>
+            rotaCell({ shifts: dutiesOnDate(values, day) }, format)
+          }
         />
       </Field>
       {askingScope && (

@@ -14,6 +14,7 @@ import ScopeSheet from '../../components/shifts/ScopeSheet';
 import WhenFields from '../../components/shifts/WhenFields';
 import { monthOf } from '../../domain/days';
 import { foreseenOverlaps, overlapNote } from '../../domain/shifts/clashes';
+import { dutyOf } from '../../domain/shifts/duty';
 import {
   BLANK_DUTY,
   dutyOfForm,
@@ -99,12 +100,22 @@ function ShiftEditorScreen({
   }
 
   function openPattern() {
-    navigation.navigate(
-      'PatternEditor',
-      repeats
-        ? { personId, date: openedOn, patternId: shift.patternId }
-        : { personId, date: dates[0], duty: typed },
-    );
+    if (shift) {
+      // The pattern starts from the saved shift, so the guard asks about any edits.
+      const { date, patternId } = shift;
+      navigation.replace('PatternEditor', {
+        personId,
+        date,
+        patternId,
+        duty: dutyOf(shift),
+      });
+    } else {
+      navigation.navigate('PatternEditor', {
+        personId,
+        date: dates[0],
+        duty: typed,
+      });
+    }
   }
 
   return (
@@ -151,9 +162,6 @@ function ShiftEditorScreen({
         date={scope === 'day' && dates.length === 1 ? dates[0] : undefined}
         onChange={form.patch}
       />
-      {!!note && (
-        <Banner kind="warning" message={`${note}. You can still save it.`} />
-      )}
       {scope === 'day' && (
         <WhenFields
           {...form.field('dates')}
@@ -164,6 +172,9 @@ function ShiftEditorScreen({
           weekStart={weekStart}
           onRepeat={openPattern}
         />
+      )}
+      {!!note && (
+        <Banner kind="warning" message={`${note}. You can still save it.`} />
       )}
       <LocationField {...form.field('location')} />
       {askingScope && (

@@ -1,0 +1,112 @@
+import { addPattern } from '../../src/domain/shifts/patternEdits';
+import { early } from '../support/records';
+import { presetForm } from '../support/rotas';
+import {
+  button,
+  dayName,
+  expectDatesWith,
+  field,
+  openCalendar,
+  openNewShift,
+  openShift,
+  radio,
+  typeDuty,
+} from './shiftSteps';
+import { countTaps, expect, expectAccessible, openApp, test } from './support';
+
+const PRESET = '2 days 2 nights 4 off';
+const running = () =>
+  addPattern({ personId: null }, presetForm(PRESET, '2027-03-01', early));
+
+test('a year of a preset pattern takes 6 taps', async ({ page }) => {
+  await openApp(page);
+  const taps = await countTaps(page, async () => {
+    await openNewShift(page);
+    await button(page, 'Repeat').click();
+    await radio(page, PRESET).click();
+    await button(page, 'After a year').click();
+    await button(page, 'Save pattern').click();
+  });
+  expect(taps).toBe(6);
+
+  await openCalendar(page);
+  await expectDatesWith(page, 'Night, 19:00').toEqual([12, 13, 20, 21, 28, 29]);
+  for (let month = 0; month < 12; month++) {
+    await button(page, 'Next month').click();
+  }
+  await expectDatesWith(page, 'Day, 07:00').toEqual([4, 5]);
+});
+
+test('a pattern keeps the duty that was typed, and starts on any day of its cycle', async ({
+  page,
+}) => {
+  await openApp(page);
+  await openNewShift(page);
+  await typeDuty(page, 'Plant', 'Day', '06:00', '18:00');
+  await button(page, 'Repeat').click();
+  await radio(page, PRESET).click();
+  await button(page, /^Which day of the cycle/).click();
+  await radio(page, '4th: Night').click();
+  await expect(
+    page.getByRole('img', { name: dayName(10) }),
+  ).toHaveAccessibleName(/Night, 18:00 to 06:00/);
+  await expectAccessible(page);
+  await button(page, 'Save pattern').click();
+
+  await openCalendar(page);
+  await expectDatesWith(page, 'Plant, Day, 06:00 to 18:00').toEqual([
+    15, 16, 23, 24, 31,
+  ]);
+});
+
+test('a pattern’s shift is swapped in 5 taps, and stays so through wider edits', async ({
+  page,
+}) => {
+  await openApp(page, { changes: running() });
+  const taps = await countTaps(page, async () => {
+    await openCalendar(page);
+    await openShift(page, 18, /Ward A/);
+    await radio(page, /^Night, 19:00/).click();
+    await button(page, 'Save shift').click();
+  });
+  expect(taps).toBe(5);
+  await expectDatesWith(page, 'Ward A').toEqual([1, 2, 9, 10, 17, 25, 26]);
+
+  await openShift(page, 10, /Ward A/);
+  await radio(page, 'This and later days').click();
+  await field(page, 'Finish').fill('16:00');
+  await button(page, 'Save shift').click();
+  await expectDatesWith(page, '07:00 to 16:00').toEqual([10, 17, 25, 26]);
+
+  await openShift(page, 17, /Ward A/);
+  await radio(page, 'Whole pattern').click();
+  await field(page, 'Duty name').fill('Theatre');
+  await button(page, 'Save shift').click();
+  await expectDatesWith(page, 'Theatre').toEqual([1, 2, 9, 10, 17, 25, 26]);
+
+  await openShift(page, 17, /Theatre/);
+  await button(page, 'Edit pattern').click();
+  await button(page, /^Day 3,/).click();
+  await button(page, 'Save pattern').click();
+  await button(page, /^This and later days/).click();
+  await expectDatesWith(page, 'Night, 19:00').toEqual([
+    3, 4, 11, 12, 18, 20, 28,
+  ]);
+});
+
+test('deleting a pattern’s shift asks which days', async ({ page }) => {
+  await openApp(page, { changes: running() });
+  await openCalendar(page);
+  for (const [date, scope, left] of [
+    [9, /^This day/, [1, 2, 10, 17, 18, 25, 26]],
+    [18, /^This and later days/, [1, 2, 10, 17]],
+    [10, /^Whole pattern/, []],
+  ] as const) {
+    await openShift(page, date, /Ward A/);
+    await button(page, 'Delete shift').click();
+    await button(page, scope).click();
+    await expectDatesWith(page, 'Ward A').toEqual(left);
+  }
+  await button(page, 'Undo').click();
+  await expectDatesWith(page, 'Ward A').toEqual([1, 2, 10, 17]);
+});

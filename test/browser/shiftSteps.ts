@@ -1,0 +1,59 @@
+import type { Locator, Page } from '@playwright/test';
+import { expect } from './support';
+
+type Within = Page | Locator;
+
+export const button = (within: Within, name: string | RegExp) =>
+  within.getByRole('button', { name, exact: true });
+
+export const radio = (within: Within, name: string | RegExp) =>
+  within.getByRole('radio', { name, exact: true });
+
+export const field = (within: Within, label: string) =>
+  within.getByLabel(label, { exact: true }).filter({ visible: true });
+
+export const dayName = (date: number, month = 'March') =>
+  new RegExp(`^\\w+day ${date} ${month} \\d{4}`);
+
+export const cell = (page: Page, date: number, month?: string) =>
+  button(page, dayName(date, month));
+
+export const openCalendar = (page: Page) =>
+  page.getByRole('tab', { name: 'Calendar' }).click();
+
+export async function openNewShift(page: Page) {
+  await button(page, 'Add').click();
+  await button(page.getByRole('dialog'), /^Add shift/).click();
+}
+
+export async function openShift(page: Page, date: number, title: RegExp) {
+  await cell(page, date).click();
+  await button(page.getByRole('dialog'), title).click();
+}
+
+export async function typeDuty(
+  within: Within,
+  name: string,
+  type: string,
+  ...times: string[]
+) {
+  await field(within, 'Duty name').fill(name);
+  await radio(within, type).click();
+  if (times.length) {
+    await field(within, 'Start').fill(times[0]);
+    await field(within, 'Finish').fill(times[1]);
+  }
+}
+
+/** The dates of the month on screen whose cells mention these words. */
+export function expectDatesWith(page: Page, words: string) {
+  const cells = button(
+    page,
+    new RegExp(`^\\w+day \\d+ \\w+ \\d{4},.* ${words}`),
+  );
+  return expect.poll(() =>
+    cells.evaluateAll(found =>
+      found.map(each => Number(each.ariaLabel!.split(' ')[1])),
+    ),
+  );
+}
