@@ -1,4 +1,5 @@
 import { put } from '../../src/domain/records/changes';
+import { aBill } from '../support/money';
 import { aPerson, aShift, early, night } from '../support/records';
 import {
   countTaps,
@@ -12,6 +13,7 @@ import {
 const household = [
   aShift('2027-03-10', early),
   aShift('2027-03-15', night),
+  aBill('Energy', '2027-03-15'),
   aPerson('Sister'),
   put('knownRanges', {
     id: 'week',
@@ -37,7 +39,7 @@ test('a person’s rota is two taps from Today', async ({ page }) => {
   const taps = await countTaps(page, async () => {
     await calendarTab(page).click();
     await expect(day(page, '15 March')).toHaveAccessibleName(
-      'Monday 15 March 2027, ICU, Night, 19:30 to 08:00',
+      'Monday 15 March 2027, ICU, Night, 19:30 to 08:00, 1 bill due',
     );
     await expect(
       page.getByText('2 shifts · 20 hours 30 minutes'),
@@ -127,6 +129,16 @@ test('the day sheet lists everyone, and leads to the editor', async ({
   await day(page, '11 March').press('Enter');
   await button(page.getByRole('dialog'), 'Add shift').click();
   await expect(page.getByText('Sister’s rota')).toBeVisible();
+});
+
+test('a month drawn ahead shows a change made since', async ({ page }) => {
+  await openCalendar(page);
+  await button(page, 'Sister').click();
+  await day(page, '15 March').click();
+  await button(page.getByRole('dialog'), 'Mark Energy paid').click();
+  await button(page, 'Close').click();
+  await button(page, 'My rota').click();
+  await expect(day(page, '15 March')).toHaveAccessibleName(/1 bill paid$/);
 });
 
 test('in Overlap the chips choose who is compared', async ({ page }) => {

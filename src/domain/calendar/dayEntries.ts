@@ -2,6 +2,8 @@ import type { DayEntry } from '../../types/calendar';
 import type { ClockStyle } from '../../types/conventions';
 import type { Day } from '../../types/days';
 import type { Participant } from '../../types/overlap';
+import { weekdayOf } from '../days';
+import { weekdayName } from '../dayWords';
 import { overlapNote, overlappingShifts } from '../shifts/clashes';
 import { dutyHours, dutyTitle, rotaName } from '../shifts/dutyWords';
 import { runningWords } from './cellWords';
@@ -23,7 +25,9 @@ export function dayEntries(
     ...running.map(stint => ({
       key: stint.shift.id,
       person,
-      title: person?.name ?? dutyTitle(stint.shift),
+      title:
+        person?.name ??
+        `${stint.shift.dutyName}, from ${weekdayName(weekdayOf(stint.shift.date))}`,
       detail: `Still working ${runningWords(stint, clock)}`,
       shift: stint.shift,
     })),

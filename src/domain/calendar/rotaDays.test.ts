@@ -31,8 +31,8 @@ function totals(changes, personId = null) {
 
 test.each([
   ['2027-05-31', 'ICU · Night: 08:00 – 08:00 two days later'],
-  ['2027-06-01', 'ICU · Night: Still working all day'],
-  ['2027-06-02', 'ICU · Night: Still working until 08:00'],
+  ['2027-06-01', 'ICU, from Monday: Still working all day'],
+  ['2027-06-02', 'ICU, from Monday: Still working until 08:00'],
   ['2027-06-03', 'My rota: Free all day'],
 ])('on %s a 48-hour duty over a month end reads "%s"', (day, line) => {
   expect(lines([aShift('2027-05-31', twoDays)], day)).toEqual([line]);
@@ -64,7 +64,7 @@ test.each([
 test('a shift that starts before last night ends says so', () => {
   const changes = [aShift('2027-06-07', night), aShift('2027-06-08', early)];
   expect(lines(changes, '2027-06-08')).toEqual([
-    'ICU · Night: Still working until 08:00',
+    'ICU, from Monday: Still working until 08:00',
     'Ward A · Early: 07:00 – 15:00: Overlaps ICU on Mon 7 Jun',
   ]);
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { memo } from 'react';
+import { Activity, memo } from 'react';
 import Card from '../../components/common/Card';
 import IconTile from '../../components/common/IconTile';
 import ListRow from '../../components/common/ListRow';
@@ -13,40 +13,44 @@ import {
   selectShownComparison,
   selectShownPerson,
 } from '../../store/selectors/calendar';
+import { selectPeople } from '../../store/selectors/rotas';
 import { showInCalendar } from '../../store/thunks/calendar';
 
+/** The cards of the other rotas wait out of sight, so that a switch builds none. */
 function CalendarFooter() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const comparison = useAppSelector(selectShownComparison);
   const person = useAppSelector(selectShownPerson);
   const isEmpty = useAppSelector(selectIsMyRotaEmpty);
-  if (comparison) {
-    return (
-      <NextFreeCard
-        comparison={comparison}
-        onPressDay={date => dispatch(showInCalendar({ date, openDay: true }))}
-      />
-    );
-  }
-  if (person) {
-    return <KnownCard person={person} />;
-  }
+  const [firstPerson] = useAppSelector(selectPeople);
+  const described = person ?? firstPerson;
   return (
     <>
-      {isEmpty && (
-        <Card divided>
-          <ListRow
-            leading={<IconTile icon={CalendarPlus} />}
-            title="Add your first shift"
-            detail="Enter one, or a pattern that repeats"
-            onPress={() =>
-              navigation.navigate('ShiftEditor', { personId: null })
-            }
-          />
-        </Card>
+      {comparison && (
+        <NextFreeCard
+          comparison={comparison}
+          onPressDay={date => dispatch(showInCalendar({ date, openDay: true }))}
+        />
       )}
-      <DueRowCard />
+      <Activity mode={person ? 'visible' : 'hidden'}>
+        {described && <KnownCard person={described} />}
+      </Activity>
+      <Activity mode={person || comparison ? 'hidden' : 'visible'}>
+        {isEmpty && (
+          <Card divided>
+            <ListRow
+              leading={<IconTile icon={CalendarPlus} />}
+              title="Add your first shift"
+              detail="Enter one, or a pattern that repeats"
+              onPress={() =>
+                navigation.navigate('ShiftEditor', { personId: null })
+              }
+            />
+          </Card>
+        )}
+        <DueRowCard />
+      </Activity>
     </>
   );
 }

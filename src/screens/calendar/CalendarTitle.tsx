@@ -18,6 +18,9 @@ import {
 import { dayFocused } from '../../store/slices/calendar';
 import { showPeriod } from '../../store/thunks/calendar';
 
+/** The length of a title such as "22 – 28 Mar". A week in two months needs smaller type. */
+const ONE_MONTH_WEEK = 11;
+
 const Arrow = memo(ChevronDown);
 
 /** Names what is on screen, and opens the month picker. */
@@ -29,6 +32,8 @@ function CalendarTitle() {
   const view = useAppSelector(selectView);
   const month = useAppSelector(state => monthOf(selectFocusedDay(state)));
   const [picking, setPicking] = useState(false);
+  const title = periodTitle(period, view, isNarrow);
+  const narrowVariant = title.length > ONE_MONTH_WEEK ? 'row' : 'heading';
   return (
     <>
       <Touchable
@@ -38,12 +43,12 @@ function CalendarTitle() {
       >
         <Text
           aria-live="polite"
-          variant={isNarrow ? 'heading' : 'title'}
+          variant={isNarrow ? narrowVariant : 'title'}
           tone="onHeader"
           maxFontSizeMultiplier={1.3}
           style={styles.words}
         >
-          {periodTitle(period, view, isNarrow)}
+          {title}
         </Text>
         <Arrow size={SIZE.iconSmall} color={palette.onHeader} />
       </Touchable>

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 import Text from '../../components/common/Text';
-import { SPACE } from '../../constants/layout';
+import { SIZE, SPACE } from '../../constants/layout';
 import { longDay } from '../../domain/dayWords';
 import { useAppSelector } from '../../hooks/store';
 import { useLayout } from '../../hooks/useLayout';
@@ -31,11 +31,18 @@ function DayPane() {
       >
         {showsDay && (
           <>
-            <Text role="heading" variant="title" style={isWide && styles.level}>
-              {title}
-            </Text>
+            <View style={styles.line}>
+              <Text role="heading" variant="title" style={styles.half}>
+                {title}
+              </Text>
+              {!isWide && (
+                <View style={styles.half}>
+                  <DayActions />
+                </View>
+              )}
+            </View>
             <DayDetail />
-            <DayActions />
+            {isWide && <DayActions />}
           </>
         )}
         {isWide && <CalendarFooter />}
@@ -51,5 +58,6 @@ const useStyles = themedStyles(palette => ({
   under: { height: '35%', borderTopWidth: 1, borderTopColor: palette.hairline },
   column: { gap: SPACE.md, padding: SPACE.lg, paddingBottom: SPACE.xl },
   close: { paddingLeft: SPACE.xs },
-  level: { paddingVertical: SPACE.sm },
+  line: { minHeight: SIZE.touch, flexDirection: 'row', alignItems: 'center' },
+  half: { flex: 1 },
 }));
