@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { TONES } from '../../constants/colors';
-import { shortDay } from '../../domain/dayWords';
+import { dayAndMonth } from '../../domain/dayWords';
 import type { ImportPlan } from '../../domain/rotaCode/importPlan';
 import {
   arrivalInWords,
@@ -33,7 +33,7 @@ function ImportPreview({ plan, range, today, clock, children }: Props) {
       <Card divided>
         <ListRow
           title={person.name}
-          detail={`${shortDay(range.from, today)} to ${shortDay(range.to, today)}`}
+          detail={`${dayAndMonth(range.from, today)} to ${dayAndMonth(range.to, today)}`}
           leading={<Avatar person={person} size={40} />}
           trailing={
             plan.sender === 'new' ? (

@@ -24,8 +24,8 @@ const HEAD = 80;
 const FOOT = 30;
 const BAR = { left: 80, height: 34, gap: 3, inset: 12, baseline: 22 };
 const DAY_GAP = 4;
-/** The most characters that fit across the head at full size. */
-const HEAD_CHARACTERS = 36;
+/** The most characters that fit at full size. SVG text does not wrap, so longer text shrinks. */
+const ROOM = { owner: 36, hours: 23 };
 
 // The picture is for somebody else, so it does not follow the sender's theme.
 const INKS = PALETTES.light;
@@ -36,9 +36,9 @@ interface Props {
   ref: Ref<Svg>;
 }
 
-function lettering(variant: keyof typeof TYPE, fill: string) {
+function lettering(variant: keyof typeof TYPE, fill: string, fit = 1) {
   const { fontFamily, fontSize } = TYPE[variant];
-  return { fontFamily, fontSize, fill };
+  return { fontFamily, fontSize: fontSize * Math.min(1, fit), fill };
 }
 
 function heightOf(days: readonly PictureDay[]): number {
@@ -67,7 +67,7 @@ function Bar({ tone, title, hours, top }: PictureBar & { top: number }) {
           x={WIDTH - MARGIN - BAR.inset}
           y={baseline}
           textAnchor="end"
-          {...lettering('label', ink)}
+          {...lettering('label', ink, ROOM.hours / hours.length)}
         >
           {hours}
         </Text>
@@ -99,7 +99,6 @@ function DayLine({ date, bars, top }: PictureDay & { top: number }) {
 }
 
 function Head({ owner, dates }: WeekWording) {
-  const shrink = Math.min(1, HEAD_CHARACTERS / owner.length);
   return (
     <G>
       <Rect width={WIDTH} height={HEAD} fill={INKS.header} />
@@ -109,8 +108,7 @@ function Head({ owner, dates }: WeekWording) {
       <Text
         x={MARGIN}
         y={32}
-        {...lettering('body', INKS.onHeaderQuiet)}
-        fontSize={TYPE.body.fontSize * shrink}
+        {...lettering('body', INKS.onHeaderQuiet, ROOM.owner / owner.length)}
       >
         {owner}
       </Text>

@@ -29,7 +29,8 @@ export interface WeekWording {
 function startingBar(shift: SharedShift, clock: ClockStyle): PictureBar {
   const duty = sharedDuty(shift);
   const hours = duty.start ? dutyHours(duty, clock) : '';
-  return { tone: duty.type, title: duty.dutyName, hours };
+  const title = duty.type === 'custom' ? 'At work' : `${duty.dutyName} shift`;
+  return { tone: duty.type, title, hours };
 }
 
 function runningBar(
@@ -58,7 +59,7 @@ function barsOn(date: Day, shared: SharedRota, clock: ClockStyle) {
     .filter(shift => runsInto(shift, date))
     .map(shift => runningBar(shift, date, clock))
     .filter(bar => needsFinish || bar.tone !== 'off');
-  const free: PictureBar = { tone: 'free', title: 'Free', hours: '' };
+  const free: PictureBar = { tone: 'free', title: 'Free all day', hours: '' };
   const bars = [...running, ...starting];
   return bars.length > 0 ? bars : [free];
 }

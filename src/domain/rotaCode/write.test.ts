@@ -64,13 +64,13 @@ describe('the picture', () => {
 
   test('never calls the morning after a night free', () => {
     expect(rows(share(changes))).toEqual([
-      'Finishing a night until 08:00 / Night 19:30 – 08:00 next day',
+      'Finishing a night until 08:00 / Night shift 19:30 – 08:00 next day',
       'Finishing a night until 08:00',
-      'Free',
-      'Day 07:00 – 07:00 two days later',
+      'Free all day',
+      'Day shift 07:00 – 07:00 two days later',
       'Working all day',
       'Finishing a shift until 07:00',
-      'Free',
+      'Free all day',
     ]);
   });
 

@@ -4,13 +4,12 @@ import type { DayRange, Weekday } from '../../types/days';
 import type { Result } from '../../types/result';
 import type { Rota, RotaShift } from '../../types/rota';
 import { addDays } from '../days';
+import { carriedInto } from '../overlap/stints';
 import { filledInUntil } from '../people/known';
 import { isWork } from '../shifts/duty';
 import { shiftsIn } from '../shifts/rota';
-import { runsInto, SHIFT_LIMIT, type SharedShift } from './format';
+import { SHIFT_LIMIT, type SharedShift } from './format';
 import { readRotaCode } from './read';
-
-const LEAD_IN_DAYS = 2;
 
 /** All that leaves the device about a rota. The code and the picture are both made from it. */
 export interface SharedRota extends DayRange {
@@ -40,9 +39,9 @@ function sharedShift(shift: RotaShift, showTimes: boolean): SharedShift {
 export function sharedRota(rota: Rota, choices: SharingChoices): SharedRota {
   const { from, to, showTimes } = choices;
   const name = choices.name.trim();
-  const shifts = shiftsIn(rota, { from: addDays(from, -LEAD_IN_DAYS), to })
-    .filter(shift => shift.date >= from || runsInto(shift, from))
-    .map(shift => sharedShift(shift, showTimes));
+  const shifts = [...carriedInto(rota, from), ...shiftsIn(rota, choices)].map(
+    shift => sharedShift(shift, showTimes),
+  );
   return { ...(name ? { name } : {}), from, to, shifts };
 }
 

@@ -11,6 +11,7 @@ import FormScreen from '../../components/common/FormScreen';
 import TextField from '../../components/common/TextField';
 import ImportPreview from '../../components/sharing/ImportPreview';
 import NewSenderFields from '../../components/sharing/NewSenderFields';
+import { TYPE } from '../../constants/typography';
 import {
   planImport,
   suggestedName,
@@ -126,5 +127,5 @@ export default memo(ImportRotaScreen);
 
 const styles = StyleSheet.create({
   // Nobody reads a code, so the preview gets the room.
-  code: { height: 78 },
+  code: { height: 76, fontSize: TYPE.detail.fontSize },
 });

@@ -3,32 +3,30 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
-import Card from '../../components/common/Card';
 import Columns from '../../components/common/Columns';
 import Header from '../../components/common/Header';
 import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/common/Screen';
-import Stepper from '../../components/common/Stepper';
-import SwitchRow from '../../components/common/SwitchRow';
-import TextField from '../../components/common/TextField';
 import FreeWeeksQuestion from '../../components/sharing/FreeWeeksQuestion';
 import OtherWays from '../../components/sharing/OtherWays';
+import ShareOptions from '../../components/sharing/ShareOptions';
 import WeekPicture from '../../components/sharing/WeekPicture';
-import { rangeTitle, shortDay } from '../../domain/dayWords';
+import { SPACE } from '../../constants/layout';
+import { rangeTitle } from '../../domain/dayWords';
 import { weekWording } from '../../domain/rotaCode/picture';
 import { useAppSelector } from '../../hooks/store';
+import { useLayout } from '../../hooks/useLayout';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useOutgoingRota } from '../../hooks/useOutgoingRota';
 import { selectClock } from '../../store/selectors/surroundings';
 import type { RootProps } from '../../types/navigation';
-import { NAME_LIMIT } from '../../types/records/fields';
-
-const MOST_WEEKS = 12;
 
 function ShareCardScreen({ route }: RootProps<'ShareCard'>) {
   const clock = useAppSelector(selectClock);
+  const { isTablet } = useLayout();
   const { close } = useLeaveGuard(false);
   const { choices, choose, shared, send, ...outgoing } = useOutgoingRota(
     route.params.date,
@@ -73,43 +71,30 @@ function ShareCardScreen({ route }: RootProps<'ShareCard'>) {
     </>
   );
 
-  return (
-    <Screen header={header} footer={footer}>
-      <WeekPicture
-        ref={outgoing.drawing}
-        wording={weekWording(shared, clock)}
-      />
-      <Card divided>
-        <SwitchRow
-          label="Show times"
-          detail="Duty names and places are never shared"
-          value={choices.showTimes}
-          onChange={showTimes => choose({ showTimes })}
-        />
-      </Card>
-      <Stepper
-        label="Weeks"
-        min={1}
-        max={MOST_WEEKS}
-        unit={choices.weeks === 1 ? 'week' : 'weeks'}
-        hint={
-          choices.weeks > 1
-            ? `The code runs to ${shortDay(shared.to)}. The picture shows the first week.`
-            : undefined
-        }
-        value={choices.weeks}
-        onChange={weeks => choose({ weeks })}
-      />
-      <TextField
-        label="Your name"
-        placeholder="Optional"
-        maxLength={NAME_LIMIT}
-        autoCapitalize="words"
-        autoComplete="given-name"
-        value={choices.name}
-        onChange={name => choose({ name })}
-      />
+  const picture = (
+    <WeekPicture ref={outgoing.drawing} wording={weekWording(shared, clock)} />
+  );
+
+  const options = (
+    <View style={styles.stack}>
+      <ShareOptions value={choices} lastDay={shared.to} onChange={choose} />
       <OtherWays onSend={send} />
+    </View>
+  );
+
+  return (
+    <Screen header={header} footer={footer} wide={isTablet}>
+      {isTablet ? (
+        <Columns>
+          {picture}
+          {options}
+        </Columns>
+      ) : (
+        <>
+          {picture}
+          {options}
+        </>
+      )}
       {outgoing.question && (
         <FreeWeeksQuestion from={shared.from} {...outgoing.question} />
       )}
@@ -118,3 +103,7 @@ function ShareCardScreen({ route }: RootProps<'ShareCard'>) {
 }
 
 export default memo(ShareCardScreen);
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACE.md },
+});
