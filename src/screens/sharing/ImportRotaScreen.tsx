@@ -12,6 +12,7 @@ import TextField from '../../components/common/TextField';
 import ImportPreview from '../../components/sharing/ImportPreview';
 import NewSenderFields from '../../components/sharing/NewSenderFields';
 import { TYPE } from '../../constants/typography';
+import { isWithin } from '../../domain/days';
 import {
   planImport,
   suggestedName,
@@ -20,6 +21,7 @@ import {
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useIncomingCode } from '../../hooks/useIncomingCode';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useShowInCalendar } from '../../hooks/useShowInCalendar';
 import { selectPeople } from '../../store/selectors/rotas';
 import { selectClock, selectToday } from '../../store/selectors/surroundings';
 import { importRota } from '../../store/thunks/sharing';
@@ -27,6 +29,7 @@ import type { RootProps } from '../../types/navigation';
 
 function ImportRotaScreen({ navigation, route }: RootProps<'ImportRota'>) {
   const dispatch = useAppDispatch();
+  const show = useShowInCalendar();
   const records = useAppSelector(state => state.records);
   const people = useAppSelector(selectPeople);
   const today = useAppSelector(selectToday);
@@ -50,8 +53,9 @@ function ImportRotaScreen({ navigation, route }: RootProps<'ImportRota'>) {
       Keyboard.dismiss();
       setTriedEmpty(!reading);
     } else if (navigation.isFocused()) {
-      dispatch(importRota(code, choice));
-      guard.leave(() => navigation.popTo('Tabs', { screen: 'CalendarArea' }));
+      const personId = dispatch(importRota(code, choice));
+      const date = isWithin(today, code) ? today : code.from;
+      guard.leave(() => show({ personId, date }));
     }
   }
 

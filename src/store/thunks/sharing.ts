@@ -1,4 +1,3 @@
-import { isWithin } from '../../domain/days';
 import { freshId, put } from '../../domain/records/changes';
 import { liveById } from '../../domain/records/tables';
 import type { RotaCode } from '../../domain/rotaCode/format';
@@ -14,7 +13,6 @@ import type { Sharer } from '../../types/records/sharing';
 import { commit } from '../commit';
 import { toastShown } from '../slices/toast';
 import type { Thunk } from '../state';
-import { showInCalendar } from './calendar';
 
 export type WayToSend = 'picture' | 'code' | 'clipboard' | 'file';
 
@@ -73,17 +71,19 @@ export function sendRota(
   };
 }
 
-/** Saves a code's shifts, and turns the calendar to them. */
-export function importRota(code: RotaCode, choice: NewSenderChoice): Thunk {
+/** Gives the id of the person whose rota it is. */
+export function importRota(
+  code: RotaCode,
+  choice: NewSenderChoice,
+): Thunk<string> {
   return (dispatch, getState) => {
-    const { records, surroundings } = getState();
+    const { records } = getState();
     const { person, changes } = planImport(code, records, choice, Date.now());
-    const { today } = surroundings;
-    const date = isWithin(today, code) ? today : code.from;
-    dispatch(commit(changes, `${person.name}’s rota imported`));
-    if (changes.length === 0) {
+    if (changes.length > 0) {
+      dispatch(commit(changes, `${person.name}’s rota imported`));
+    } else {
       dispatch(toastShown(`${person.name}’s rota is already up to date`));
     }
-    dispatch(showInCalendar({ personId: person.id, date }));
+    return person.id;
   };
 }
