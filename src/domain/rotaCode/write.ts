@@ -4,11 +4,11 @@ import type { DayRange, Weekday } from '../../types/days';
 import type { Result } from '../../types/result';
 import type { Rota, RotaShift } from '../../types/rota';
 import { addDays } from '../days';
-import { carriedInto } from '../overlap/stints';
+import { LOOKBACK_DAYS } from '../overlap/stints';
 import { filledInUntil } from '../people/known';
 import { isWork } from '../shifts/duty';
 import { shiftsIn } from '../shifts/rota';
-import { SHIFT_LIMIT, type SharedShift } from './format';
+import { runsInto, SHIFT_LIMIT, type SharedShift } from './format';
 import { readRotaCode } from './read';
 
 /** All that leaves the device about a rota. The code and the picture are both made from it. */
@@ -39,9 +39,9 @@ function sharedShift(shift: RotaShift, showTimes: boolean): SharedShift {
 export function sharedRota(rota: Rota, choices: SharingChoices): SharedRota {
   const { from, to, showTimes } = choices;
   const name = choices.name.trim();
-  const shifts = [...carriedInto(rota, from), ...shiftsIn(rota, choices)].map(
-    shift => sharedShift(shift, showTimes),
-  );
+  const shifts = shiftsIn(rota, { from: addDays(from, -LOOKBACK_DAYS), to })
+    .filter(shift => shift.date >= from || runsInto(shift, from))
+    .map(shift => sharedShift(shift, showTimes));
   return { ...(name ? { name } : {}), from, to, shifts };
 }
 
