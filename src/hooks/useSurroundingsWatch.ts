@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { MINUTE_MS } from '../domain/days';
 import {
+  foregrounded,
   readSurroundings,
   surroundingsRead,
 } from '../store/slices/surroundings';
@@ -24,6 +25,7 @@ export function useSurroundingsWatch() {
     const subscription = AppState.addEventListener('change', status => {
       if (status === 'active') {
         read();
+        dispatch(foregrounded());
       }
     });
     return () => {

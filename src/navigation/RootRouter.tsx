@@ -10,9 +10,13 @@ import { useAppSelector } from '../hooks/store';
 import { useTheme } from '../hooks/useTheme';
 import SetupScreen from '../screens/setup/SetupScreen';
 import type { RootScreens } from '../types/navigation';
+import { accountScreens } from './groups/accountScreens';
+import { alarmScreens } from './groups/alarmScreens';
 import { moneyScreens } from './groups/moneyScreens';
 import { payScreens } from './groups/payScreens';
 import { peopleScreens } from './groups/peopleScreens';
+import { premiumScreens } from './groups/premiumScreens';
+import { savingsScreens } from './groups/savingsScreens';
 import { sharingScreens } from './groups/sharingScreens';
 import { shiftScreens } from './groups/shiftScreens';
 import Tabs from './Tabs';
@@ -31,6 +35,10 @@ const OVER_THE_TABS = routesFor({
   ...sharingScreens,
   ...payScreens,
   ...moneyScreens,
+  ...savingsScreens,
+  ...alarmScreens,
+  ...premiumScreens,
+  ...accountScreens,
 });
 
 function RootRouter() {

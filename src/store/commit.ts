@@ -27,6 +27,19 @@ export function commit(
   };
 }
 
+/**
+ * For what the app writes by itself. Stamped just after the version that it
+ * replaces, it loses to anything a user does to that record on any device.
+ */
+export function commitAutomatic(changes: readonly Change[]): Thunk {
+  return (dispatch, getState) => {
+    if (changes.length > 0) {
+      const entries = stamped(getState().records, changes, 0);
+      dispatch(recordsCommitted({ entries }));
+    }
+  };
+}
+
 export function undoLastChange(): Thunk {
   return (dispatch, getState) => {
     dispatch(commit(getState().toast?.reversal ?? []));

@@ -6,7 +6,7 @@ import type {
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { Day } from './days';
-import type { Duty, RotaId } from './records/rota';
+import type { Duty, RotaId, ShiftType } from './records/rota';
 
 export type TodayRoutes = {
   Today: undefined;
@@ -18,6 +18,7 @@ export type CalendarRoutes = {
 
 export type MoneyRoutes = {
   Money: undefined;
+  BillsCalendar: undefined;
   /** A null account is Unassigned. */
   AccountDetail: { accountId: string | null };
 };
@@ -60,6 +61,15 @@ export type RootRoutes = {
 
   /** With `billId`, edits that bill. */
   BillEditor: { billId?: string; date?: Day; accountId?: string } | undefined;
+  BillDetail: { billId: string };
+  PaidNotices: undefined;
+  /** Without `period`, the bill's next due date. */
+  SavingsPlan: { billId: string; period?: string };
+
+  Alarms: undefined;
+  AlarmPlan: { shiftType: ShiftType };
+  Premium: undefined;
+  Account: undefined;
 };
 
 export type RootProps<Name extends keyof RootRoutes> = NativeStackScreenProps<

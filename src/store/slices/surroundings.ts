@@ -18,6 +18,9 @@ export function readSurroundings(locale: DeviceLocale): Surroundings {
 /** Each minute, and on return to the foreground. */
 export const surroundingsRead = createAction<Surroundings>('surroundings/read');
 
+/** The app came back to the foreground, where permissions may have changed. */
+export const foregrounded = createAction('surroundings/foregrounded');
+
 export function surroundingsReducer(locale: DeviceLocale) {
   return createReducer(readSurroundings(locale), builder => {
     builder.addCase(surroundingsRead, (_, action) => action.payload);

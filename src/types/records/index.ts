@@ -1,9 +1,13 @@
+import { alarmKinds } from './alarms';
 import { deviceKinds } from './device';
 import type { Draft, KindRow, Table } from './kind';
 import { moneyKinds } from './money';
 import { payKinds } from './pay';
+import { premiumKinds } from './premium';
 import { rotaKinds } from './rota';
+import { savingsKinds } from './savings';
 import { sharingKinds } from './sharing';
+import { syncKinds } from './sync';
 
 /** The one table of record kinds. Saving, sync and backup all go through it. */
 export const KINDS = {
@@ -11,6 +15,10 @@ export const KINDS = {
   ...sharingKinds,
   ...payKinds,
   ...moneyKinds,
+  ...savingsKinds,
+  ...alarmKinds,
+  ...premiumKinds,
+  ...syncKinds,
   ...deviceKinds,
 };
 

@@ -1,0 +1,3 @@
+import type { RootScreens } from '../../types/navigation';
+
+export const savingsScreens: RootScreens = {};
