@@ -1,6 +1,7 @@
 import { suggestedLogo } from '../../src/domain/bills/logos';
 import { put } from '../../src/domain/records/changes';
 import { ONLY } from '../../src/types/records/kind';
+import { billSchema } from '../../src/types/records/money';
 
 /** £100.00 a month, named after its id. */
 export function aBill(id, firstDue, fields = {}) {
@@ -29,3 +30,5 @@ export const easterPay = put('paySchedule', {
   weekendRule: 'before',
   region: 'englandWales',
 });
+
+export const FREQUENCIES = billSchema.entries.frequency.options;

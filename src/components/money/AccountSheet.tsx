@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import {
   accountFormSchema,
   isAccountNameTaken,
@@ -10,6 +10,7 @@ import { useForm } from '../../hooks/useForm';
 import { selectAccounts } from '../../store/selectors/money';
 import { addAccount } from '../../store/thunks/money';
 import Button from '../common/Button';
+import LeaveDialog from '../common/LeaveDialog';
 import Segmented from '../common/Segmented';
 import Sheet from '../common/Sheet';
 import TextField from '../common/TextField';
@@ -30,6 +31,7 @@ function AccountSheet({ onAdded, onClose }: Props) {
   const dispatch = useAppDispatch();
   const accounts = useAppSelector(selectAccounts);
   const form = useForm(accountFormSchema, BLANK);
+  const [asking, setAsking] = useState(false);
   const save = form.submit(entry => {
     if (isAccountNameTaken(entry.name, accounts)) {
       return { name: 'That name is already in use' };
@@ -41,7 +43,7 @@ function AccountSheet({ onAdded, onClose }: Props) {
   return (
     <Sheet
       title="New account"
-      onClose={onClose}
+      onClose={() => (form.dirty ? setAsking(true) : onClose())}
       footer={<Button label="Save account" onPress={save} />}
     >
       <TextField
@@ -52,6 +54,9 @@ function AccountSheet({ onAdded, onClose }: Props) {
         {...form.field('name')}
       />
       <Segmented label="Kind" options={KINDS} {...form.field('kind')} />
+      <LeaveDialog
+        guard={{ asking, stay: () => setAsking(false), discard: onClose }}
+      />
     </Sheet>
   );
 }

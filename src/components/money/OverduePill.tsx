@@ -15,7 +15,7 @@ function OverduePill({ overdue, currency }: Props) {
     <Pill
       icon={CircleAlert}
       tone={TONES.overdue}
-      label={overdueInWords(overdue, currency)}
+      label={`+ ${overdueInWords(overdue, currency)}`}
     />
   );
 }

@@ -56,21 +56,22 @@ export function laterInWords({ bill, next }: LaterBill, today: Day): string {
     : 'Nothing more to pay';
 }
 
-/** "2 bills + £42.00 overdue" */
+/** "2 bills · £42.00 overdue" */
 export function countInWords(
   { due, overdue }: Standing,
   currency: string,
 ): string {
-  const count =
-    due.length === 0 ? 'Nothing coming up' : counted(due.length, 'bill');
-  return withOverdue(count, overdue, currency);
+  if (due.length > 0) {
+    return withOverdue(counted(due.length, 'bill'), overdue, currency);
+  }
+  return overdue.length > 0 ? overdueInWords(overdue, currency) : 'Nothing due';
 }
 
 export function overdueInWords(
   overdue: readonly Due[],
   currency: string,
 ): string {
-  return `+\u00a0${totalInWords(overdue, currency)}\u00a0overdue`;
+  return `${totalInWords(overdue, currency)} overdue`;
 }
 
 export function withOverdue(
@@ -80,5 +81,5 @@ export function withOverdue(
 ): string {
   return overdue.length === 0
     ? words
-    : `${words} ${overdueInWords(overdue, currency)}`;
+    : `${words} · ${overdueInWords(overdue, currency)}`;
 }
