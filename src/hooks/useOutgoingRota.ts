@@ -1,12 +1,12 @@
 import { useRef, useState } from 'react';
 import type Svg from 'react-native-svg';
-import { addDays, daysBetween, weekRange } from '../domain/days';
+import { addDays, daysBetween, isWithin, weekRange } from '../domain/days';
 import { liveById } from '../domain/records/tables';
 import { blankWeeks, sharedRota, whyTooFull } from '../domain/rotaCode/write';
 import { selectRota } from '../store/selectors/rotas';
 import { selectWeekStart } from '../store/selectors/surroundings';
 import { sendRota, type WayToSend } from '../store/thunks/sharing';
-import type { Day } from '../types/days';
+import type { Day, DayRange } from '../types/days';
 import { useAppDispatch, useAppSelector } from './store';
 
 /** The part of the user's own rota that the share card is about to send. */
@@ -22,7 +22,7 @@ export function useOutgoingRota(openedOn: Day) {
     showTimes: sharer?.showTimes ?? true,
   });
   const [heldWay, setHeldWay] = useState<WayToSend>();
-  const [freeUntil, setFreeUntil] = useState<Day>('');
+  const [confirmed, setConfirmed] = useState<DayRange>();
   const [failure, setFailure] = useState<string>();
   const drawing = useRef<Svg>(null);
   const underWay = useRef(false);
@@ -48,7 +48,8 @@ export function useOutgoingRota(openedOn: Day) {
   }
 
   function send(way: WayToSend) {
-    if (blank && blank.to > freeUntil) {
+    const isConfirmed = (day: Day) => !!confirmed && isWithin(day, confirmed);
+    if (blank && ![blank.from, blank.to].every(isConfirmed)) {
       setHeldWay(way);
     } else {
       sendUpTo(to, way);
@@ -60,7 +61,7 @@ export function useOutgoingRota(openedOn: Day) {
       blank,
       onClose: () => setHeldWay(undefined),
       onShareUpTo(lastDay: Day) {
-        setFreeUntil(lastDay);
+        setConfirmed({ from, to: lastDay });
         choose({ weeks: (daysBetween(from, lastDay) + 1) / 7 });
         sendUpTo(lastDay, heldWay);
       },

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { PEOPLE_COLORS } from '../../constants/colors';
 import type { Change } from '../../types/records';
+import { NAME_LIMIT } from '../../types/records/fields';
 import type { Draft } from '../../types/records/kind';
 import { personSchema, type Person } from '../../types/records/rota';
 import type { Rota } from '../../types/rota';
@@ -23,6 +24,25 @@ export function nameFormSchema(others: readonly Person[]) {
       ),
     ),
   });
+}
+
+/** Never cuts an emoji in half. */
+export function cutName(name: string, length = NAME_LIMIT): string {
+  return name
+    .slice(0, length)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trim();
+}
+
+/** The name, or "Sister 2" where somebody has it already. */
+export function unusedName(others: readonly Person[], name: string): string {
+  const taken = new Set(others.map(person => asRead(person.name)));
+  let unused = name;
+  for (let count = 2; taken.has(asRead(unused)); count++) {
+    const ending = ` ${count}`;
+    unused = cutName(name, NAME_LIMIT - ending.length) + ending;
+  }
+  return unused;
 }
 
 function leastUsedColour(people: readonly Person[]): number {

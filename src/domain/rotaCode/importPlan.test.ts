@@ -9,6 +9,7 @@ import { isKnown } from '../people/known';
 import { put, reversalOf, stamped } from '../records/changes';
 import { liveInTable, NO_RECORDS, withEntries } from '../records/tables';
 import { removeShifts } from '../shifts/edits';
+import { editPattern, formOfPattern } from '../shifts/patternEdits';
 import { rotaIn, shiftsIn, shiftsOn } from '../shifts/rota';
 import { planImport } from './importPlan';
 import { arrivalInWords, differenceInWords } from './importWords';
@@ -163,6 +164,29 @@ test('a new sender attached to a person replaces their pattern in its range only
   ]);
 });
 
+test.each([
+  ['Sister', 'sister', 'sister 2'],
+  ['a'.repeat(40), 'a'.repeat(40), `${'a'.repeat(38)} 2`],
+])('beside %j, a new sender called %j becomes %j', (held, name, given) => {
+  const phone = aPhone(aPerson('Partner', { name: held }));
+  expect(phone.plan(aCode([], { name })).person.name).toBe(given);
+  expect(phone.plan(aCode(), { name }).person.name).toBe(given);
+});
+
+test('a later edit to a pattern leaves the days of a code alone', () => {
+  const phone = aPhone(
+    aPerson('Partner'),
+    aCycle('Partner', 'xx-----', '2027-03-08', { id: 'weekly' }),
+  ).take(aCode([lateOn('2027-03-10')]), { attachTo: 'Partner' });
+  const moved = { ...formOfPattern(phone.rota(), 'weekly'), startOffset: 5 };
+  phone.save(editPattern(phone.rota(), 'weekly', moved));
+  expect(phone.march()).toEqual([
+    '10 Late 22:00',
+    '17 Ward A 15:00',
+    '18 Ward A 15:00',
+  ]);
+});
+
 describe('a lead-in', () => {
   const longerNight = aCode([{ ...nightOn('2027-03-14'), end: '09:00' }], {
     ...NEXT_WEEK,
@@ -181,6 +205,21 @@ describe('a lead-in', () => {
       '14 Early 10:00',
       '14 Night 09:00',
     ]);
+  });
+
+  test('with hidden times leaves another shift of its type on that day', () => {
+    const daytime = { date: '2027-03-14', type: 'custom' };
+    const overnight = { ...daytime, midnights: 1 };
+    const next = aCode([overnight], NEXT_WEEK);
+    const after = shifts => aPhone().take(aCode(shifts)).take(next).march();
+    expect(after([daytime, overnight])).toHaveLength(2);
+    expect(after([daytime])).toHaveLength(1);
+  });
+
+  test('makes an earlier code that lacks it an older one', () => {
+    const phone = aPhone().take(longerNight);
+    expect(phone.plan(aCode()).newerSentAt).toBe(Date.parse(LATER.sentAt));
+    expect(phone.plan(aCode(longerNight.shifts)).newerSentAt).toBeUndefined();
   });
 
   test('replaces a copy that was entered by hand', () => {

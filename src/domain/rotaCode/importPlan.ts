@@ -1,18 +1,22 @@
 import type { Day } from '../../types/days';
 import type { Change, Records } from '../../types/records';
-import { NAME_LIMIT } from '../../types/records/fields';
 import type { Draft } from '../../types/records/kind';
 import type { KnownRange, Person } from '../../types/records/rota';
 import type { Rota } from '../../types/rota';
-import { isWithin, monthOf, yearOf } from '../days';
+import { addDays, isWithin, monthOf, yearOf } from '../days';
 import { isKnown } from '../people/known';
-import { newPerson } from '../people/people';
+import { cutName, newPerson, unusedName } from '../people/people';
 import { put } from '../records/changes';
 import { liveById, liveInTable, liveOnPage } from '../records/tables';
 import { isIdenticalDuty, missingFrom } from '../shifts/duty';
 import { rotaIn } from '../shifts/rota';
 import type { RotaCode } from './format';
-import { changesFor, replacementsBy, type Replacement } from './replacement';
+import {
+  changesFor,
+  gapsOnRestDays,
+  replacementsBy,
+  type Replacement,
+} from './replacement';
 
 const NAMELESS = 'Friend';
 
@@ -43,8 +47,7 @@ export interface ImportPlan {
 /** The sender's own name for themselves, on one line and short enough to store. */
 export function suggestedName(code: RotaCode): string {
   const oneLine = (code.name ?? '').replace(/\s+/g, ' ').trim();
-  const cut = oneLine.slice(0, NAME_LIMIT).replace(/[\ud800-\udbff]$/, '');
-  return cut.trim() || NAMELESS;
+  return cutName(oneLine) || NAMELESS;
 }
 
 /** The same on every device, so that one sender never becomes two people. */
@@ -67,7 +70,7 @@ function recipientOf(
     return { sender: 'known', person: known };
   }
   const chosen = people.find(person => person.id === choice.attachTo);
-  const name = choice.name?.trim() || suggestedName(code);
+  const name = unusedName(people, choice.name?.trim() || suggestedName(code));
   return chosen
     ? { sender: 'attached', person: { ...chosen, sourceCode } }
     : {
@@ -81,6 +84,14 @@ function codesCovering(rota: Rota, day: Day): KnownRange[] {
   return [yearOf(day) - 1, yearOf(day)]
     .flatMap(year => liveOnPage(rota.known?.[year]))
     .filter(range => range.sentAt !== undefined && isWithin(day, range));
+}
+
+/** A night that is taken away may have come as the lead-in of a code for later days. */
+function codesOverruledBy(rota: Rota, { date, before, after }: Replacement) {
+  const lastDays = missingFrom(after, before)
+    .filter(shift => shift.imported)
+    .map(shift => addDays(date, shift.midnights));
+  return [date, ...lastDays].flatMap(day => codesCovering(rota, day));
 }
 
 function readsDifferently({ before, after }: Replacement): boolean {
@@ -125,7 +136,7 @@ export function planImport(
     before.length > 0 || (date >= from && isKnown(rota, date));
 
   const id = `${person.id}_code_${from}_${to}`;
-  const earlier = replacements.flatMap(day => codesCovering(rota, day.date));
+  const earlier = replacements.flatMap(day => codesOverruledBy(rota, day));
   const newest = earlier.reduce((at, it) => Math.max(at, it.sentAt ?? 0), 0);
   const isRepeat =
     sender === 'known' &&
@@ -148,6 +159,7 @@ export function planImport(
           put('people', { ...person, importedAt: now }),
           put('knownRanges', { id, personId: person.id, from, to, sentAt }),
           ...shiftChanges,
+          ...gapsOnRestDays(rota, code),
         ],
   };
 }

@@ -1,11 +1,12 @@
-import type { Day } from '../../types/days';
+import type { Day, DayRange } from '../../types/days';
 import type { Change } from '../../types/records';
 import type { Rota, RotaShift } from '../../types/rota';
-import { eachDay } from '../days';
+import { eachDay, earlierOf, laterOf } from '../days';
 import { put } from '../records/changes';
+import { liveOnShelf } from '../records/tables';
 import { isSameDuty } from '../shifts/duty';
 import { removeShifts } from '../shifts/edits';
-import { shiftsOn } from '../shifts/rota';
+import { gapIn, patternShifts, shiftsOn } from '../shifts/rota';
 import { runsInto, sharedDuty, type RotaCode } from './format';
 
 /** The shifts that a code takes off one day of a rota, and those it puts there. */
@@ -36,10 +37,25 @@ function incomingByDay(code: RotaCode, personId: Rota['personId']) {
   return days;
 }
 
-function isVersionOf(stored: RotaShift, leadIn: RotaShift): boolean {
-  return (
-    stored.id === leadIn.id ||
-    (stored.type === leadIn.type && stored.start === leadIn.start)
+function startsAlike(a: RotaShift, b: RotaShift): boolean {
+  return a.type === b.type && a.start === b.start;
+}
+
+/** A shift that stops short of the range is a lead-in's copy only if none that runs on is. */
+function copiesOf(
+  leadIns: readonly RotaShift[],
+  stored: readonly RotaShift[],
+  from: Day,
+): RotaShift[] {
+  const running = stored.filter(shift => runsInto(shift, from));
+  const lengthened = leadIns.filter(
+    leadIn => !running.some(shift => startsAlike(shift, leadIn)),
+  );
+  return stored.filter(
+    shift =>
+      running.includes(shift) ||
+      leadIns.some(({ id }) => id === shift.id) ||
+      lengthened.some(leadIn => startsAlike(shift, leadIn)),
   );
 }
 
@@ -47,12 +63,10 @@ function isVersionOf(stored: RotaShift, leadIn: RotaShift): boolean {
 export function replacementsBy(code: RotaCode, rota: Rota): Replacement[] {
   return Array.from(incomingByDay(code, rota.personId), ([date, after]) => ({
     date,
-    before: shiftsOn(rota, date).filter(
-      stored =>
-        date >= code.from ||
-        runsInto(stored, code.from) ||
-        after.some(leadIn => isVersionOf(stored, leadIn)),
-    ),
+    before:
+      date >= code.from
+        ? shiftsOn(rota, date)
+        : copiesOf(after, shiftsOn(rota, date), code.from),
     after,
   })).sort((a, b) => (a.date < b.date ? -1 : 1));
 }
@@ -74,4 +88,17 @@ export function changesFor(
     ),
     ...coming.map(shift => put('shifts', shift)),
   ];
+}
+
+/** Takes a pattern's rest days out of it too, so that no later edit to it overrules the code. */
+export function gapsOnRestDays(rota: Rota, range: DayRange): Change[] {
+  return liveOnShelf(rota.patterns).flatMap(pattern => {
+    const worked = patternShifts(pattern, range).map(shift => shift.date);
+    return eachDay({
+      from: laterOf(range.from, pattern.startDate),
+      to: earlierOf(range.to, pattern.endDate ?? range.to),
+    })
+      .filter(day => !worked.includes(day))
+      .map(day => put('patternGaps', gapIn(pattern, day)));
+  });
 }

@@ -212,3 +212,14 @@ describe('for any cycle', () => {
     );
   });
 });
+
+test('a replacement leaves a pattern that starts after its own end', () => {
+  const march = {
+    ...presetForm('Mon–Fri', '2027-03-01'),
+    endDate: '2027-03-31',
+  };
+  const worked = workedRota()
+    .run(addPattern, presetForm('4 on 4 off', '2027-09-06'))
+    .run(addPattern, march, true);
+  expect(worked.strip('2027-09-06', 8)).toBe('DDDD....');
+});

@@ -50,11 +50,16 @@ function partOf(form: PatternForm, identity: Identity): Draft<Pattern> {
   };
 }
 
-/** The working patterns that would run alongside a new one from this day. */
-export function patternsRunningFrom(rota: Rota, day: Day): Pattern[] {
+/** The working patterns that would run alongside a new one from this day to its end. */
+export function patternsRunningFrom(
+  rota: Rota,
+  day: Day,
+  endDate?: Day,
+): Pattern[] {
   return liveOnShelf(rota.patterns).filter(
     pattern =>
       runsOnOrAfter(pattern, day) &&
+      (!endDate || pattern.startDate <= endDate) &&
       pattern.duties.some(duty => isWork(duty.templateShift)),
   );
 }
@@ -77,8 +82,8 @@ export function addPattern(
   form: PatternForm,
   replacing = false,
 ): Change[] {
-  const { startDate } = form;
-  const others = replacing ? patternsRunningFrom(rota, startDate) : [];
+  const { startDate, endDate } = form;
+  const others = replacing ? patternsRunningFrom(rota, startDate, endDate) : [];
   const part = partOf(form, { id: freshId(), personId: rota.personId });
   return [
     ...endParts(others, startDate),

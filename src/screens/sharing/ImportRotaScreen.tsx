@@ -13,6 +13,7 @@ import ImportPreview from '../../components/sharing/ImportPreview';
 import NewSenderFields from '../../components/sharing/NewSenderFields';
 import { TYPE } from '../../constants/typography';
 import { isWithin } from '../../domain/days';
+import { unusedName } from '../../domain/people/people';
 import {
   planImport,
   suggestedName,
@@ -116,7 +117,7 @@ function ImportRotaScreen({ navigation, route }: RootProps<'ImportRota'>) {
           {plan.sender !== 'known' && (
             <NewSenderFields
               people={people}
-              suggestion={suggestedName(code)}
+              suggestion={unusedName(people, suggestedName(code))}
               value={choice}
               onChange={setChoice}
             />

@@ -105,20 +105,22 @@ function PatternEditorScreen({
         value={presetOf(values)}
         onChange={preset => form.patch(withPreset(values, preset, ownDuty))}
       />
-      {!saved && patternsRunningFrom(rota, values.startDate).length > 0 && (
-        <Card divided>
-          <SwitchRow
-            label="Replace the current pattern"
-            detail={
-              replacing
-                ? 'It will end the day before this one starts'
-                : 'Left off, both patterns will run'
-            }
-            value={replacing}
-            onChange={setReplacing}
-          />
-        </Card>
-      )}
+      {!saved &&
+        patternsRunningFrom(rota, values.startDate, values.endDate).length >
+          0 && (
+          <Card divided>
+            <SwitchRow
+              label="Replace the current pattern"
+              detail={
+                replacing
+                  ? 'It will end the day before this one starts'
+                  : 'Left off, both patterns will run'
+              }
+              value={replacing}
+              onChange={setReplacing}
+            />
+          </Card>
+        )}
       <CycleFields
         form={values}
         error={form.errors.duties}
