@@ -5,12 +5,19 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { memo } from 'react';
 import ChoiceSheet from '../components/common/ChoiceSheet';
 import { TONES } from '../constants/colors';
+import { useAppSelector } from '../hooks/store';
+import { selectShownRotaId } from '../store/selectors/calendar';
 
 interface Props {
+  /** Over the calendar, a shift goes to the rota on screen. */
+  overCalendar: boolean;
   onClose: () => void;
 }
 
-function AddMenu({ onClose }: Props) {
+function AddMenu({ overCalendar, onClose }: Props) {
+  const personId = useAppSelector(state =>
+    overCalendar ? selectShownRotaId(state) : null,
+  );
   const { navigate } = useNavigation();
   return (
     <ChoiceSheet
@@ -22,7 +29,7 @@ function AddMenu({ onClose }: Props) {
           detail: 'One day, several days or a pattern',
           icon: CalendarPlus,
           tone: TONES.amber,
-          onPress: () => navigate('ShiftEditor', { personId: null }),
+          onPress: () => navigate('ShiftEditor', { personId }),
         },
         {
           label: 'Add bill',

@@ -86,7 +86,12 @@ function TabBar({ state, navigation }: Props) {
       >
         <Plus size={26} color={palette.onAccent} />
       </Touchable>
-      {adding && <AddMenu onClose={() => setAdding(false)} />}
+      {adding && (
+        <AddMenu
+          overCalendar={state.routeNames[state.index] === 'CalendarArea'}
+          onClose={() => setAdding(false)}
+        />
+      )}
     </View>
   );
 }

@@ -20,7 +20,7 @@ export type MoneyRoutes = {
   Money: undefined;
   BillsCalendar: undefined;
   /** A null account is Unassigned. */
-  AccountDetail: { accountId: string | null };
+  AccountDetail: { accountId: string | null; periodsAhead?: number };
 };
 
 export type SettingsRoutes = {
@@ -59,7 +59,7 @@ export type RootRoutes = {
 
   PaySchedule: undefined;
 
-  /** With `billId`, edits that bill. */
+  /** With `billId`, edits that bill: from its due date `date` on, if one is given. */
   BillEditor: { billId?: string; date?: Day; accountId?: string } | undefined;
   BillDetail: { billId: string };
   PaidNotices: undefined;
