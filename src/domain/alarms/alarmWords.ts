@@ -1,0 +1,94 @@
+import type { AlarmKind } from '../../types/alarms';
+import type { ClockStyle } from '../../types/conventions';
+import type { Day } from '../../types/days';
+import type { PlanTimes } from '../../types/records/alarms';
+import { dayAt, daysBetween, timeAt } from '../days';
+import { clockTime, distanceInWords, shortDay } from '../dayWords';
+import { listed } from '../words';
+import { offsetsOf, type PlannedTime, type TimedShift } from './plans';
+
+export const ALARM_NAMES: Record<AlarmKind, string> = {
+  wake: 'Wake up',
+  ready: 'Get ready',
+  leave: 'Leave by',
+};
+
+export function clockAt(instant: number, clock: ClockStyle): string {
+  return clockTime(timeAt(instant), clock);
+}
+
+/** "today", "tomorrow", "Mon 15 Mar". */
+export function nearDay(day: Day, today: Day): string {
+  return daysBetween(today, day) < 2
+    ? distanceInWords(day, today)
+    : shortDay(day, today);
+}
+
+/** "tomorrow 05:30" */
+export function momentInWords(
+  instant: number,
+  today: Day,
+  clock: ClockStyle,
+): string {
+  return `${nearDay(dayAt(instant), today)} ${clockAt(instant, clock)}`;
+}
+
+/** "Wed 17 Mar at 09:00" */
+export function dayAndTime(instant: number, clock: ClockStyle): string {
+  return `${shortDay(dayAt(instant))} at ${clockAt(instant, clock)}`;
+}
+
+/** As `dayAndTime`, but midnight is "the end of Tue 23 Mar". */
+export function untilInWords(instant: number, clock: ClockStyle): string {
+  return dayAt(instant - 1) === dayAt(instant)
+    ? dayAndTime(instant, clock)
+    : `the end of ${shortDay(dayAt(instant - 1))}`;
+}
+
+/** "Ward A at 07:00" */
+export function shiftAt(shift: TimedShift, clock: ClockStyle): string {
+  return `${shift.dutyName} at ${clockTime(shift.start, clock)}`;
+}
+
+/** "Ward A on Thu 11 Mar at 07:00" */
+export function shiftOnDay(shift: TimedShift, clock: ClockStyle): string {
+  return `${shift.dutyName} on ${shortDay(shift.date)} at ${clockTime(shift.start, clock)}`;
+}
+
+/** What the phone shows as it rings. */
+export function alarmTitle(
+  kind: AlarmKind,
+  shift: TimedShift,
+  clock: ClockStyle,
+): string {
+  const name = kind === 'leave' ? 'Time to leave' : ALARM_NAMES[kind];
+  return `${name} · ${shiftAt(shift, clock)}`;
+}
+
+export function dayBeforeNote(fireAt: number, date: Day): string | undefined {
+  return dayAt(fireAt) < date ? 'the day before' : undefined;
+}
+
+/** "05:30", or "23:00 the day before" for a shift on `date`. */
+export function timeFor(fireAt: number, date: Day, clock: ClockStyle): string {
+  return `${clockAt(fireAt, clock)} ${dayBeforeNote(fireAt, date) ?? ''}`.trim();
+}
+
+/** "Wake up 05:30" */
+export function plannedInWords(
+  { kind, fireAt }: PlannedTime,
+  date: Day,
+  clock: ClockStyle,
+): string {
+  return `${ALARM_NAMES[kind]} ${timeFor(fireAt, date, clock)}`;
+}
+
+/** "90, 60 and 30 minutes before" */
+export function planInWords(plan: PlanTimes): string {
+  const minutes = listed(offsetsOf(plan).map(o => `${o.minutesBefore}`));
+  if (!minutes) {
+    return 'No times planned';
+  }
+  const unit = minutes === '1' ? 'minute' : 'minutes';
+  return `${minutes} ${unit} before${plan.enabled ? '' : ' · never rings'}`;
+}
