@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Services } from '../src/services';
 import { deviceLocale } from '../src/services/device/locale';
+import { memoryAlarms } from './alarms';
 import { browserPickers } from './pickers';
 import { browserSharing } from './sharing';
 
@@ -11,5 +12,6 @@ export function browserServices(databaseName: string): Services {
     locale: deviceLocale,
     pickers: browserPickers,
     sharing: browserSharing,
+    alarms: memoryAlarms(),
   };
 }

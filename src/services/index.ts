@@ -1,3 +1,4 @@
+import type { AlarmScheduler } from './alarms';
 import type { DeviceLocale } from './locale';
 import type { PickerServices } from './pickers';
 import type { SharingServices } from './sharing';
@@ -9,4 +10,5 @@ export interface Services {
   locale: DeviceLocale;
   pickers: PickerServices;
   sharing: SharingServices;
+  alarms: AlarmScheduler;
 }

@@ -6,7 +6,8 @@ import type {
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { Day } from './days';
-import type { Duty, RotaId, ShiftType } from './records/rota';
+import type { WorkType } from './records/alarms';
+import type { Duty, RotaId } from './records/rota';
 
 export type TodayRoutes = {
   Today: undefined;
@@ -67,9 +68,10 @@ export type RootRoutes = {
   SavingsPlan: { billId: string; period?: string };
 
   Alarms: undefined;
-  AlarmPlan: { shiftType: ShiftType };
+  AlarmPlan: { shiftType: WorkType };
   Premium: undefined;
   Account: undefined;
+  Backup: undefined;
 };
 
 export type RootProps<Name extends keyof RootRoutes> = NativeStackScreenProps<

@@ -1,3 +1,4 @@
+import { memoryAlarms } from '../../dev/alarms';
 import { createStore } from '../../src/store/createStore';
 import { openRequested } from '../../src/store/slices/saving';
 
@@ -41,6 +42,7 @@ export async function launchStore(services = {}) {
     locale: {
       conventions: () => ({ weekStart: 1, clock: 24, currency: 'GBP' }),
     },
+    alarms: memoryAlarms(),
     ...services,
   });
   store.dispatch(openRequested());

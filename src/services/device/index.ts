@@ -4,7 +4,7 @@ import { devicePickers } from './pickers';
 import { deviceSharing } from './sharing';
 import { deviceStorage } from './storage';
 
-export const deviceServices: Services = {
+export const deviceServices: Omit<Services, 'alarms'> = {
   storage: deviceStorage,
   locale: deviceLocale,
   pickers: devicePickers,
