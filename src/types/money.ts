@@ -21,6 +21,7 @@ export interface Due extends Sum {
   period: string;
   date: Day;
   status: BillOccurrence['status'];
+  record?: BillOccurrence;
 }
 
 /** A bill with nothing to pay by payday. With no `next`, it has finished. */

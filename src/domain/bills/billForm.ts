@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type { Day } from '../../types/days';
 import { dayField } from '../../types/records/fields';
 import type { Draft } from '../../types/records/kind';
 import {
@@ -10,6 +11,7 @@ import {
 import { figureOf } from '../money/amounts';
 import { parseAmount } from '../money/parseAmount';
 import { UNASSIGNED } from './billWords';
+import { termsOn } from './dueDates';
 import { suggestedLogo } from './logos';
 
 const answersSchema = v.object({
@@ -19,11 +21,16 @@ const answersSchema = v.object({
     'frequency',
     'firstDue',
     'accountId',
+    'helpSave',
+    'splitMonthly',
+    'autoPaid',
   ]).entries,
   amount: v.string(),
   lastDue: v.optional(dayField),
   /** Absent while the logo follows the name. */
   logoKey: v.optional(v.string()),
+  /** The due date that is being changed, with all later ones. */
+  from: v.optional(dayField),
 });
 
 export const billFormSchema = v.pipe(
@@ -56,6 +63,8 @@ export const billFormSchema = v.pipe(
       amountMinor: read.ok ? read.value : NEVER,
       lastDue: answers.frequency === 'once' ? undefined : answers.lastDue,
       logoKey: answers.logoKey ?? suggestedLogo(answers.name),
+      helpSave: answers.frequency === 'yearly' && !!answers.helpSave,
+      splitMonthly: answers.frequency === 'monthly' && !!answers.splitMonthly,
     };
   }),
 );
@@ -63,19 +72,23 @@ export const billFormSchema = v.pipe(
 export type BillAnswers = v.InferInput<typeof billFormSchema>;
 export type BillEntry = v.InferOutput<typeof billFormSchema>;
 
-export function answersFor(bill: Draft<Bill>): BillAnswers {
-  const { name, currency, frequency, firstDue, lastDue, accountId } = bill;
-  const logoKey =
-    bill.logoKey === suggestedLogo(name) ? undefined : bill.logoKey;
+/** With `from`, the form shows that due date and its terms. */
+export function answersFor(bill: Draft<Bill>, from?: Day): BillAnswers {
+  const { name, lastDue, accountId } = bill;
+  const terms = termsOn(bill, from);
   return {
     name,
-    amount: figureOf(bill),
-    currency,
-    frequency,
-    firstDue,
+    amount: figureOf(terms),
+    currency: terms.currency,
+    frequency: terms.frequency,
+    firstDue: from ?? bill.firstDue,
     lastDue,
     accountId,
-    logoKey,
+    logoKey: bill.logoKey === suggestedLogo(name) ? undefined : bill.logoKey,
+    helpSave: !!bill.helpSave,
+    splitMonthly: !!bill.splitMonthly,
+    autoPaid: !!bill.autoPaid,
+    from,
   };
 }
 

@@ -122,6 +122,11 @@ export function slotFrom(bill: Scheduled, from: Day): Slot | undefined {
   return firstSlots(bill, { ...ALL_TIME, from })[0];
 }
 
+/** The terms behind a due date. With none, the latest. */
+export function termsOn(bill: Scheduled, date?: Day): Terms {
+  return (date && slotFrom(bill, date)?.terms) || bill;
+}
+
 export function before(day: Day): DayRange {
   return { ...ALL_TIME, to: addDays(day, -1) };
 }

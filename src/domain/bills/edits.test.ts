@@ -7,7 +7,8 @@ import { addDays } from '../days';
 import { put } from '../records/changes';
 import { liveById, liveInTable } from '../records/tables';
 import { answersFor, billFormSchema } from './billForm';
-import { billAfter, deletionOf, newPastDates } from './edits';
+import { deletionOf } from './deletions';
+import { billAfter, newPastDates } from './edits';
 import { duesIn, ledgerOf, markedAs, nextUnpaid, overdueOn } from './ledger';
 
 function rentFrom(firstDue, fields) {
@@ -180,12 +181,12 @@ test('past dates are asked about once, and one taken as paid can be set back', (
 test('deleting keeps only what was paid, or nothing', () => {
   const rent = rentFrom('2027-01-01', { paidBefore: '2027-01-10' });
   rent.mark('paid', '2027-02-01');
-  rent.apply(deletionOf(rent.ledger(), true));
+  rent.apply(deletionOf(rent.ledger(), true, '2027-02-10'));
   expect(rent.lines('2028-01-01')).toEqual([
     '2027-01-01 GBP 100 paid',
     '2027-02-01 GBP 100 paid',
   ]);
-  rent.apply(deletionOf(rent.ledger(), false));
+  rent.apply(deletionOf(rent.ledger(), false, '2027-02-10'));
   expect(
     [rent.records.bills, rent.records.occurrences].flatMap(liveInTable),
   ).toEqual([]);

@@ -1,26 +1,21 @@
 import type { Day } from '../../types/days';
 import type { Ledger } from '../../types/money';
-import type { Change } from '../../types/records';
 import type { Draft } from '../../types/records/kind';
-import type { Bill, Terms } from '../../types/records/money';
-import { addDays, daysBetween, earlierOf, laterOf } from '../days';
-import { drop, freshId, put } from '../records/changes';
+import type { Bill } from '../../types/records/money';
+import { addDays, earlierOf, laterOf } from '../days';
+import { freshId } from '../records/changes';
 import { liveOnShelf } from '../records/tables';
 import type { BillEntry } from './billForm';
 import {
-  ALL_TIME,
   allTermsOf,
   before,
-  dateAtTurn,
   dueDatesBetween,
   lastSlots,
   slotFrom,
-  turnAt,
+  termsOn,
 } from './dueDates';
 import { duesIn } from './ledger';
-
-/** A date moved further than this many days is a different payment. */
-const LONGEST_MOVE = 31;
+import { termsFrom, termsIn, unmovedStart, withoutBlanks } from './terms';
 
 const ENTERED_TERMS = [
   'amountMinor',
@@ -30,20 +25,6 @@ const ENTERED_TERMS = [
   'lastDue',
 ] as const;
 
-/** Names every field, so that spreading it over a bill also clears the absent ones. */
-function termsIn(source: Terms): Terms {
-  const { amountMinor, currency, frequency, firstDue, lastDue } = source;
-  const { appliesFrom, movedFrom, paidBefore } = source;
-  const dates = { firstDue, lastDue, appliesFrom, movedFrom, paidBefore };
-  return { amountMinor, currency, frequency, ...dates };
-}
-
-function withoutBlanks<Fields extends object>(fields: Fields): Fields {
-  return Object.fromEntries(
-    Object.entries(fields).filter(([, value]) => value !== undefined),
-  ) as Fields;
-}
-
 export function hasPayments({ bill, shelf }: Ledger): boolean {
   return (
     allTermsOf(bill).some(terms => terms.paidBefore) ||
@@ -51,10 +32,26 @@ export function hasPayments({ bill, shelf }: Ledger): boolean {
   );
 }
 
-/** Until something is paid or has fallen due, an edit simply replaces the terms. */
-function hasBegun(ledger: Ledger, today: Day): boolean {
+/**
+ * New terms start at the due date that was chosen, or where it is brought
+ * forward to. Otherwise they start today, or amend a change already planned.
+ */
+export function startOfChange(
+  bill: Draft<Bill>,
+  { from, firstDue }: BillEntry,
+  today: Day,
+): Day {
+  if (from) {
+    return firstDue >= today ? earlierOf(from, firstDue) : from;
+  }
+  return laterOf(today, bill.plannedFrom ?? today);
+}
+
+/** With nothing paid and nothing due before it, an edit simply replaces the terms. */
+function hasBegun(ledger: Ledger, entry: BillEntry, today: Day): boolean {
+  const start = laterOf(today, startOfChange(ledger.bill, entry, today));
   return (
-    lastSlots(ledger.bill, before(today)).length > 0 || hasPayments(ledger)
+    lastSlots(ledger.bill, before(start)).length > 0 || hasPayments(ledger)
   );
 }
 
@@ -64,86 +61,9 @@ export function newPastDates(
   entry: BillEntry,
   today: Day,
 ): Day[] {
-  return ledger && hasBegun(ledger, today)
+  return ledger && hasBegun(ledger, entry, today)
     ? []
     : dueDatesBetween(entry, entry.firstDue, addDays(today, -1));
-}
-
-/**
- * Pairs the new first due date with the nearest old date, whose period it takes.
- * A monthly bill needs no pairing: its period is the calendar month.
- */
-function unmovedStart(
-  old: Terms,
-  { frequency, firstDue }: Terms,
-): Day | undefined {
-  if (frequency !== old.frequency || frequency === 'monthly') {
-    return undefined;
-  }
-  const turn =
-    frequency === 'once'
-      ? 0
-      : Math.round(turnAt(frequency, old.firstDue, firstDue));
-  const nearest = dateAtTurn(frequency, old.firstDue, turn);
-  const start = dateAtTurn(frequency, old.movedFrom ?? old.firstDue, turn);
-  const isNear = Math.abs(daysBetween(nearest, firstDue)) <= LONGEST_MOVE;
-  return isNear && start !== firstDue ? start : undefined;
-}
-
-/** The terms so far, ended yesterday, or at a new last due date if nothing after it was paid. */
-function closedTerms(bill: Draft<Bill>, next: Terms, today: Day): Terms[] {
-  return allTermsOf(bill)
-    .map(terms => {
-      const wanted = earlierOf(addDays(today, -1), next.lastDue ?? today);
-      const end = terms.paidBefore
-        ? laterOf(wanted, addDays(terms.paidBefore, -1))
-        : wanted;
-      return {
-        ...termsIn(terms),
-        lastDue: earlierOf(end, terms.lastDue ?? end),
-      };
-    })
-    .filter(terms => lastSlots(terms, ALL_TIME).length > 0);
-}
-
-/** A coming payment whose new date has already passed keeps its old date, at the new price. */
-function heldOver(bill: Draft<Bill>, next: Terms, today: Day): Terms[] {
-  const coming = slotFrom(bill, today);
-  if (!coming || coming.period !== lastSlots(next, before(today))[0]?.period) {
-    return [];
-  }
-  const { amountMinor, currency } = next;
-  return [
-    {
-      ...termsIn(coming.terms),
-      amountMinor,
-      currency,
-      appliesFrom: coming.date,
-      lastDue: coming.date,
-    },
-  ];
-}
-
-/** The new terms start today, or after any period that earlier terms have already charged for. */
-function termsFromNowOn(bill: Draft<Bill>, entry: BillEntry, today: Day) {
-  const next = { ...termsIn(entry), movedFrom: unmovedStart(bill, entry) };
-  const earlierTerms = [
-    ...closedTerms(bill, next, today),
-    ...heldOver(bill, next, today),
-  ].map(withoutBlanks);
-  let appliesFrom = today;
-  for (const last of earlierTerms.flatMap(terms =>
-    lastSlots(terms, ALL_TIME),
-  )) {
-    appliesFrom = laterOf(appliesFrom, addDays(last.date, 1));
-    let slot =
-      last.terms.frequency === next.frequency && slotFrom(next, appliesFrom);
-    while (slot && slot.period <= last.period) {
-      appliesFrom = addDays(slot.date, 1);
-      slot = slotFrom(next, appliesFrom);
-    }
-  }
-  return { ...next, appliesFrom, earlierTerms };
 }
 
 function isUnpaidOneOff(ledger: Ledger): boolean {
@@ -164,9 +84,38 @@ export function keepsPast(
   today: Day,
 ): boolean {
   return (
-    hasBegun(ledger, today) &&
+    hasBegun(ledger, entry, today) &&
     !(entry.frequency === 'once' && isUnpaidOneOff(ledger))
   );
+}
+
+/** The terms that an edit leaves a bill with, once the bill has begun. */
+function amendedTerms(
+  ledger: Ledger,
+  entry: BillEntry,
+  today: Day,
+): Partial<Bill> {
+  const { bill } = ledger;
+  const old = termsOn(bill, entry.from);
+  // A due date left alone keeps its anchor: 28 February may stand for the 31st.
+  const isUnmoved =
+    entry.firstDue === entry.from && entry.frequency === old.frequency;
+  const next = termsIn(
+    isUnmoved ? { ...entry, firstDue: old.firstDue } : entry,
+  );
+  const shown = { ...old, lastDue: bill.lastDue };
+  if (ENTERED_TERMS.every(field => shown[field] === next[field])) {
+    return {};
+  }
+  if (!keepsPast(ledger, entry, today)) {
+    const { appliesFrom, paidBefore, movedFrom = bill.firstDue } = bill;
+    return { ...next, appliesFrom, paidBefore, movedFrom };
+  }
+  const start = startOfChange(bill, entry, today);
+  return {
+    ...termsFrom(bill, { ...next, movedFrom: unmovedStart(old, next) }, start),
+    plannedFrom: start > today ? start : undefined,
+  };
 }
 
 /** The bill as it is to be stored. `paidBefore` answers the question about `newPastDates`. */
@@ -176,36 +125,26 @@ export function billAfter(
   today: Day,
   paidBefore?: Day,
 ): Draft<Bill> {
-  const entered = { ...(ledger?.bill ?? { id: freshId() }), ...entry };
-  if (!ledger || !hasBegun(ledger, today)) {
-    return withoutBlanks({
-      ...entered,
-      ...termsIn(entry),
-      paidBefore,
-      earlierTerms: undefined,
-    });
+  const { name, accountId, logoKey, helpSave, splitMonthly, autoPaid } = entry;
+  const details = {
+    name,
+    accountId,
+    logoKey,
+    helpSave,
+    splitMonthly,
+    autoPaid,
+    id: ledger?.bill.id ?? freshId(),
+    autoPaidFrom: autoPaid ? today : undefined,
+    changedOn: today,
+  };
+  if (!ledger || !hasBegun(ledger, entry, today)) {
+    return withoutBlanks({ ...details, ...termsIn(entry), paidBefore });
   }
   const { bill } = ledger;
-  if (ENTERED_TERMS.every(field => bill[field] === entry[field])) {
-    return withoutBlanks(entered);
-  }
-  if (!keepsPast(ledger, entry, today)) {
-    return withoutBlanks({
-      ...entered,
-      movedFrom: bill.movedFrom ?? bill.firstDue,
-    });
-  }
-  return withoutBlanks({ ...entered, ...termsFromNowOn(bill, entry, today) });
-}
-
-export function deletionOf(
-  { bill, shelf }: Ledger,
-  keepHistory: boolean,
-): Change[] {
-  return keepHistory
-    ? [put('bills', { ...bill, historyOnly: true })]
-    : [
-        drop('bills', bill),
-        ...liveOnShelf(shelf).map(record => drop('occurrences', record)),
-      ];
+  return withoutBlanks({
+    ...bill,
+    ...details,
+    ...(autoPaid && bill.autoPaid && { autoPaidFrom: bill.autoPaidFrom }),
+    ...amendedTerms(ledger, entry, today),
+  });
 }

@@ -33,23 +33,32 @@ export function ledgerOf(
   return ledgers(bill)(shelf);
 }
 
-/** Nothing where a payment's record stands in the slot's place. */
-function openDue(
+export function recordFor(
   { bill, shelf }: Ledger,
-  { terms, date, period }: Slot,
-): Due[] {
-  const id = `${bill.id}_${period}`;
-  const page = shelf[yearOf(period)] ?? (BLANK as YearPage);
-  const record = page[id] && isLive(page[id]) ? page[id] : undefined;
+  period: string,
+): BillOccurrence | undefined {
+  const record = shelf[yearOf(period)]?.[`${bill.id}_${period}`];
+  return record && isLive(record) ? record : undefined;
+}
+
+/** Nothing where a payment's record stands in the slot's place. */
+function openDue(ledger: Ledger, { terms, date, period }: Slot): Due[] {
+  const { bill, shelf } = ledger;
+  const record = recordFor(ledger, period);
   // A date paid in advance under another frequency has another period.
-  if (record?.status === 'paid' || paymentsOn(page).dates.has(date)) {
+  if (
+    record?.status === 'paid' ||
+    paymentsOn(shelf[yearOf(period)] ?? BLANK).dates.has(date)
+  ) {
     return [];
   }
-  const { amountMinor, currency, paidBefore = date } = terms;
+  const id = `${bill.id}_${period}`;
+  const { amountMinor, currency } = record?.ownAmount ? record : terms;
+  const { paidBefore = date } = terms;
   const status = record?.status ?? (date < paidBefore ? 'paid' : 'unpaid');
-  return bill.historyOnly && status === 'unpaid'
+  return bill.historyOnly && status !== 'paid'
     ? []
-    : [{ id, bill, period, date, amountMinor, currency, status }];
+    : [{ id, bill, period, date, amountMinor, currency, status, record }];
 }
 
 /** A page's payments with their bounds, by which most pages are passed over. */
@@ -65,9 +74,9 @@ const paymentsOn = rememberBy((page: YearPage) => {
   };
 });
 
-function recordedDue(bill: Draft<Bill>, record: BillOccurrence): Due {
+export function recordedDue(bill: Draft<Bill>, record: BillOccurrence): Due {
   const { id, period, dueDate: date, amountMinor, currency, status } = record;
-  return { id, bill, period, date, amountMinor, currency, status };
+  return { id, bill, period, date, amountMinor, currency, status, record };
 }
 
 /** By date, then by name. */
@@ -79,27 +88,38 @@ export function inDueOrder(a: Due, b: Due): number {
 }
 
 /** Payments come from their records alone, so no edit of the bill can alter them. */
-export function duesIn(ledger: Ledger, range: DayRange): Due[] {
-  const recorded = Object.values(ledger.shelf)
+export function duesAndSkipsIn(ledger: Ledger, range: DayRange): Due[] {
+  const payments = Object.values(ledger.shelf)
     .map(paymentsOn)
     .filter(({ from, to }) => from <= range.to && to >= range.from)
-    .flatMap(({ payments }) => payments)
+    .flatMap(page => page.payments)
     .filter(({ dueDate }) => isWithin(dueDate, range))
     .map(record => recordedDue(ledger.bill, record));
   return slotsIn(ledger.bill, range)
     .flatMap(slot => openDue(ledger, slot))
-    .concat(recorded)
+    .concat(payments)
     .sort(inDueOrder);
 }
 
-/** What was marked paid from an instant on, whenever it was due. */
+export function duesIn(ledger: Ledger, range: DayRange): Due[] {
+  return duesAndSkipsIn(ledger, range).filter(
+    ({ status }) => status !== 'skipped',
+  );
+}
+
+export function wasAutoPaid({ record }: Pick<Due, 'record'>): boolean {
+  return record?.autoPaidUnder !== undefined;
+}
+
+/** What the user marked paid from an instant on, whenever it was due. */
 export function paidSince({ bill, shelf }: Ledger, instant: number): Due[] {
   return Object.values(shelf)
     .map(paymentsOn)
     .filter(({ lastPaidAt }) => lastPaidAt >= instant)
     .flatMap(({ payments }) => payments)
     .filter(({ paidAt = 0 }) => paidAt >= instant)
-    .map(record => recordedDue(bill, record));
+    .map(record => recordedDue(bill, record))
+    .filter(due => !wasAutoPaid(due));
 }
 
 const unpaidByYear = rememberBy((_bill: Draft<Bill>) =>
@@ -132,9 +152,12 @@ export function nextUnpaid(ledger: Ledger, from: Day): Due | undefined {
   return undefined;
 }
 
-/** "Unpaid" is written down too: it is the user's word against any default. */
-export function markedAs(due: Due, status: Due['status'], now: number): Change {
-  const { id, bill, period, date, amountMinor, currency } = due;
+/** A due date's record, keeping any amount of its own. */
+export function recorded(
+  due: Due,
+  fields: Partial<Draft<BillOccurrence>>,
+): Change {
+  const { id, bill, period, date, amountMinor, currency, status } = due;
   return put('occurrences', {
     id,
     billId: bill.id,
@@ -143,6 +166,26 @@ export function markedAs(due: Due, status: Due['status'], now: number): Change {
     amountMinor,
     currency,
     status,
-    ...(status === 'paid' && { paidAt: now }),
+    ...(due.record?.ownAmount && { ownAmount: true }),
+    ...fields,
+  });
+}
+
+/** "Unpaid" is written down too: it is the user's word against any default. */
+export function markedAs(due: Due, status: Due['status'], now: number): Change {
+  if (status === 'paid') {
+    return recorded(due, { status, paidAt: now });
+  }
+  const keptUnpaid = due.status === 'paid' || due.record?.keptUnpaid;
+  return recorded(due, { status, ...(keptUnpaid && { keptUnpaid }) });
+}
+
+export function withOwnAmount(due: Due, amountMinor: number): Change {
+  return recorded(due, {
+    ...due.record,
+    dueDate: due.date,
+    currency: due.currency,
+    amountMinor,
+    ownAmount: true,
   });
 }

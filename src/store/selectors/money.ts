@@ -17,7 +17,7 @@ import { selectToday } from './surroundings';
 
 const NO_DUES: readonly Due[] = [];
 
-const selectStoredBills = (state: RootState) =>
+export const selectStoredBills = (state: RootState) =>
   liveInTable(state.records.bills);
 
 export const selectBills = createSelector(selectStoredBills, bills =>
@@ -38,7 +38,7 @@ export function selectLedger({ records }: RootState, billId?: string) {
   return bill && ledgerOf(bill, records.occurrences[bill.id]);
 }
 
-const selectLedgers = createSelector(
+export const selectLedgers = createSelector(
   selectStoredBills,
   (state: RootState) => state.records.occurrences,
   (bills, occurrences) =>

@@ -1,11 +1,14 @@
 import type { AccountEntry, BillEntry } from '../../domain/bills/billForm';
-import { billAfter, deletionOf } from '../../domain/bills/edits';
-import { markedAs } from '../../domain/bills/ledger';
+import { accountDeletion, deletionOf } from '../../domain/bills/deletions';
+import { billAfter } from '../../domain/bills/edits';
+import { markedAs, withOwnAmount } from '../../domain/bills/ledger';
+import { dayAndMonth } from '../../domain/dayWords';
 import { freshId, put } from '../../domain/records/changes';
 import type { Day } from '../../types/days';
 import type { Due, Ledger } from '../../types/money';
+import type { Account } from '../../types/records/money';
 import { commit } from '../commit';
-import { selectLedger } from '../selectors/money';
+import { selectLedger, selectStoredBills } from '../selectors/money';
 import { selectToday } from '../selectors/surroundings';
 import type { Thunk } from '../state';
 
@@ -13,6 +16,13 @@ export function markDue(due: Due, status: Due['status']): Thunk {
   return commit(
     [markedAs(due, status, Date.now())],
     `${due.bill.name} marked ${status}`,
+  );
+}
+
+export function setOwnAmount(due: Due, amountMinor: number): Thunk {
+  return commit(
+    [withOwnAmount(due, amountMinor)],
+    `${due.bill.name} changed for ${dayAndMonth(due.date)}`,
   );
 }
 
@@ -35,7 +45,10 @@ export function saveBill(
 }
 
 export function removeBill(ledger: Ledger, keepHistory: boolean): Thunk {
-  return commit(deletionOf(ledger, keepHistory), `${ledger.bill.name} deleted`);
+  return (dispatch, getState) => {
+    const changes = deletionOf(ledger, keepHistory, selectToday(getState()));
+    dispatch(commit(changes, `${ledger.bill.name} deleted`));
+  };
 }
 
 /** Gives the new account's id. */
@@ -44,5 +57,19 @@ export function addAccount(entry: AccountEntry): Thunk<string> {
     const account = { ...entry, id: freshId(), addedAt: Date.now() };
     dispatch(commit([put('accounts', account)]));
     return account.id;
+  };
+}
+
+export function changeAccount(account: Account, entry: AccountEntry): Thunk {
+  return commit(
+    [put('accounts', { ...account, ...entry })],
+    `${entry.name} saved`,
+  );
+}
+
+export function removeAccount(account: Account): Thunk {
+  return (dispatch, getState) => {
+    const changes = accountDeletion(account, selectStoredBills(getState()));
+    dispatch(commit(changes, `${account.name} deleted`));
   };
 }

@@ -49,13 +49,24 @@ export const billSchema = v.object({
   name: nameField('Enter the bill’s name'),
   accountId: v.nullable(idField),
   logoKey: idField,
+  /** Yearly bills only. */
+  helpSave: v.optional(v.boolean()),
+  /** Monthly bills only. */
+  splitMonthly: v.optional(v.boolean()),
+  autoPaid: v.optional(v.boolean()),
+  /** When `autoPaid` was switched on. Earlier due dates are left alone. */
+  autoPaidFrom: v.optional(dayField),
+  /** The day on which the user last saved or deleted it. */
+  changedOn: v.optional(dayField),
+  /** The later day for which the user planned the last change of terms. */
+  plannedFrom: v.optional(dayField),
   /** Oldest first. Each has a `lastDue`. */
   earlierTerms: v.optional(v.array(termsSchema)),
   /** Deleted by the user, who chose to keep what was paid. */
   historyOnly: v.optional(v.boolean()),
 });
 
-/** A due date that the user has changed, with its date and sum as they then stood. */
+/** A due date that has been changed, with its date and sum as they then stood. */
 const occurrenceSchema = v.object({
   ...recordFields,
   ...sumFields,
@@ -63,8 +74,20 @@ const occurrenceSchema = v.object({
   /** Starts with a year. */
   period: idField,
   dueDate: dayField,
-  status: v.picklist(['unpaid', 'paid']),
+  status: v.picklist(['unpaid', 'paid', 'skipped']),
   paidAt: v.optional(instantField),
+  /** Its sum stands even while it is unpaid, whatever the terms say. */
+  ownAmount: v.optional(v.boolean()),
+  /** Unticked by the user, so never paid automatically. */
+  keptUnpaid: v.optional(v.boolean()),
+  /** On an automatic payment: the `updatedAt` of the bill that it was made from. */
+  autoPaidUnder: v.optional(instantField),
+});
+
+/** The automatic payments made on this device since its notices were last opened. */
+const unreadNoticesSchema = v.object({
+  ...recordFields,
+  notices: v.array(v.pick(occurrenceSchema, ['billId', 'period'])),
 });
 
 export type Account = v.InferOutput<typeof accountSchema>;
@@ -72,6 +95,7 @@ export type Terms = v.InferOutput<typeof termsSchema>;
 export type BillFrequency = Terms['frequency'];
 export type Bill = v.InferOutput<typeof billSchema>;
 export type BillOccurrence = v.InferOutput<typeof occurrenceSchema>;
+export type UnreadNotices = v.InferOutput<typeof unreadNoticesSchema>;
 
 export const moneyKinds = {
   accounts: defineKind<Account>({
@@ -91,5 +115,11 @@ export const moneyKinds = {
     collection: 'occurrences',
     backedUp: true,
     placeOf: ({ billId, period }) => [billId, period.slice(0, 4)],
+  }),
+  unreadNotices: defineKind<UnreadNotices>({
+    schema: unreadNoticesSchema,
+    collection: null,
+    backedUp: false,
+    placeOf: placeById,
   }),
 };

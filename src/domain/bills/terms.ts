@@ -1,0 +1,106 @@
+import type { Day } from '../../types/days';
+import type { Draft } from '../../types/records/kind';
+import type { Bill, Terms } from '../../types/records/money';
+import { addDays, daysBetween, earlierOf, laterOf } from '../days';
+import {
+  ALL_TIME,
+  allTermsOf,
+  before,
+  dateAtTurn,
+  lastSlots,
+  slotFrom,
+  turnAt,
+} from './dueDates';
+
+/** A date moved further than this many days is a different payment. */
+const LONGEST_MOVE = 31;
+
+/** Names every field, so that spreading it over a bill also clears the absent ones. */
+export function termsIn(source: Terms): Terms {
+  const { amountMinor, currency, frequency, firstDue, lastDue } = source;
+  const { appliesFrom, movedFrom, paidBefore } = source;
+  const dates = { firstDue, lastDue, appliesFrom, movedFrom, paidBefore };
+  return { amountMinor, currency, frequency, ...dates };
+}
+
+export function withoutBlanks<Fields extends object>(fields: Fields): Fields {
+  return Object.fromEntries(
+    Object.entries(fields).filter(([, value]) => value !== undefined),
+  ) as Fields;
+}
+
+/**
+ * Pairs the new first due date with the nearest old date, whose period it takes.
+ * A monthly bill needs no pairing: its period is the calendar month.
+ */
+export function unmovedStart(
+  old: Terms,
+  { frequency, firstDue }: Terms,
+): Day | undefined {
+  if (frequency !== old.frequency || frequency === 'monthly') {
+    return undefined;
+  }
+  const turn =
+    frequency === 'once'
+      ? 0
+      : Math.round(turnAt(frequency, old.firstDue, firstDue));
+  const nearest = dateAtTurn(frequency, old.firstDue, turn);
+  const start = dateAtTurn(frequency, old.movedFrom ?? old.firstDue, turn);
+  const isNear = Math.abs(daysBetween(nearest, firstDue)) <= LONGEST_MOVE;
+  return isNear && start !== firstDue ? start : undefined;
+}
+
+/** The terms so far, ended before `start`, or at a new last due date if nothing after it was paid. */
+function closedTerms(bill: Draft<Bill>, next: Terms, start: Day): Terms[] {
+  return allTermsOf(bill)
+    .map(terms => {
+      const wanted = earlierOf(addDays(start, -1), next.lastDue ?? start);
+      const end = terms.paidBefore
+        ? laterOf(wanted, addDays(terms.paidBefore, -1))
+        : wanted;
+      return {
+        ...termsIn(terms),
+        lastDue: earlierOf(end, terms.lastDue ?? end),
+      };
+    })
+    .filter(terms => lastSlots(terms, ALL_TIME).length > 0);
+}
+
+/** A coming payment whose new date has already passed keeps its old date, at the new price. */
+function heldOver(bill: Draft<Bill>, next: Terms, start: Day): Terms[] {
+  const coming = slotFrom(bill, start);
+  if (!coming || coming.period !== lastSlots(next, before(start))[0]?.period) {
+    return [];
+  }
+  const { amountMinor, currency } = next;
+  return [
+    {
+      ...termsIn(coming.terms),
+      amountMinor,
+      currency,
+      appliesFrom: coming.date,
+      lastDue: coming.date,
+    },
+  ];
+}
+
+/** The new terms apply from `start`, or after any period that earlier terms have already charged for. */
+export function termsFrom(bill: Draft<Bill>, next: Terms, start: Day) {
+  const earlierTerms = [
+    ...closedTerms(bill, next, start),
+    ...heldOver(bill, next, start),
+  ].map(withoutBlanks);
+  let appliesFrom = start;
+  for (const last of earlierTerms.flatMap(terms =>
+    lastSlots(terms, ALL_TIME),
+  )) {
+    appliesFrom = laterOf(appliesFrom, addDays(last.date, 1));
+    let slot =
+      last.terms.frequency === next.frequency && slotFrom(next, appliesFrom);
+    while (slot && slot.period <= last.period) {
+      appliesFrom = addDays(slot.date, 1);
+      slot = slotFrom(next, appliesFrom);
+    }
+  }
+  return { ...next, appliesFrom, earlierTerms };
+}
