@@ -12,6 +12,8 @@ export function browserServices(databaseName: string): Services {
     locale: deviceLocale,
     pickers: browserPickers,
     sharing: browserSharing,
+    crypto,
     alarms: memoryAlarms(),
+    cloud: null,
   };
 }

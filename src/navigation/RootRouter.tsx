@@ -17,6 +17,7 @@ import { payScreens } from './groups/payScreens';
 import { peopleScreens } from './groups/peopleScreens';
 import { premiumScreens } from './groups/premiumScreens';
 import { savingsScreens } from './groups/savingsScreens';
+import { settingsScreens } from './groups/settingsScreens';
 import { sharingScreens } from './groups/sharingScreens';
 import { shiftScreens } from './groups/shiftScreens';
 import Tabs from './Tabs';
@@ -39,6 +40,7 @@ const OVER_THE_TABS = routesFor({
   ...alarmScreens,
   ...premiumScreens,
   ...accountScreens,
+  ...settingsScreens,
 });
 
 function RootRouter() {

@@ -1,4 +1,6 @@
+import type { WebCrypto } from '../types/webCrypto';
 import type { AlarmScheduler } from './alarms';
+import type { Cloud } from './cloud';
 import type { DeviceLocale } from './locale';
 import type { PickerServices } from './pickers';
 import type { SharingServices } from './sharing';
@@ -10,5 +12,8 @@ export interface Services {
   locale: DeviceLocale;
   pickers: PickerServices;
   sharing: SharingServices;
+  crypto: WebCrypto;
   alarms: AlarmScheduler;
+  /** Null in a build with no Firebase settings. */
+  cloud: Cloud | null;
 }

@@ -6,6 +6,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Services } from '../services';
+import { accountReducer } from './slices/account';
 import { calendarSlice } from './slices/calendar';
 import { recordsReducer } from './slices/records';
 import { savingSlice } from './slices/saving';
@@ -19,6 +20,7 @@ export function rootReducer(services: Services) {
     saving: savingSlice.reducer,
     toast: toastSlice.reducer,
     calendar: calendarSlice.reducer,
+    account: accountReducer(services),
   });
 }
 

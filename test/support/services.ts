@@ -43,6 +43,7 @@ export async function launchStore(services = {}) {
       conventions: () => ({ weekStart: 1, clock: 24, currency: 'GBP' }),
     },
     alarms: memoryAlarms(),
+    cloud: null,
     ...services,
   });
   store.dispatch(openRequested());

@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Users from 'lucide-react-native/icons/users';
 import { memo } from 'react';
@@ -38,6 +39,16 @@ function SettingsScreen({ navigation }: TabbedProps<'Settings'>) {
             detail={who || 'See someone’s rota beside yours'}
             leading={<IconTile icon={Users} tone={TONES.pink} />}
             onPress={() => navigation.navigate('People')}
+          />
+        </Card>
+      </Section>
+      <Section title="Your data">
+        <Card divided>
+          <ListRow
+            title="Backup"
+            detail="Export or import a locked file"
+            leading={<IconTile icon={Archive} tone={TONES.violet} />}
+            onPress={() => navigation.navigate('Backup')}
           />
         </Card>
       </Section>

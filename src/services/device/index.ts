@@ -1,4 +1,5 @@
 import type { Services } from '..';
+import { deviceCrypto } from './crypto';
 import { deviceLocale } from './locale';
 import { devicePickers } from './pickers';
 import { deviceSharing } from './sharing';
@@ -9,4 +10,6 @@ export const deviceServices: Omit<Services, 'alarms'> = {
   locale: deviceLocale,
   pickers: devicePickers,
   sharing: deviceSharing,
+  crypto: deviceCrypto,
+  cloud: null,
 };

@@ -1,0 +1,151 @@
+import * as v from 'valibot';
+import {
+  KIND_NAMES,
+  KINDS,
+  type Change,
+  type Entry,
+  type Records,
+} from '../../types/records';
+import { instantField } from '../../types/records/fields';
+import type { Result } from '../../types/result';
+import type { WebCrypto } from '../../types/webCrypto';
+import { parsedJson } from '../json';
+import { drop, put } from '../records/changes';
+import { decodeEntry } from '../records/decode';
+import {
+  liveInTable,
+  NO_RECORDS,
+  storedVersion,
+  withEntries,
+} from '../records/tables';
+import { cipherFor, freshSalt, plainPassphrase } from './cipher';
+import { DAMAGED, envelopeText, partContext, type Envelope } from './envelope';
+
+export const SHORTEST_PASSPHRASE = 8;
+const RECORDS_PER_PART = 1000;
+
+const BACKED_UP = KIND_NAMES.filter(kind => KINDS[kind].backedUp);
+
+const labelSchema = v.object({ madeAt: instantField });
+const partSchema = v.object({
+  kind: v.picklist(BACKED_UP),
+  records: v.array(v.unknown()),
+});
+
+export const newPassphraseSchema = v.pipe(
+  v.object({
+    passphrase: v.pipe(
+      v.string(),
+      v.transform(plainPassphrase),
+      v.check(
+        text => Array.from(text).length >= SHORTEST_PASSPHRASE,
+        `Use at least ${SHORTEST_PASSPHRASE} characters`,
+      ),
+    ),
+    again: v.pipe(v.string(), v.transform(plainPassphrase)),
+  }),
+  v.forward(
+    v.check(
+      ({ passphrase, again }) => passphrase === again,
+      'The two passphrases don’t match',
+    ),
+    ['again'],
+  ),
+);
+
+export interface BackupJob {
+  crypto: WebCrypto;
+  passphrase: string;
+  /** Told the share done after each part. The job waits for it, so a screen can draw. */
+  onProgress(share: number): Promise<void>;
+}
+
+export interface BackupContents {
+  madeAt: number;
+  entries: Entry[];
+}
+
+function backedUpIn(records: Records) {
+  return BACKED_UP.map(kind => ({
+    kind,
+    live: liveInTable<Entry['record']>(records[kind]),
+  }));
+}
+
+export async function writeBackup(
+  records: Records,
+  madeAt: number,
+  { crypto, passphrase, onProgress }: BackupJob,
+): Promise<Result<string>> {
+  const contents: object[] = [{ madeAt }];
+  for (const { kind, live } of backedUpIn(records)) {
+    for (let from = 0; from < live.length; from += RECORDS_PER_PART) {
+      contents.push({
+        kind,
+        records: live.slice(from, from + RECORDS_PER_PART),
+      });
+    }
+  }
+  const salt = freshSalt(crypto);
+  const { seal } = await cipherFor(crypto, passphrase, salt);
+  const parts: string[] = [];
+  for (const content of contents) {
+    parts.push(
+      await seal(
+        JSON.stringify(content),
+        partContext(parts.length, contents.length),
+      ),
+    );
+    await onProgress(parts.length / contents.length);
+  }
+  return envelopeText(crypto, { salt, parts });
+}
+
+/** Undefined unless every record in the part can be read. */
+function entriesIn(content: unknown): Entry[] | undefined {
+  if (!v.is(partSchema, content)) {
+    return undefined;
+  }
+  const entries = content.records.map(each => decodeEntry(content.kind, each));
+  return entries.every(entry => entry !== undefined) ? entries : undefined;
+}
+
+/** Gives all of a backup or none of it. */
+export async function openBackup(
+  { salt, parts }: Envelope,
+  { crypto, passphrase, onProgress }: BackupJob,
+): Promise<Result<BackupContents>> {
+  const { unseal } = await cipherFor(crypto, passphrase, salt);
+  const contentOf = (index: number) =>
+    unseal(parts[index]!, partContext(index, parts.length)).then(
+      parsedJson,
+      () => undefined,
+    );
+
+  const label = await contentOf(0);
+  if (!v.is(labelSchema, label)) {
+    return { ok: false, reason: 'Incorrect passphrase' };
+  }
+  const entries: Entry[] = [];
+  for (let index = 1; index < parts.length; index++) {
+    const found = entriesIn(await contentOf(index));
+    if (!found) {
+      return { ok: false, reason: DAMAGED };
+    }
+    entries.push(...found);
+    await onProgress((index + 1) / parts.length);
+  }
+  return { ok: true, value: { madeAt: label.madeAt, entries } };
+}
+
+/** What the backup lacks is marked deleted, or sync would bring it back. */
+export function restoreChanges(
+  records: Records,
+  entries: readonly Entry[],
+): Change[] {
+  const restored = withEntries(NO_RECORDS, entries);
+  const dropped = backedUpIn(records)
+    .flatMap(({ kind, live }) => live.map(record => drop(kind, record)))
+    .filter(change => !storedVersion(restored, change));
+  return [...dropped, ...entries.map(({ kind, record }) => put(kind, record))];
+}

@@ -1,0 +1,83 @@
+import { readFile } from 'node:fs/promises';
+import { aPerson, aShift, night } from '../support/records';
+import { expect, expectAccessible, openApp, test } from './support';
+
+const PASSPHRASE = 'four on four off';
+
+const tap = (page, name) => page.getByRole('button', { name }).click();
+
+async function openBackupScreen(page) {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await tap(page, /^Backup/);
+}
+
+async function exported(page) {
+  await openBackupScreen(page);
+  await tap(page, 'Export backup');
+  await page.getByLabel('Passphrase', { exact: true }).fill(PASSPHRASE);
+  await page.getByLabel('Repeat passphrase', { exact: true }).fill(PASSPHRASE);
+  const download = page.waitForEvent('download');
+  await tap(page, 'Save backup');
+  return readFile(await (await download).path());
+}
+
+async function choose(page, buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, 'Import backup');
+  await (
+    await chooser
+  ).setFiles({
+    name: 'DOC-0001',
+    mimeType: 'application/octet-stream',
+    buffer,
+  });
+}
+
+async function unlock(page, passphrase) {
+  await page.getByLabel('Passphrase', { exact: true }).fill(passphrase);
+  await tap(page, 'Unlock');
+}
+
+test.beforeEach(async ({ page, otherPhone }) => {
+  await openApp(otherPhone, {
+    changes: [aShift('2027-03-10', night), aPerson('Partner')],
+  });
+  await openApp(page, { changes: [aShift('2027-03-10')] });
+  await openBackupScreen(page);
+});
+
+test('acceptance 11: a wrong passphrase shows an error and changes nothing', async ({
+  page,
+  otherPhone,
+}) => {
+  const file = await exported(otherPhone);
+  await choose(page, file.subarray(0, file.length - 100));
+  await expect(page.getByRole('alert')).toContainText('cut off or damaged');
+  await expectAccessible(page);
+
+  await choose(page, file);
+  await unlock(page, 'four on five off');
+  await expect(page.getByText('Incorrect passphrase')).toBeVisible();
+  await expectAccessible(page);
+  await page.reload();
+  await expect(page.getByText('Ward A · Early')).toBeVisible();
+  await expect(page.getByText('ICU · Night')).toBeHidden();
+});
+
+test('a backup replaces another phone’s data after confirmation', async ({
+  page,
+  otherPhone,
+}) => {
+  await choose(page, await exported(otherPhone));
+  await unlock(page, PASSPHRASE);
+  await expect(
+    page.getByText(
+      'made on Wed 10 Mar 2027 and holds 1 shift, 0 patterns, 1 person and 0 bills',
+    ),
+  ).toBeVisible();
+  await tap(page, 'Replace my data');
+  await expect(page.getByText('Backup restored')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('ICU · Night')).toBeVisible();
+  await expect(page.getByText('Ward A · Early')).toBeHidden();
+});
