@@ -1,0 +1,51 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import { instantOf } from '../../domain/days';
+import { premiumSource } from '../../domain/premium/entitlement';
+import { previewAt, previewEnd } from '../../domain/premium/preview';
+import type { RootState } from '../state';
+import { selectTime, selectToday } from './surroundings';
+
+export const selectEntitlement = (state: RootState) =>
+  state.premium.entitlement;
+
+export const selectPremiumSource = (state: RootState) =>
+  premiumSource(selectEntitlement(state));
+
+export const selectIsPremium = (state: RootState) =>
+  !!selectPremiumSource(state);
+
+/** Until then nobody can be taken for a free user: no alarm is cancelled and no ad shown. */
+export const selectEntitlementRead = (state: RootState) =>
+  state.premium.isRead || selectIsPremium(state);
+
+export const selectCanBuy = (state: RootState) => state.premium.canBuy;
+
+/** Signing out would end Premium on this device. */
+export const selectPremiumLeavesWithAccount = (state: RootState) =>
+  selectIsPremium(state) && !selectEntitlement(state).bought;
+
+const selectPreviewStart = (state: RootState) =>
+  selectEntitlement(state).previewStartedAt;
+
+export const selectMinute = createSelector(
+  [selectToday, selectTime],
+  instantOf,
+  { memoize: lruMemoize },
+);
+
+export const selectPreview = createSelector(
+  [selectPreviewStart, selectMinute],
+  previewAt,
+  {
+    memoize: lruMemoize,
+    memoizeOptions: { resultEqualityCheck: shallowEqual },
+  },
+);
+
+/** No alarm may be set for later than this. An unused preview would start now. */
+export function selectAlarmCutOff(state: RootState, now: number): number {
+  return selectIsPremium(state)
+    ? Infinity
+    : previewEnd(selectPreviewStart(state) ?? now);
+}
