@@ -1,9 +1,13 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Services } from '../src/services';
 import { deviceLocale } from '../src/services/device/locale';
+import { browserAds } from './ads';
 import { memoryAlarms } from './alarms';
+import { browserBilling, browserVerifier } from './billing';
+import { browserKeychain } from './keychain';
 import { browserPickers } from './pickers';
 import { browserSharing } from './sharing';
+import { outcomes } from './standIns';
 
 /** Storage and locale are the libraries' own browser builds. */
 export function browserServices(databaseName: string): Services {
@@ -12,8 +16,12 @@ export function browserServices(databaseName: string): Services {
     locale: deviceLocale,
     pickers: browserPickers,
     sharing: browserSharing,
+    keychain: browserKeychain(databaseName),
+    billing: browserBilling(),
+    verifier: browserVerifier,
+    ads: browserAds,
     crypto,
-    alarms: memoryAlarms(),
+    alarms: memoryAlarms(() => ({ device: outcomes().alarms })),
     cloud: null,
   };
 }

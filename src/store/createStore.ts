@@ -1,5 +1,6 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import type { Services } from '../services';
+import { keepEntitled } from './premium/keepEntitled';
 import { keepSaved } from './saving/keepSaved';
 import { rootReducer, type ListenerKit } from './state';
 
@@ -22,5 +23,6 @@ export function createStore(services: Services) {
     services,
   };
   keepSaved(kit);
+  keepEntitled(kit);
   return store;
 }

@@ -8,6 +8,7 @@ import {
 import type { Services } from '../services';
 import { accountReducer } from './slices/account';
 import { calendarSlice } from './slices/calendar';
+import { premiumReducer } from './slices/premium';
 import { recordsReducer } from './slices/records';
 import { savingSlice } from './slices/saving';
 import { surroundingsReducer } from './slices/surroundings';
@@ -20,6 +21,7 @@ export function rootReducer(services: Services) {
     saving: savingSlice.reducer,
     toast: toastSlice.reducer,
     calendar: calendarSlice.reducer,
+    premium: premiumReducer(services),
     account: accountReducer(services),
   });
 }

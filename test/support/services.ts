@@ -1,6 +1,7 @@
 import { memoryAlarms } from '../../dev/alarms';
 import { createStore } from '../../src/store/createStore';
 import { openRequested } from '../../src/store/slices/saving';
+import { memoryKeychain } from './premium';
 
 /** Storage in memory. While `broken` is set, every call is refused. */
 export function memoryStorage(texts = {}) {
@@ -43,6 +44,7 @@ export async function launchStore(services = {}) {
       conventions: () => ({ weekStart: 1, clock: 24, currency: 'GBP' }),
     },
     alarms: memoryAlarms(),
+    keychain: memoryKeychain(),
     cloud: null,
     ...services,
   });

@@ -2,6 +2,7 @@ import { memo, useCallback } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import SwipeArea from '../../components/calendar/SwipeArea';
 import Screen from '../../components/common/Screen';
+import AdSpace from '../../components/premium/AdSpace';
 import { SPACE } from '../../constants/layout';
 import { useAppDispatch } from '../../hooks/store';
 import { useLayout } from '../../hooks/useLayout';
@@ -34,6 +35,7 @@ function CalendarScreen() {
             <CalendarBody />
           </SwipeArea>
           {!isWide && <CalendarFooter />}
+          <AdSpace place="calendar" />
         </ScrollView>
         {isTablet ? <DayPane /> : <DaySheet />}
       </View>

@@ -8,6 +8,7 @@ import IconTile from '../../components/common/IconTile';
 import ListRow from '../../components/common/ListRow';
 import Screen from '../../components/common/Screen';
 import Section from '../../components/common/Section';
+import PremiumRow from '../../components/premium/PremiumRow';
 import PreferencesCard from '../../components/settings/PreferencesCard';
 import { TONES } from '../../constants/colors';
 import { scheduleInWords } from '../../domain/paydays/payWords';
@@ -42,7 +43,7 @@ function SettingsScreen({ navigation }: TabbedProps<'Settings'>) {
           />
         </Card>
       </Section>
-      <Section title="Your data">
+      <Section title="Account and data">
         <Card divided>
           <ListRow
             title="Backup"
@@ -50,6 +51,7 @@ function SettingsScreen({ navigation }: TabbedProps<'Settings'>) {
             leading={<IconTile icon={Archive} tone={TONES.violet} />}
             onPress={() => navigation.navigate('Backup')}
           />
+          <PremiumRow />
         </Card>
       </Section>
       <Section title="Preferences">

@@ -10,6 +10,7 @@ import Screen from '../../components/common/Screen';
 import Text from '../../components/common/Text';
 import DueCard from '../../components/money/DueCard';
 import NextFreeRow from '../../components/overlap/NextFreeRow';
+import AdSpace from '../../components/premium/AdSpace';
 import FurtherShift from '../../components/today/FurtherShift';
 import LeadingShift from '../../components/today/LeadingShift';
 import { longDay } from '../../domain/dayWords';
@@ -95,6 +96,7 @@ function TodayScreen({ navigation }: TabbedProps<'Today'>) {
           onPress={addBill}
         />
       </Columns>
+      <AdSpace place="today" />
     </Screen>
   );
 }

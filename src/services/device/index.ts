@@ -1,5 +1,6 @@
 import type { Services } from '..';
 import { deviceCrypto } from './crypto';
+import { deviceKeychain } from './keychain';
 import { deviceLocale } from './locale';
 import { devicePickers } from './pickers';
 import { deviceSharing } from './sharing';
@@ -10,6 +11,7 @@ export const deviceServices: Omit<Services, 'alarms'> = {
   locale: deviceLocale,
   pickers: devicePickers,
   sharing: deviceSharing,
+  keychain: deviceKeychain,
   crypto: deviceCrypto,
   cloud: null,
 };

@@ -3,7 +3,6 @@ import { deviceKinds } from './device';
 import type { Draft, KindRow, Table } from './kind';
 import { moneyKinds } from './money';
 import { payKinds } from './pay';
-import { premiumKinds } from './premium';
 import { rotaKinds } from './rota';
 import { savingsKinds } from './savings';
 import { sharingKinds } from './sharing';
@@ -17,7 +16,6 @@ export const KINDS = {
   ...moneyKinds,
   ...savingsKinds,
   ...alarmKinds,
-  ...premiumKinds,
   ...syncKinds,
   ...deviceKinds,
 };
