@@ -1,3 +1,4 @@
+import SavingsPlanScreen from '../../screens/money/SavingsPlanScreen';
 import type { RootScreens } from '../../types/navigation';
 
-export const savingsScreens: RootScreens = {};
+export const savingsScreens: RootScreens = { SavingsPlan: SavingsPlanScreen };

@@ -1,0 +1,62 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SPACE } from '../../constants/layout';
+import { moneyInWords } from '../../domain/money/amounts';
+import { amountFor } from '../../domain/savings/savingsWords';
+import { themedStyles } from '../../hooks/useTheme';
+import type { Plan } from '../../types/savings';
+import Text from '../common/Text';
+import Spread from '../money/Spread';
+
+interface Props {
+  plan: Plan;
+}
+
+/** The header's figure, over a line like the one that leads to payday on Money. */
+function PlanProgress({ plan: { due, reachedMinor, leftMinor } }: Props) {
+  const styles = useStyles();
+  const reached = amountFor(due, reachedMinor);
+  const target = moneyInWords(due);
+  const percent = Math.min(100, (100 * reachedMinor) / due.amountMinor);
+  return (
+    <View style={styles.block}>
+      <Text
+        role="heading"
+        aria-label={`${reached} of ${target} put aside`}
+        variant="figure"
+        tone="onHeader"
+      >
+        {reached}
+      </Text>
+      <View style={styles.groove}>
+        <View style={[styles.reached, { width: `${percent}%` }]} />
+      </View>
+      <Spread>
+        <Text variant="detail" tone="onHeaderQuiet">
+          {Math.floor(percent)}% of {target}
+        </Text>
+        {leftMinor > 0 && due.status !== 'paid' && (
+          <Text variant="detailStrong" tone="onHeader">
+            {amountFor(due, leftMinor)} to go
+          </Text>
+        )}
+      </Spread>
+    </View>
+  );
+}
+
+export default memo(PlanProgress);
+
+const useStyles = themedStyles(palette => ({
+  block: { gap: SPACE.sm, paddingHorizontal: SPACE.xxs },
+  groove: {
+    height: 8,
+    borderRadius: RADIUS.round,
+    backgroundColor: palette.headerGlass,
+  },
+  reached: {
+    flex: 1,
+    borderRadius: RADIUS.round,
+    backgroundColor: palette.tabOn,
+  },
+}));

@@ -1,0 +1,40 @@
+import type { Contribution } from '../../types/records/savings';
+import type { HistoryLine, Plan, Pot } from '../../types/savings';
+import { daysBetween } from '../days';
+import { dayAndMonth } from '../dayWords';
+import { addedUp, savedIn } from './pots';
+
+function lineOf(contribution: Contribution, title: string, sign = 1) {
+  const { id, date, enteredAt, amountMinor } = contribution;
+  const changeMinor = sign * amountMinor;
+  return { id, title, date, enteredAt, changeMinor, contribution };
+}
+
+function linesIn(pot: Pot): HistoryLine[] {
+  const lines: HistoryLine[] = pot.deposits.map(deposit =>
+    lineOf(
+      deposit,
+      deposit.payday
+        ? `Step for ${dayAndMonth(deposit.payday.date)}`
+        : 'Contribution',
+    ),
+  );
+  if (pot.held) {
+    lines.push(lineOf(pot.held, 'Earlier savings'));
+  }
+  const changeMinor = savedIn([pot]) - addedUp(pot.deposits);
+  if (pot.setting && changeMinor !== 0) {
+    const { id, date, enteredAt } = pot.setting;
+    lines.push({ id, title: 'Amount edited', date, enteredAt, changeMinor });
+  }
+  return lines;
+}
+
+/** Newest first. The lines add up to what the plan has reached. */
+export function historyOf(plan: Plan): HistoryLine[] {
+  return [
+    ...plan.pots.flatMap(linesIn),
+    ...plan.arrivals.map(move => lineOf(move, 'Carried over')),
+    ...plan.departures.map(move => lineOf(move, 'Moved to renewal', -1)),
+  ].sort((a, b) => daysBetween(a.date, b.date) || b.enteredAt - a.enteredAt);
+}

@@ -1,0 +1,80 @@
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, useState } from 'react';
+import Button from '../../components/common/Button';
+import EmptyState from '../../components/common/EmptyState';
+import Header from '../../components/common/Header';
+import Screen from '../../components/common/Screen';
+import BillLogo from '../../components/money/BillLogo';
+import ContributionSheet from '../../components/savings/ContributionSheet';
+import DueStepper from '../../components/savings/DueStepper';
+import PlanBalances from '../../components/savings/PlanBalances';
+import PlanNotices from '../../components/savings/PlanNotices';
+import PlanProgress from '../../components/savings/PlanProgress';
+import RenewalMove from '../../components/savings/RenewalMove';
+import SavingsHistory from '../../components/savings/SavingsHistory';
+import StepList from '../../components/savings/StepList';
+import { useAppSelector } from '../../hooks/store';
+import { selectPlan } from '../../store/selectors/savings';
+import { selectToday } from '../../store/selectors/surroundings';
+import type { RootProps } from '../../types/navigation';
+
+function SavingsPlanScreen({ navigation, route }: RootProps<'SavingsPlan'>) {
+  const { billId, period } = route.params;
+  const today = useAppSelector(selectToday);
+  const plan = useAppSelector(state => selectPlan(state, billId, period));
+  const [contributing, setContributing] = useState(false);
+
+  if (!plan) {
+    return (
+      <Screen
+        header={<Header title="Savings plan" onBack={navigation.goBack} />}
+      >
+        <EmptyState
+          icon={PiggyBank}
+          title="Nothing to save for"
+          message="This bill has been deleted or has no due dates left."
+        />
+      </Screen>
+    );
+  }
+  const shared = { plan, today };
+  return (
+    <Screen
+      header={
+        <Header
+          eyebrow="Savings plan"
+          title={plan.due.bill.name}
+          onBack={navigation.goBack}
+          actions={<BillLogo bill={plan.due.bill} />}
+        >
+          <PlanProgress plan={plan} />
+        </Header>
+      }
+      footer={
+        plan.stage !== 'paid' && (
+          <Button
+            icon={Plus}
+            label="Add contribution"
+            onPress={() => setContributing(true)}
+          />
+        )
+      }
+    >
+      <DueStepper
+        onShow={shown => navigation.setParams({ period: shown })}
+        {...shared}
+      />
+      <PlanNotices {...shared} />
+      <PlanBalances plan={plan} />
+      <StepList {...shared} />
+      <RenewalMove plan={plan} />
+      <SavingsHistory {...shared} />
+      {contributing && (
+        <ContributionSheet onClose={() => setContributing(false)} {...shared} />
+      )}
+    </Screen>
+  );
+}
+
+export default memo(SavingsPlanScreen);
