@@ -12,12 +12,6 @@ export const WARNING_IDS = {
   unset: 'alarms-unset',
 };
 
-export const PERMISSION_LOST: LocalNotification = {
-  id: 'alarms-permission',
-  title: 'Your shift alarms are off',
-  body: 'Rotapenny is no longer allowed to set alarms. Open it to put that right.',
-};
-
 type Warning = Required<LocalNotification>;
 
 /** The first shift with an alarm at or after an instant. */
@@ -103,4 +97,29 @@ export function warningsFor(
       : [ending(facts)]),
     ...(unset ? [unsetWarning(facts, unset)] : []),
   ].filter(warning => warning.at > facts.now);
+}
+
+/**
+ * For alarms that were confirmed and are now lost through no wish of the
+ * user's: permission was taken away, or Premium or the preview was cut short.
+ */
+export function lossNotice(
+  confirmed: readonly ScheduledAlarm[],
+  facts: AlarmFacts,
+  isPermitted: boolean,
+): LocalNotification | undefined {
+  const lost = confirmed.find(
+    ({ fireAt }) =>
+      fireAt > facts.now && (!isPermitted || fireAt >= facts.previewEnd),
+  );
+  const cause = isPermitted
+    ? 'Alarms need Premium.'
+    : 'Rotapenny is no longer allowed to set alarms.';
+  return (
+    lost && {
+      id: 'alarms-lost',
+      title: 'Alarms have been cancelled',
+      body: `${cause} ${naming(facts, lost.fireAt)}`,
+    }
+  );
 }

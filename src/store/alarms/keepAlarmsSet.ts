@@ -1,0 +1,138 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import {
+  cutoffOf,
+  plannedAlarms,
+  type AlarmFacts,
+} from '../../domain/alarms/agenda';
+import { isConfirmed } from '../../domain/alarms/standing';
+import {
+  lossNotice,
+  WARNING_IDS,
+  warningsFor,
+} from '../../domain/alarms/warnings';
+import { put } from '../../domain/records/changes';
+import type { AlarmScheduler } from '../../services/alarms';
+import type { LocalNotification } from '../../types/alarms';
+import { commitAutomatic } from '../commit';
+import { oneAtATime } from '../oneAtATime';
+import {
+  selectAlarmReport,
+  selectAlarmsWanted,
+  selectPlanning,
+} from '../selectors/alarms';
+import {
+  selectAlarmCutOff,
+  selectEntitlementRead,
+  selectIsPremium,
+  selectPreview,
+} from '../selectors/premium';
+import { selectToday } from '../selectors/surroundings';
+import { foregrounded } from '../slices/surroundings';
+import type { ListenerKit, RootState } from '../state';
+import { alarmsRechecked } from '../thunks/alarms';
+import { beginPreview } from '../thunks/premium';
+import { bringIntoLine } from './bringIntoLine';
+
+/** Until both are read there seem to be no shifts, or no Premium, and alarms would be lost. */
+const selectIsReady = (state: RootState) =>
+  state.saving.stage === 'open' && selectEntitlementRead(state);
+
+const WATCHED: ((state: RootState) => unknown)[] = [
+  selectIsReady,
+  selectAlarmsWanted,
+  selectPlanning,
+  selectIsPremium,
+  selectPreview,
+  selectToday,
+];
+
+const asksForPass = isAnyOf(foregrounded, alarmsRechecked);
+
+function factsIn(state: RootState, now: number): AlarmFacts {
+  return {
+    ...selectPlanning(state),
+    now,
+    previewEnd: selectAlarmCutOff(state, now),
+    isPreviewUnused:
+      !selectIsPremium(state) && selectPreview(state).stage === 'unused',
+  };
+}
+
+/** Resolves to whether the device took every one. */
+async function leaveWarnings(
+  device: AlarmScheduler,
+  warnings: LocalNotification[],
+) {
+  const results = await Promise.allSettled(
+    Object.values(WARNING_IDS).map(id => {
+      const warning = warnings.find(each => each.id === id);
+      return warning ? device.notify(warning) : device.cancelNotification(id);
+    }),
+  );
+  return results.every(result => result.status === 'fulfilled');
+}
+
+/** Keeps the device's alarms in line with the user's own rota, and returns its pass. */
+export function keepAlarmsSet({
+  listen,
+  dispatch,
+  getState,
+  services,
+}: ListenerKit) {
+  const device = services.alarms;
+
+  const pass = oneAtATime(async () => {
+    if (!selectIsReady(getState())) {
+      return;
+    }
+    const before = selectAlarmReport(getState());
+    const [permission, notifications] = await Promise.all([
+      device
+        .permission('alarms')
+        .catch(() => before.obstacle ?? ('granted' as const)),
+      device.permission('notifications').catch(() => 'denied'),
+    ]);
+
+    const isPermitted = permission === 'granted';
+    const state = getState();
+    const asked = selectAlarmsWanted(state) && factsIn(state, Date.now());
+    const facts =
+      asked && isPermitted && asked.previewEnd > asked.now ? asked : undefined;
+    const confirmed = before.alarms.filter(isConfirmed);
+    const planned = facts ? plannedAlarms(facts) : [];
+    const alarms = await bringIntoLine(device, planned, confirmed);
+    const warned = await leaveWarnings(
+      device,
+      facts ? warningsFor(facts, alarms) : [],
+    );
+    const loss = asked && lossNotice(confirmed, asked, isPermitted);
+    if (loss) {
+      await device.notify(loss).catch(() => {});
+    }
+
+    // Until the user asks for alarms, a missing permission stands in nobody's way.
+    const isBlocked =
+      permission === 'unsupported' || (permission === 'denied' && !!asked);
+    const report = {
+      ...before,
+      obstacle: isBlocked ? permission : undefined,
+      canWarn: !facts || (warned && notifications === 'granted'),
+      alarms,
+      cutoff: facts && cutoffOf(facts),
+    };
+    if (JSON.stringify(report) !== JSON.stringify(before)) {
+      dispatch(commitAutomatic([put('scheduledAlarms', report)]));
+    }
+    if (alarms.some(isConfirmed)) {
+      await dispatch(beginPreview());
+    }
+  });
+
+  listen({
+    predicate: (action, current, previous) =>
+      asksForPass(action) ||
+      WATCHED.some(select => select(previous) !== select(current)),
+    effect: pass,
+  });
+  return pass;
+}
