@@ -1,0 +1,5 @@
+import { Platform } from 'react-native';
+import { alarmsOver } from './alarmsOver';
+import NativeAlarmScheduler from './specs/NativeAlarmScheduler';
+
+export const deviceAlarms = alarmsOver(NativeAlarmScheduler, Platform.OS);

@@ -1,0 +1,34 @@
+import BackgroundFetch from 'react-native-background-fetch';
+
+const MINUTES_BETWEEN = 120;
+
+/**
+ * Runs `catchUp` now and then while the app is closed, as often as the system allows.
+ * Call it from the entry file: a background launch mounts no component.
+ */
+export function refreshInBackground(catchUp: () => Promise<void>): void {
+  async function refresh(taskId: string): Promise<void> {
+    try {
+      await catchUp();
+    } finally {
+      BackgroundFetch.finish(taskId);
+    }
+  }
+
+  BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>
+    timeout ? BackgroundFetch.finish(taskId) : refresh(taskId),
+  );
+
+  BackgroundFetch.configure(
+    {
+      minimumFetchInterval: MINUTES_BETWEEN,
+      enableHeadless: true,
+      startOnBoot: true,
+      stopOnTerminate: false,
+    },
+    refresh,
+    taskId => BackgroundFetch.finish(taskId),
+  ).catch(() => {
+    // The user has turned background refresh off. Opening the app still catches up.
+  });
+}
