@@ -1,12 +1,15 @@
+import type { Permission, PermissionTopic } from '../../types/alarms';
 import type { AlarmScheduler } from '../alarms';
 import type { Right, Spec } from './specs/NativeAlarmScheduler';
 
 export function alarmsOver(native: Spec, os: string): AlarmScheduler {
-  const needs: Record<'alarms' | 'notifications', Right[]> = {
+  const needs: Record<PermissionTopic, Right[]> = {
     // On Android the Stop button and the ringing screen both come from a notification.
     alarms: os === 'android' ? ['notifications', 'alarms'] : ['alarms'],
     notifications: ['notifications'],
   };
+  // An alarm that may not cover the lock screen still rings.
+  const optional: Right[] = os === 'android' ? ['lockScreen'] : [];
 
   async function firstMissing(rights: Right[]): Promise<Right | undefined> {
     const allowed = await Promise.all(rights.map(one => native.allows(one)));
@@ -24,12 +27,12 @@ export function alarmsOver(native: Spec, os: string): AlarmScheduler {
     }
   }
 
-  const permission: AlarmScheduler['permission'] = async topic => {
+  async function permission(topic: PermissionTopic): Promise<Permission> {
     if (topic === 'alarms' && !(await native.supportsAlarms())) {
       return 'unsupported';
     }
     return (await firstMissing(needs[topic])) ? 'denied' : 'granted';
-  };
+  }
 
   return {
     permission,
@@ -38,8 +41,7 @@ export function alarmsOver(native: Spec, os: string): AlarmScheduler {
       if (topic === 'notifications') {
         await askUntilRefused(needs.notifications);
       } else if (await native.supportsAlarms()) {
-        // An alarm that may not cover the lock screen still rings, so this one is optional.
-        await askUntilRefused([...needs.alarms, 'lockScreen']);
+        await askUntilRefused([...needs.alarms, ...optional]);
       }
       return permission(topic);
     },
