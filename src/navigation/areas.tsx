@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import CalendarScreen from '../screens/calendar/CalendarScreen';
 import AccountDetailScreen from '../screens/money/AccountDetailScreen';
+import BillsCalendarScreen from '../screens/money/BillsCalendarScreen';
 import MoneyScreen from '../screens/money/MoneyScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import TodayScreen from '../screens/today/TodayScreen';
@@ -31,6 +32,7 @@ export function MoneyArea() {
     <Stack.Navigator screenOptions={OWN_HEADER}>
       <Stack.Screen name="Money" component={MoneyScreen} />
       <Stack.Screen name="AccountDetail" component={AccountDetailScreen} />
+      <Stack.Screen name="BillsCalendar" component={BillsCalendarScreen} />
     </Stack.Navigator>
   );
 }

@@ -28,7 +28,7 @@ function AccountField({ value, onChange }: Props) {
         <SelectField<string | null>
           label="Payment account"
           options={[...options, { value: null, label: UNASSIGNED }]}
-          value={value}
+          value={accounts.some(({ id }) => id === value) ? value : null}
           onChange={onChange}
         />
       </View>

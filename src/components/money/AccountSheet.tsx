@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import {
   accountFormSchema,
   isAccountNameTaken,
@@ -8,12 +8,11 @@ import { ACCOUNT_KIND_NAMES } from '../../domain/bills/billWords';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useForm } from '../../hooks/useForm';
 import { selectAccounts } from '../../store/selectors/money';
-import { addAccount } from '../../store/thunks/money';
-import Button from '../common/Button';
-import LeaveDialog from '../common/LeaveDialog';
+import { addAccount, changeAccount } from '../../store/thunks/money';
+import type { Account } from '../../types/records/money';
 import Segmented from '../common/Segmented';
-import Sheet from '../common/Sheet';
 import TextField from '../common/TextField';
+import FormSheet from './FormSheet';
 
 const BLANK: AccountEntry = { name: '', kind: 'bank' };
 
@@ -23,28 +22,37 @@ const KINDS = (['bank', 'credit'] as const).map(value => ({
 }));
 
 interface Props {
+  /** Without it, adds an account. */
+  account?: Account;
   onAdded?(accountId: string): void;
   onClose(): void;
 }
 
-function AccountSheet({ onAdded, onClose }: Props) {
+function AccountSheet({ account, onAdded, onClose }: Props) {
   const dispatch = useAppDispatch();
-  const accounts = useAppSelector(selectAccounts);
-  const form = useForm(accountFormSchema, BLANK);
-  const [asking, setAsking] = useState(false);
+  const others = useAppSelector(selectAccounts).filter(
+    ({ id }) => id !== account?.id,
+  );
+  const form = useForm(accountFormSchema, account ?? BLANK);
   const save = form.submit(entry => {
-    if (isAccountNameTaken(entry.name, accounts)) {
+    if (isAccountNameTaken(entry.name, others)) {
       return { name: 'That name is already in use' };
     }
-    const accountId = dispatch(addAccount(entry));
-    onAdded?.(accountId);
+    if (account) {
+      dispatch(changeAccount(account, entry));
+    } else {
+      const accountId = dispatch(addAccount(entry));
+      onAdded?.(accountId);
+    }
     return onClose();
   });
   return (
-    <Sheet
-      title="New account"
-      onClose={() => (form.dirty ? setAsking(true) : onClose())}
-      footer={<Button label="Save account" onPress={save} />}
+    <FormSheet
+      title={account ? 'Rename account' : 'New account'}
+      saveLabel="Save account"
+      dirty={form.dirty}
+      onSave={save}
+      onClose={onClose}
     >
       <TextField
         autoFocus
@@ -54,10 +62,7 @@ function AccountSheet({ onAdded, onClose }: Props) {
         {...form.field('name')}
       />
       <Segmented label="Kind" options={KINDS} {...form.field('kind')} />
-      <LeaveDialog
-        guard={{ asking, stay: () => setAsking(false), discard: onClose }}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }
 

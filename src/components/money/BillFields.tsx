@@ -19,7 +19,7 @@ interface Props {
 }
 
 function BillFields({ form, homeCurrency }: Props) {
-  const { name, currency, frequency, logoKey } = form.values;
+  const { name, currency, frequency, logoKey, from } = form.values;
   return (
     <>
       <View style={styles.line}>
@@ -50,7 +50,10 @@ function BillFields({ form, homeCurrency }: Props) {
         />
       </Columns>
       <RepeatsField {...form.field('frequency')} />
-      <DateField label="First due date" {...form.field('firstDue')} />
+      <DateField
+        label={from ? 'Due date' : 'First due date'}
+        {...form.field('firstDue')}
+      />
       <AccountField {...form.field('accountId')} />
       {frequency !== 'once' && (
         <DateField

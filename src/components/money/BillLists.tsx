@@ -1,66 +1,70 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { dueHeading, laterInWords } from '../../domain/bills/billWords';
-import { moneyInWords, totalInWords } from '../../domain/money/amounts';
+import { wasAutoPaid } from '../../domain/bills/ledger';
+import { moneyInWords } from '../../domain/money/amounts';
 import { useAppSelector } from '../../hooks/store';
 import { selectNextPayday } from '../../store/selectors/pay';
-import {
-  selectCurrency,
-  selectToday,
-} from '../../store/selectors/surroundings';
-import type { Due, LaterBill, Standing } from '../../types/money';
+import { selectToday } from '../../store/selectors/surroundings';
+import type { LaterBill, Standing } from '../../types/money';
 import ListRow from '../common/ListRow';
 import BillLogo from './BillLogo';
-import DueRow from './DueRow';
+import DueList from './DueList';
 import ShortList from './ShortList';
-
-function dueRow(due: Due) {
-  return <DueRow key={due.id} due={due} />;
-}
 
 interface Props {
   standing: Standing;
+  periodsAhead: number;
+  /** Stands between what is still to pay and the rest. */
+  children?: ReactNode;
 }
 
-function BillLists({ standing }: Props) {
+function BillLists({ standing, periodsAhead, children }: Props) {
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
-  const currency = useAppSelector(selectCurrency);
   const hasPayday = !!useAppSelector(selectNextPayday);
-  const listOf = (title: string, dues: readonly Due[]) => (
-    <ShortList
-      title={title}
-      total={totalInWords(dues, currency)}
-      items={dues}
-      rowFor={dueRow}
-    />
-  );
-  const laterRow = (later: LaterBill) => (
+  const { overdue, due, onPayday, paid, later } = standing;
+  const laterRow = (each: LaterBill) => (
     <ListRow
-      key={later.bill.id}
-      title={later.bill.name}
-      detail={laterInWords(later, today)}
-      leading={<BillLogo bill={later.bill} />}
-      trailing={later.next && moneyInWords(later.next)}
+      key={each.bill.id}
+      title={each.bill.name}
+      detail={laterInWords(each, today)}
+      leading={<BillLogo bill={each.bill} />}
+      trailing={each.next && moneyInWords(each.next)}
       onPress={() =>
-        navigation.navigate('BillEditor', { billId: later.bill.id })
+        navigation.navigate('BillDetail', { billId: each.bill.id })
       }
     />
   );
+  if (periodsAhead > 0) {
+    return (
+      <>
+        <DueList title="Due in this pay period" dues={due} />
+        <DueList title="Due on the payday after" dues={onPayday} />
+        <DueList title="Already paid" dues={paid} />
+        <DueList title="Overdue" dues={overdue} />
+      </>
+    );
+  }
   return (
     <>
-      {listOf('Overdue', standing.overdue)}
-      {listOf(dueHeading(hasPayday), standing.due)}
-      {listOf('Due on payday', standing.onPayday)}
-      {listOf(hasPayday ? 'Paid this period' : 'Paid lately', standing.paid)}
+      <DueList title="Overdue" dues={overdue} />
+      <DueList title={dueHeading(hasPayday)} dues={due} />
+      <DueList title="Due on payday" dues={onPayday} />
+      {children}
+      <DueList title="Paid automatically" dues={paid.filter(wasAutoPaid)} />
+      <DueList
+        title={hasPayday ? 'Paid this period' : 'Paid lately'}
+        dues={paid.filter(each => !wasAutoPaid(each))}
+      />
       <ShortList
         title="Later"
-        items={standing.later.filter(({ next }) => next)}
+        items={later.filter(({ next }) => next)}
         rowFor={laterRow}
       />
       <ShortList
         title="Finished"
-        items={standing.later.filter(({ next }) => !next)}
+        items={later.filter(({ next }) => !next)}
         rowFor={laterRow}
       />
     </>

@@ -8,7 +8,7 @@ import DueRow from './DueRow';
 
 interface Props {
   day: Day;
-  /** Runs before a bill's editor opens. */
+  /** Runs before a bill opens. */
   onLeave?(): void;
 }
 

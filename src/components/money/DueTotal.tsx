@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { memo } from 'react';
+import { whenDue } from '../../domain/bills/billWords';
 import { totalInWords } from '../../domain/money/amounts';
 import { useAppSelector } from '../../hooks/store';
-import { selectNextPayday } from '../../store/selectors/pay';
+import { selectPayWindow } from '../../store/selectors/money';
 import { selectCurrency } from '../../store/selectors/surroundings';
 import type { Standing } from '../../types/money';
 import Chip from '../common/Chip';
@@ -16,21 +17,22 @@ const LONGEST_FIGURE = 15;
 
 interface Props {
   standing: Standing;
+  periodsAhead?: number;
   tone?: 'text' | 'onHeader';
 }
 
 /** The total before payday, with what is overdue beside it. */
-function DueTotal({ standing, tone }: Props) {
+function DueTotal({ standing, periodsAhead, tone }: Props) {
   const navigation = useNavigation();
   const currency = useAppSelector(selectCurrency);
-  const payday = useAppSelector(selectNextPayday);
+  const window = useAppSelector(state => selectPayWindow(state, periodsAhead));
   const total = totalInWords(standing.due, currency);
   return (
     <Spread>
-      {payday ? (
+      {window.payday ? (
         <Text
           role="heading"
-          aria-label={`${total} due before payday`}
+          aria-label={`${total} due ${whenDue(window)}`}
           variant={total.length > LONGEST_FIGURE ? 'title' : 'figure'}
           tone={tone}
         >

@@ -15,15 +15,16 @@ const DOT = 12;
 
 interface Props {
   today: Day;
+  from: Day;
   payday: Payday;
   due: readonly Due[];
   currency: string;
 }
 
-/** The days from today to payday, with a dot on each that has a bill to pay. */
-function PaydayTimeline({ today, payday, due, currency }: Props) {
+/** The days up to payday, with a dot on each that has a bill to pay. */
+function PaydayTimeline({ today, from, payday, due, currency }: Props) {
   const styles = useStyles();
-  const length = daysBetween(today, payday.date);
+  const length = daysBetween(from, payday.date);
   const days = [...new Set(due.map(({ date }) => date))];
   return (
     <View>
@@ -34,7 +35,7 @@ function PaydayTimeline({ today, payday, due, currency }: Props) {
               key={day}
               style={[
                 styles.stop,
-                { left: `${(daysBetween(today, day) / length) * 100}%` },
+                { left: `${(daysBetween(from, day) / length) * 100}%` },
               ]}
             />
           ))}
@@ -43,7 +44,7 @@ function PaydayTimeline({ today, payday, due, currency }: Props) {
       </View>
       <View style={styles.ends}>
         <Text variant="detail" tone="onHeaderQuiet">
-          Today
+          {from === today ? 'Today' : shortDay(from)}
         </Text>
         <Text variant="detail" tone="onHeaderQuiet" style={styles.far}>
           Payday {shortDay(payday.date)}

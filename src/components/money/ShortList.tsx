@@ -11,13 +11,20 @@ const MORE_ROWS = 30;
 interface Props<Item> {
   title: string;
   total?: string;
+  firstRows?: number;
   items: readonly Item[];
   rowFor(item: Item): ReactNode;
 }
 
 /** A titled card that draws a long list a few rows at a time, and an empty one not at all. */
-function ShortList<Item>({ title, total, items, rowFor }: Props<Item>) {
-  const [shown, setShown] = useState(FIRST_ROWS);
+function ShortList<Item>({
+  title,
+  total,
+  firstRows = FIRST_ROWS,
+  items,
+  rowFor,
+}: Props<Item>) {
+  const [shown, setShown] = useState(firstRows);
   if (items.length === 0) {
     return null;
   }

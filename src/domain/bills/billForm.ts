@@ -92,6 +92,23 @@ export function answersFor(bill: Draft<Bill>, from?: Day): BillAnswers {
   };
 }
 
+/** A form with one amount, which comes out in minor units. */
+export function amountFormSchema(currency: string) {
+  return v.object({
+    amount: v.pipe(
+      v.string(),
+      v.rawTransform(({ dataset, addIssue, NEVER }) => {
+        const read = parseAmount(dataset.value, currency);
+        if (read.ok) {
+          return read.value;
+        }
+        addIssue({ message: read.reason });
+        return NEVER;
+      }),
+    ),
+  });
+}
+
 export const accountFormSchema = v.pick(accountSchema, ['name', 'kind']);
 
 export type AccountEntry = v.InferOutput<typeof accountFormSchema>;

@@ -1,11 +1,18 @@
 import type { Day } from '../../types/days';
 import type { Due, LaterBill, Standing } from '../../types/money';
 import type { Account, BillFrequency } from '../../types/records/money';
-import { daysBetween } from '../days';
-import { distanceInWords, shortDay } from '../dayWords';
-import { totalInWords } from '../money/amounts';
+import { addDays, dayAt, daysBetween } from '../days';
+import { dayAndMonth, distanceInWords, shortDay } from '../dayWords';
+import {
+  moneyInWords,
+  roughly,
+  totalInWords,
+  totalsOf,
+} from '../money/amounts';
 import { counted } from '../words';
-import { DAYS_WITHOUT_PAYDAY, stateOf } from './standing';
+import { paysItself } from './autoPaid';
+import { wasAutoPaid } from './ledger';
+import { DAYS_WITHOUT_PAYDAY, stateOf, type PayWindow } from './standing';
 
 export const UNASSIGNED = 'Unassigned';
 
@@ -39,7 +46,7 @@ export function dueInWords(due: Due, today: Day): string {
   const day = shortDay(due.date, today);
   switch (stateOf(due, today)) {
     case 'paid':
-      return `Paid · due ${day}`;
+      return wasAutoPaid(due) ? `Paid ${day}` : `Paid · due ${day}`;
     case 'overdue':
       return `Was due ${day}`;
     case 'due':
@@ -47,6 +54,66 @@ export function dueInWords(due: Due, today: Day): string {
         ? `Due ${distanceInWords(due.date, today)}`
         : day;
   }
+}
+
+const FAR_OFF_DAYS = 60;
+
+function paidInWords(due: Due, today: Day): string {
+  if (wasAutoPaid(due)) {
+    return 'Paid automatically';
+  }
+  const paidAt = due.record?.paidAt;
+  return paidAt ? `Paid on ${dayAndMonth(dayAt(paidAt), today)}` : 'Paid';
+}
+
+/** For a row that already shows the date: "Due in 5 days", "Paid on 3 Mar", "Skipped". */
+export function statusInWords(due: Due, today: Day): string {
+  if (due.status !== 'unpaid') {
+    return due.status === 'paid' ? paidInWords(due, today) : 'Skipped';
+  }
+  const days = daysBetween(today, due.date);
+  if (days < 0) {
+    return `${counted(-days, 'day')} overdue`;
+  }
+  const when =
+    days > FAR_OFF_DAYS
+      ? `in ${Math.round(days / 30.4)} months`
+      : distanceInWords(due.date, today);
+  return `${paysItself(due) ? 'Goes out' : 'Due'} ${when}`;
+}
+
+/** A day with at least one bill: two short lines for its cell, and the whole to read out. */
+export function dayOfBillsInWords(dues: readonly Due[], currency: string) {
+  const [first, ...others] = totalsOf(dues, currency);
+  return {
+    name: dues.length > 1 ? counted(dues.length, 'bill') : dues[0]!.bill.name,
+    sum: `${roughly(first!)}${others.length > 0 ? '+' : ''}`,
+    spoken: dues.map(due => `${due.bill.name} ${moneyInWords(due)}`).join(', '),
+  };
+}
+
+export function periodName(periodsAhead: number): string {
+  return (
+    ['This pay period', 'Next pay period'][periodsAhead] ??
+    `${periodsAhead} pay periods ahead`
+  );
+}
+
+/** "25 Mar – 22 Apr" */
+export function periodInWords({
+  lastPayday,
+  today,
+  payday,
+}: PayWindow): string {
+  const last = payday ? addDays(payday.date, -1) : today;
+  return `${dayAndMonth(lastPayday)} – ${dayAndMonth(last, today)}`;
+}
+
+/** When a period's total is due: "before payday", or "25 Mar – 22 Apr". */
+export function whenDue(window: PayWindow): string {
+  return window.lastPayday > window.today
+    ? periodInWords(window)
+    : 'before payday';
 }
 
 /** "Yearly · Fri 20 Aug" */

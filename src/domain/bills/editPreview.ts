@@ -4,7 +4,7 @@ import type { Ledger } from '../../types/money';
 import { shortDay } from '../dayWords';
 import { moneyInWords } from '../money/amounts';
 import { billFormSchema, type BillAnswers } from './billForm';
-import { billAfter, keepsPast } from './edits';
+import { billAfter, keepsPast, startOfChange } from './edits';
 import { ledgerOf, nextUnpaid } from './ledger';
 
 /** What saving would make the next payment, where the fields alone do not show it. */
@@ -14,12 +14,13 @@ export function editPreview(ledger: Ledger, answers: BillAnswers, today: Day) {
     return undefined;
   }
   const bill = billAfter(ledger, parsed.output, today);
-  const next = nextUnpaid(ledgerOf(bill, ledger.shelf), today);
+  const start = startOfChange(ledger.bill, parsed.output, today);
+  const from = start === today ? 'today' : shortDay(start, today);
+  const next = nextUnpaid(ledgerOf(bill, ledger.shelf), start);
   return {
     title: next
       ? `Next: ${moneyInWords(next)} on ${shortDay(next.date, today)}`
       : 'No more due dates',
-    message:
-      'Changes apply from today. Earlier and paid ones stay as they are.',
+    message: `Changes apply from ${from}. Earlier and paid ones stay as they are.`,
   };
 }

@@ -107,6 +107,13 @@ export function duesIn(ledger: Ledger, range: DayRange): Due[] {
   );
 }
 
+/** No payment's record is dated later. */
+export function lastPaidDate({ shelf }: Ledger): Day {
+  return Object.values(shelf)
+    .map(page => paymentsOn(page).to)
+    .reduce(laterOf, ALL_TIME.from);
+}
+
 export function wasAutoPaid({ record }: Pick<Due, 'record'>): boolean {
   return record?.autoPaidUnder !== undefined;
 }

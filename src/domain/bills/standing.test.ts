@@ -62,6 +62,22 @@ test('on payday it covers the new period, across the month’s end', () => {
   ]);
 });
 
+test('later pay periods share out the due dates, with none missed or counted twice', () => {
+  const weekly = applied([
+    aBill('Milk', '2027-03-11', { frequency: 'weekly' }),
+  ]);
+  const periods = [0, 1, 2].map(ahead =>
+    standingIn(weekly, payWindow(easterPay.record, TODAY, ahead))
+      .due.map(({ date }) => date.slice(5))
+      .join(' '),
+  );
+  expect(periods).toEqual([
+    '03-11 03-18',
+    '03-25 04-01 04-08 04-15 04-22',
+    '04-29 05-06 05-13 05-20',
+  ]);
+});
+
 test('with no pay schedule the next 30 days are listed', () => {
   const { due, onPayday } = standingIn(records, payWindow(undefined, TODAY));
   expect(names(due)).toEqual(['Energy', 'Phone', 'Gym', 'Rent', 'Water']);

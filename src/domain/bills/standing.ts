@@ -9,7 +9,7 @@ import type {
 import type { Account } from '../../types/records/money';
 import type { PayRule } from '../../types/records/pay';
 import { addDays, instantOf, isWithin } from '../days';
-import { paydayAfter, paydaysBetween } from '../paydays/paydays';
+import { paydaysBetween, paydaysFrom, type Payday } from '../paydays/paydays';
 import { rememberBy } from '../remember';
 import { duesIn, inDueOrder, nextUnpaid, overdueOn, paidSince } from './ledger';
 
@@ -17,10 +17,11 @@ import { duesIn, inDueOrder, nextUnpaid, overdueOn, paidSince } from './ledger';
 export const DAYS_WITHOUT_PAYDAY = 30;
 const LONGEST_PAY_GAP = 62;
 
-interface PayWindow {
+/** A pay period, as it is seen on `today`. */
+export interface PayWindow {
   lastPayday: Day;
   today: Day;
-  payday?: Day;
+  payday?: Payday;
 }
 
 /** A null account is Unassigned. */
@@ -31,18 +32,27 @@ export interface AccountStanding extends Standing {
 export function payWindow(
   schedule: PayRule | undefined,
   today: Day,
+  periodsAhead = 0,
 ): PayWindow {
   const recent =
     schedule &&
     paydaysBetween(schedule, addDays(today, -LONGEST_PAY_GAP), today);
+  const coming = schedule
+    ? paydaysFrom(schedule, addDays(today, 1), periodsAhead + 1)
+    : [];
   return {
-    lastPayday: recent?.pop() ?? addDays(today, -DAYS_WITHOUT_PAYDAY),
+    lastPayday:
+      coming[periodsAhead - 1]?.date ??
+      recent?.pop() ??
+      addDays(today, -DAYS_WITHOUT_PAYDAY),
     today,
-    payday: schedule && paydayAfter(schedule, today).date,
+    payday: coming[periodsAhead],
   };
 }
 
-const billStanding = rememberBy(({ lastPayday, today, payday }: PayWindow) => {
+const billStanding = rememberBy((window: PayWindow) => {
+  const { lastPayday, today } = window;
+  const payday = window.payday?.date;
   const range = {
     from: lastPayday,
     to: payday ?? addDays(today, DAYS_WITHOUT_PAYDAY),

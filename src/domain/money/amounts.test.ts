@@ -1,4 +1,4 @@
-import { moneyInWords, totalInWords } from './amounts';
+import { moneyInWords, roughly, totalInWords } from './amounts';
 import { currencyOptions, currencySymbol } from './currencies';
 
 const sum = (amountMinor, currency) => ({ amountMinor, currency });
@@ -26,4 +26,14 @@ test('any device currency is offered, once, and no two share a symbol', () => {
   );
   expect(codes.slice(0, 3)).toEqual(['THB', 'GBP', 'EUR']);
   expect(new Set(codes.map(currencySymbol)).size).toBe(codes.length);
+});
+
+test.each([
+  [40, '£1'],
+  [13175, '£132'],
+  [99950, '£1k'],
+  [123456, '£1.2k'],
+  [100000000, '£1m'],
+])('%i pence is roughly %s', (amountMinor, words) => {
+  expect(roughly({ amountMinor, currency: 'GBP' })).toBe(words);
 });

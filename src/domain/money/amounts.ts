@@ -18,6 +18,15 @@ export function moneyInWords(sum: Sum): string {
   return `${symbol}${isLetter ? '\u00a0' : ''}${figureOf(sum)}`;
 }
 
+/** Short enough for a month cell: "£132", "£1.2k", "£1m". */
+export function roughly({ amountMinor, currency }: Sum): string {
+  const whole = Math.ceil(amountMinor / 10 ** decimalsOf(currency));
+  const near = whole < 1000 ? whole : Number(whole.toPrecision(2));
+  const thousands = Math.min(2, Math.floor((String(near).length - 1) / 3));
+  const unit = ['', 'k', 'm'][thousands];
+  return `${currencySymbol(currency)}${near / 1000 ** thousands}${unit}`;
+}
+
 /** One sum for each currency: `home` first, then by code. */
 export function totalsOf(sums: readonly Sum[], home: string): Sum[] {
   const totals = new Map<string, number>();

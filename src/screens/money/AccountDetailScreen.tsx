@@ -6,6 +6,7 @@ import EmptyState from '../../components/common/EmptyState';
 import Header from '../../components/common/Header';
 import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/common/Screen';
+import AccountActions from '../../components/money/AccountActions';
 import BillLists from '../../components/money/BillLists';
 import HeaderTotal from '../../components/money/HeaderTotal';
 import { ACCOUNT_KIND_NAMES, UNASSIGNED } from '../../domain/bills/billWords';
@@ -18,10 +19,12 @@ function AccountDetailScreen({
   navigation,
   route,
 }: TabbedProps<'AccountDetail'>) {
+  const { accountId, periodsAhead = 0 } = route.params;
   const standing = useAppSelector(state =>
-    selectAccountStanding(state, route.params.accountId),
+    selectAccountStanding(state, accountId, periodsAhead),
   );
   const { account } = standing;
+  const back = () => navigation.popTo('Money');
   const openEditor = () =>
     navigation.navigate('BillEditor', { accountId: account?.id });
   return (
@@ -32,7 +35,7 @@ function AccountDetailScreen({
           eyebrow={
             account ? ACCOUNT_KIND_NAMES[account.kind] : 'Bills with no account'
           }
-          onBack={() => navigation.popTo('Money')}
+          onBack={back}
           actions={
             <IconButton
               variant="header"
@@ -42,7 +45,7 @@ function AccountDetailScreen({
             />
           }
         >
-          <HeaderTotal standing={standing} />
+          <HeaderTotal standing={standing} periodsAhead={periodsAhead} />
         </Header>
       }
     >
@@ -55,7 +58,8 @@ function AccountDetailScreen({
           <Button icon={Plus} label="Add a bill here" onPress={openEditor} />
         </EmptyState>
       )}
-      <BillLists standing={standing} />
+      <BillLists standing={standing} periodsAhead={periodsAhead} />
+      {account && <AccountActions account={account} onDeleted={back} />}
     </Screen>
   );
 }

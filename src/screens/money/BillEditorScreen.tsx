@@ -6,6 +6,7 @@ import ChoiceSheet from '../../components/common/ChoiceSheet';
 import FormScreen from '../../components/common/FormScreen';
 import IconButton from '../../components/common/IconButton';
 import BillFields from '../../components/money/BillFields';
+import BillSwitches from '../../components/money/BillSwitches';
 import PastDatesQuestion from '../../components/money/PastDatesQuestion';
 import {
   answersFor,
@@ -15,6 +16,7 @@ import {
 } from '../../domain/bills/billForm';
 import { editPreview } from '../../domain/bills/editPreview';
 import { hasPayments, newPastDates } from '../../domain/bills/edits';
+import { shortDay } from '../../domain/dayWords';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -27,7 +29,7 @@ import { removeBill, saveBill } from '../../store/thunks/money';
 import type { Day } from '../../types/days';
 import type { RootProps } from '../../types/navigation';
 
-function BillEditorScreen({ route }: RootProps<'BillEditor'>) {
+function BillEditorScreen({ navigation, route }: RootProps<'BillEditor'>) {
   const { billId, date, accountId } = route.params ?? {};
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
@@ -35,7 +37,7 @@ function BillEditorScreen({ route }: RootProps<'BillEditor'>) {
   const ledger = useAppSelector(state => selectLedger(state, billId));
   const form = useForm(billFormSchema, (): BillAnswers =>
     ledger
-      ? answersFor(ledger.bill)
+      ? answersFor(ledger.bill, date)
       : {
           name: '',
           amount: '',
@@ -67,13 +69,14 @@ function BillEditorScreen({ route }: RootProps<'BillEditor'>) {
   function remove(keepHistory: boolean) {
     if (ledger) {
       dispatch(removeBill(ledger, keepHistory));
-      guard.leave();
+      guard.leave(() => navigation.popToTop());
     }
   }
 
   return (
     <FormScreen
       title={billId ? 'Edit bill' : 'New bill'}
+      eyebrow={billId && date && `${shortDay(date, today)} and later`}
       guard={guard}
       saveLabel="Save bill"
       onSave={save}
@@ -91,6 +94,7 @@ function BillEditorScreen({ route }: RootProps<'BillEditor'>) {
       }
     >
       <BillFields form={form} homeCurrency={currency} />
+      <BillSwitches form={form} />
       {preview && <Banner {...preview} />}
       {pastDates && (
         <PastDatesQuestion

@@ -1,3 +1,4 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { memo, useState } from 'react';
@@ -11,6 +12,7 @@ import AccountCard from '../../components/money/AccountCard';
 import AccountSheet from '../../components/money/AccountSheet';
 import BillLists from '../../components/money/BillLists';
 import HeaderTotal from '../../components/money/HeaderTotal';
+import PeriodStepper from '../../components/money/PeriodStepper';
 import { hasBills } from '../../domain/bills/standing';
 import { useAppSelector } from '../../hooks/store';
 import {
@@ -23,12 +25,14 @@ import type { TabbedProps } from '../../types/navigation';
 
 function MoneyScreen({ navigation }: TabbedProps<'Money'>) {
   const [addingAccount, setAddingAccount] = useState(false);
-  const standing = useAppSelector(selectStanding);
+  const [stepped, setStepped] = useState(0);
   const currency = useAppSelector(selectCurrency);
   const hasPayday = !!useAppSelector(selectNextPayday);
-  const cards = useAppSelector(selectAccountStandings).filter(
-    card => card.account || hasBills(card),
-  );
+  const periodsAhead = hasPayday ? stepped : 0;
+  const standing = useAppSelector(state => selectStanding(state, periodsAhead));
+  const cards = useAppSelector(state =>
+    selectAccountStandings(state, periodsAhead),
+  ).filter(card => card.account || hasBills(card));
 
   const newBill = {
     icon: Plus,
@@ -46,12 +50,25 @@ function MoneyScreen({ navigation }: TabbedProps<'Money'>) {
       header={
         <Header
           title="Money"
-          actions={<IconButton variant="header" {...newBill} />}
+          actions={
+            <>
+              <IconButton
+                variant="header"
+                icon={CalendarCheck}
+                label="Bills calendar"
+                onPress={() => navigation.navigate('BillsCalendar')}
+              />
+              <IconButton variant="header" {...newBill} />
+            </>
+          }
         >
-          <HeaderTotal standing={standing} />
+          <HeaderTotal standing={standing} periodsAhead={periodsAhead} />
         </Header>
       }
     >
+      {hasPayday && (hasBills(standing) || periodsAhead > 0) && (
+        <PeriodStepper periodsAhead={periodsAhead} onChange={setStepped} />
+      )}
       {cards.length > 0 && (
         <Section
           title="Accounts"
@@ -66,7 +83,10 @@ function MoneyScreen({ navigation }: TabbedProps<'Money'>) {
                 currency={currency}
                 hasPayday={hasPayday}
                 onPress={() =>
-                  navigation.navigate('AccountDetail', { accountId })
+                  navigation.navigate('AccountDetail', {
+                    accountId,
+                    periodsAhead,
+                  })
                 }
               />
             );
@@ -83,7 +103,7 @@ function MoneyScreen({ navigation }: TabbedProps<'Money'>) {
           {cards.length === 0 && <Button variant="outline" {...newAccount} />}
         </EmptyState>
       )}
-      <BillLists standing={standing} />
+      <BillLists standing={standing} periodsAhead={periodsAhead} />
       {addingAccount && (
         <AccountSheet onClose={() => setAddingAccount(false)} />
       )}

@@ -45,9 +45,11 @@ export const selectLedgers = createSelector(
     bills.map(bill => ledgerOf(bill, occurrences[bill.id])),
 );
 
-const selectPayWindow = createSelector(
+/** This and the standings are of the present pay period, unless given a later one. */
+export const selectPayWindow = createSelector(
   selectPaySchedule,
   selectToday,
+  (_: RootState, periodsAhead?: number) => periodsAhead ?? 0,
   payWindow,
 );
 
@@ -67,12 +69,13 @@ export const selectAccountStandings = createSelector(
 export const selectAccountStanding = (
   state: RootState,
   accountId: string | null,
+  periodsAhead: number,
 ) =>
-  selectAccountStandings(state).find(
+  selectAccountStandings(state, periodsAhead).find(
     ({ account }) => !account || account.id === accountId,
   )!;
 
-const selectMonthDues = createSelector(
+export const selectMonthDues = createSelector(
   selectLedgers,
   (_: RootState, month: Month) => month,
   (ledgers, month) => {

@@ -15,7 +15,7 @@ import type { Thunk } from '../state';
 export function markDue(due: Due, status: Due['status']): Thunk {
   return commit(
     [markedAs(due, status, Date.now())],
-    `${due.bill.name} marked ${status}`,
+    `${due.bill.name} ${status === 'skipped' ? status : `marked ${status}`}`,
   );
 }
 
@@ -32,7 +32,7 @@ export function saveBill(
   entry: BillEntry,
   paidBefore?: Day,
 ): Thunk {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { alarms }) => {
     const ledger = selectLedger(getState(), billId);
     const bill = billAfter(ledger, entry, selectToday(getState()), paidBefore);
     dispatch(
@@ -41,6 +41,10 @@ export function saveBill(
         `${bill.name} ${ledger ? 'saved' : 'added'}`,
       ),
     );
+    if (bill.autoPaid && !ledger?.bill.autoPaid) {
+      // Whatever the answer, payments are still listed behind the bell.
+      alarms.askPermission('notifications').catch(() => undefined);
+    }
   };
 }
 

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
+import { longDay } from '../../domain/dayWords';
+import { useAppSelector } from '../../hooks/store';
+import { selectDuesOn } from '../../store/selectors/money';
+import { selectPaydayOn } from '../../store/selectors/pay';
+import type { Day } from '../../types/days';
+import Button from '../common/Button';
+import Sheet from '../common/Sheet';
+import Text from '../common/Text';
+import DayBills from './DayBills';
+
+interface Props {
+  day: Day;
+  onClose(): void;
+}
+
+function BillsDaySheet({ day, onClose }: Props) {
+  const navigation = useNavigation();
+  const dues = useAppSelector(state => selectDuesOn(state, day));
+  const payday = useAppSelector(state => selectPaydayOn(state, day));
+  function openEditor() {
+    onClose();
+    navigation.navigate('BillEditor', { date: day });
+  }
+  return (
+    <Sheet
+      title={longDay(day)}
+      onClose={onClose}
+      footer={
+        <Button
+          variant="outline"
+          icon={Plus}
+          label="Add bill"
+          onPress={openEditor}
+        />
+      }
+    >
+      {payday && (
+        <Text variant="row">
+          Payday{payday.reason && ` (${payday.reason})`}
+        </Text>
+      )}
+      {dues.length === 0 && <Text tone="quiet">No bills on this day.</Text>}
+      <DayBills day={day} onLeave={onClose} />
+    </Sheet>
+  );
+}
+
+export default memo(BillsDaySheet);

@@ -1,0 +1,116 @@
+import { memo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { DUE_LOOKS } from '../../constants/billLooks';
+import { TONES } from '../../constants/colors';
+import { RADIUS, SPACE } from '../../constants/layout';
+import { TYPE } from '../../constants/typography';
+import { dayOfBillsInWords } from '../../domain/bills/billWords';
+import { dayMarks } from '../../domain/calendar/marks';
+import { currencySymbol } from '../../domain/money/currencies';
+import { useAppSelector } from '../../hooks/store';
+import { useLayout } from '../../hooks/useLayout';
+import {
+  selectMonthBillMarks,
+  selectMonthDues,
+} from '../../store/selectors/money';
+import { selectMonthPaydays } from '../../store/selectors/pay';
+import {
+  selectCurrency,
+  selectToday,
+  selectWeekStart,
+} from '../../store/selectors/surroundings';
+import type { Day, Month } from '../../types/days';
+import { CELL_TEXT_GROWTH } from '../calendar/cellStyles';
+import Marks from '../calendar/Marks';
+import type { DayCell } from '../calendar/MonthCell';
+import MonthGrid from '../calendar/MonthGrid';
+import Coin from '../common/Coin';
+import Pill from '../common/Pill';
+
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: CELL_TEXT_GROWTH };
+
+interface Props {
+  month: Month;
+  onPressDay(day: Day): void;
+}
+
+/** A month of due dates and paydays, with its key. */
+function BillsMonth({ month, onPressDay }: Props) {
+  const { isTablet } = useLayout();
+  const today = useAppSelector(selectToday);
+  const weekStart = useAppSelector(selectWeekStart);
+  const currency = useAppSelector(selectCurrency);
+  const dues = useAppSelector(state => selectMonthDues(state, month));
+  const paydays = useAppSelector(state => selectMonthPaydays(state, month));
+  const bills = useAppSelector(state => selectMonthBillMarks(state, month));
+  const marks = dayMarks(paydays, bills, currency);
+
+  function cellFor(day: Day): DayCell {
+    const mark = marks.get(day);
+    if (!mark) {
+      return {};
+    }
+    const cell = { words: mark.words, marks: <Marks mark={mark} inCell /> };
+    if (!mark.bill) {
+      return cell;
+    }
+    const { ink, fill } = DUE_LOOKS[mark.bill].tone;
+    const { name, sum, spoken } = dayOfBillsInWords(dues.get(day)!, currency);
+    return {
+      ...cell,
+      words: `${mark.words}, ${spoken}`,
+      content: (
+        <View style={[styles.block, { backgroundColor: fill }]}>
+          <Text {...ONE_LINE} style={[TYPE.cell, { color: ink }]}>
+            {name}
+          </Text>
+          <Text {...ONE_LINE} style={[TYPE.cellStrong, { color: ink }]}>
+            {sum}
+          </Text>
+        </View>
+      ),
+    };
+  }
+
+  return (
+    <>
+      <MonthGrid
+        month={month}
+        weekStart={weekStart}
+        today={today}
+        rowHeight={isTablet ? 72 : 60}
+        cellFor={cellFor}
+        onPressDay={onPressDay}
+      />
+      <View aria-hidden style={styles.key}>
+        {Object.values(DUE_LOOKS).map(look => (
+          <Pill key={look.label} {...look} />
+        ))}
+        {paydays.length > 0 && (
+          <Pill
+            label="Payday"
+            tone={TONES.amber}
+            leading={<Coin symbol={currencySymbol(currency)} />}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+export default memo(BillsMonth);
+
+const styles = StyleSheet.create({
+  block: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingLeft: SPACE.xxs + 1,
+    borderRadius: RADIUS.cell,
+  },
+  key: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+  },
+});

@@ -1,0 +1,23 @@
+import { memo } from 'react';
+import { totalInWords } from '../../domain/money/amounts';
+import { useAppSelector } from '../../hooks/store';
+import { selectCurrency } from '../../store/selectors/surroundings';
+import type { Due } from '../../types/money';
+import DueRow from './DueRow';
+import ShortList from './ShortList';
+
+function dueRow(due: Due) {
+  return <DueRow key={due.id} due={due} />;
+}
+
+interface Props {
+  title: string;
+  dues: readonly Due[];
+}
+
+function DueList({ title, dues }: Props) {
+  const total = totalInWords(dues, useAppSelector(selectCurrency));
+  return <ShortList title={title} total={total} items={dues} rowFor={dueRow} />;
+}
+
+export default memo(DueList);

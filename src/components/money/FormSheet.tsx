@@ -1,0 +1,39 @@
+import { memo, useState, type ReactNode } from 'react';
+import Button from '../common/Button';
+import LeaveDialog from '../common/LeaveDialog';
+import Sheet from '../common/Sheet';
+
+interface Props {
+  title: string;
+  saveLabel: string;
+  dirty: boolean;
+  onSave(): void;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A small form, which asks before it drops what was typed. */
+function FormSheet({
+  title,
+  saveLabel,
+  dirty,
+  onSave,
+  onClose,
+  children,
+}: Props) {
+  const [asking, setAsking] = useState(false);
+  return (
+    <Sheet
+      title={title}
+      onClose={() => (dirty ? setAsking(true) : onClose())}
+      footer={<Button label={saveLabel} onPress={onSave} />}
+    >
+      {children}
+      <LeaveDialog
+        guard={{ asking, stay: () => setAsking(false), discard: onClose }}
+      />
+    </Sheet>
+  );
+}
+
+export default memo(FormSheet);

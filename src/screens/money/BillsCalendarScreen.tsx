@@ -1,0 +1,149 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import SwipeArea from '../../components/calendar/SwipeArea';
+import Button from '../../components/common/Button';
+import Columns from '../../components/common/Columns';
+import Header from '../../components/common/Header';
+import IconButton from '../../components/common/IconButton';
+import Screen from '../../components/common/Screen';
+import Text from '../../components/common/Text';
+import BillsDaySheet from '../../components/money/BillsDaySheet';
+import BillsMonth from '../../components/money/BillsMonth';
+import DueList from '../../components/money/DueList';
+import Spread from '../../components/money/Spread';
+import { SPACE } from '../../constants/layout';
+import { stateOf } from '../../domain/bills/standing';
+import { addMonths, monthOf } from '../../domain/days';
+import { monthTitle } from '../../domain/dayWords';
+import { totalInWords } from '../../domain/money/amounts';
+import { useAppSelector } from '../../hooks/store';
+import { useLayout } from '../../hooks/useLayout';
+import { selectMonthDues } from '../../store/selectors/money';
+import {
+  selectCurrency,
+  selectToday,
+} from '../../store/selectors/surroundings';
+import type { Day } from '../../types/days';
+import type { BillMarks } from '../../types/money';
+import type { TabbedProps } from '../../types/navigation';
+
+const SIDE_BY_SIDE = [3, 2];
+
+function BillsCalendarScreen({ navigation }: TabbedProps<'BillsCalendar'>) {
+  const { isNarrow, isWide } = useLayout();
+  const today = useAppSelector(selectToday);
+  const currency = useAppSelector(selectCurrency);
+  const [month, setMonth] = useState(monthOf(today));
+  const [openDay, setOpenDay] = useState<Day>();
+  const days = useAppSelector(state => selectMonthDues(state, month));
+  const dues = [...days.values()].flat();
+  const unpaid = dues.filter(({ status }) => status === 'unpaid');
+  const total = totalInWords(dues, currency);
+  const turn = (count: number) => setMonth(shown => addMonths(shown, count));
+  const those = (state: keyof BillMarks) =>
+    dues.filter(due => stateOf(due, today) === state);
+
+  const header = (
+    <Header
+      eyebrow="Bills calendar"
+      titleNode={
+        <Text
+          role="heading"
+          aria-live="polite"
+          variant={isNarrow ? 'row' : 'title'}
+          tone="onHeader"
+        >
+          {monthTitle(month)}
+        </Text>
+      }
+      onBack={() => navigation.popTo('Money')}
+      actions={
+        <>
+          <IconButton
+            variant="header"
+            icon={ChevronLeft}
+            label="Previous month"
+            onPress={() => turn(-1)}
+          />
+          <IconButton
+            variant="header"
+            icon={ChevronRight}
+            label="Next month"
+            onPress={() => turn(1)}
+          />
+        </>
+      }
+    >
+      <Spread>
+        <Text
+          role="heading"
+          aria-label={`${total} in ${monthTitle(month)}`}
+          variant="title"
+          tone="onHeader"
+        >
+          {total}
+        </Text>
+        <Text tone="onHeaderQuiet">
+          {unpaid.length > 0 &&
+            `${totalInWords(unpaid, currency)} still to pay`}
+          {unpaid.length === 0 &&
+            (dues.length > 0 ? 'All paid' : 'No bills this month')}
+        </Text>
+      </Spread>
+    </Header>
+  );
+  const grid = (
+    <View style={styles.stack}>
+      <SwipeArea onTurn={turn}>
+        <BillsMonth month={month} onPressDay={setOpenDay} />
+      </SwipeArea>
+      {month !== monthOf(today) && (
+        <Button
+          compact
+          variant="ghost"
+          label="Back to today"
+          onPress={() => setMonth(monthOf(today))}
+        />
+      )}
+    </View>
+  );
+  const lists = (
+    <View key={month} style={styles.stack}>
+      {dues.length === 0 && (
+        <Text centred tone="quiet">
+          Tap a day to add a bill.
+        </Text>
+      )}
+      <DueList title="Overdue" dues={those('overdue')} />
+      <DueList title="Unpaid" dues={those('due')} />
+      <DueList title="Paid" dues={those('paid')} />
+    </View>
+  );
+
+  return (
+    <Screen header={header} wide={isWide}>
+      {isWide ? (
+        <Columns weights={SIDE_BY_SIDE}>
+          {grid}
+          {lists}
+        </Columns>
+      ) : (
+        <>
+          {grid}
+          {lists}
+        </>
+      )}
+      {openDay && (
+        <BillsDaySheet day={openDay} onClose={() => setOpenDay(undefined)} />
+      )}
+    </Screen>
+  );
+}
+
+export default memo(BillsCalendarScreen);
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACE.md },
+});
