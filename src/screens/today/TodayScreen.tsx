@@ -11,6 +11,7 @@ import Text from '../../components/common/Text';
 import DueCard from '../../components/money/DueCard';
 import NextFreeRow from '../../components/overlap/NextFreeRow';
 import AdSpace from '../../components/premium/AdSpace';
+import PutAsideRow from '../../components/savings/PutAsideRow';
 import FurtherShift from '../../components/today/FurtherShift';
 import LeadingShift from '../../components/today/LeadingShift';
 import { longDay } from '../../domain/dayWords';
@@ -19,6 +20,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useShowInCalendar } from '../../hooks/useShowInCalendar';
 import { selectHasBills } from '../../store/selectors/money';
 import { selectNextFreeRows } from '../../store/selectors/overlap';
+import { selectStepsDue } from '../../store/selectors/savings';
 import { selectClock, selectToday } from '../../store/selectors/surroundings';
 import { selectHasOwnShifts, selectOutlook } from '../../store/selectors/today';
 import type { Day } from '../../types/days';
@@ -31,6 +33,7 @@ function TodayScreen({ navigation }: TabbedProps<'Today'>) {
   const clock = useAppSelector(selectClock);
   const [leading, ...further] = useAppSelector(selectOutlook);
   const freeRows = useAppSelector(selectNextFreeRows);
+  const stepsDue = useAppSelector(selectStepsDue);
   const started = useAppSelector(
     state => selectHasOwnShifts(state) || selectHasBills(state),
   );
@@ -53,6 +56,7 @@ function TodayScreen({ navigation }: TabbedProps<'Today'>) {
   const rows = [
     ...furtherRows.slice(inHeader),
     ...freeRows.map(row => <NextFreeRow key={row.person.id} row={row} />),
+    ...stepsDue.map(row => <PutAsideRow key={row.due.id} row={row} />),
   ];
   const header = (
     <Header eyebrow={longDay(today)} title="Today">
