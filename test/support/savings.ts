@@ -1,0 +1,67 @@
+import { ledgerOf } from '../../src/domain/bills/ledger';
+import { suggestedLogo } from '../../src/domain/bills/logos';
+import { put, stamped } from '../../src/domain/records/changes';
+import { liveById, withEntries } from '../../src/domain/records/tables';
+import { dueToShow, planFor } from '../../src/domain/savings/plan';
+import { ONLY } from '../../src/types/records/kind';
+import { aBill } from './money';
+import { applied } from './records';
+
+export const fridayPay = put('paySchedule', {
+  id: ONLY,
+  frequency: 'weekly',
+  anchorDate: '2027-03-12',
+  weekendRule: 'none',
+});
+
+/** £600.00 a year, due ten weeks after Wednesday 10 March 2027. */
+export function insurance(fields = {}) {
+  return aBill('car', '2027-05-19', {
+    name: 'Car insurance',
+    logoKey: suggestedLogo('Car insurance'),
+    amountMinor: 60000,
+    frequency: 'yearly',
+    helpSave: true,
+    ...fields,
+  });
+}
+
+let now = Date.UTC(2027, 2, 10);
+
+/** One device's records. `enter(rule, value)` applies a rule to the plan on show. */
+export function saver(
+  changes = [fridayPay, insurance()],
+  today = '2027-03-10',
+) {
+  const device = {
+    today,
+    records: applied(changes),
+    written: [],
+    book() {
+      const { bills, occurrences, savingsPlans, contributions } =
+        device.records;
+      return {
+        ledger: ledgerOf(liveById(bills, 'car'), occurrences.car),
+        plans: savingsPlans.car,
+        contributions: contributions.car,
+      };
+    },
+    plan(period = undefined) {
+      const book = device.book();
+      const due = dueToShow(book.ledger, device.today, period);
+      const schedule = liveById(device.records.paySchedule);
+      return planFor(book, due, schedule, device.today);
+    },
+    write(made) {
+      const entries = stamped(device.records, made, ++now);
+      device.written.push(...entries);
+      device.records = withEntries(device.records, entries);
+      return device;
+    },
+    enter(rule, value, period = undefined) {
+      const at = { today: device.today, now: ++now };
+      return device.write(rule(device.plan(period), value, at));
+    },
+  };
+  return device;
+}
