@@ -1,4 +1,9 @@
-import { reversalOf, stamped } from '../domain/records/changes';
+import { reversalOf } from '../domain/records/changes';
+import {
+  automaticEntries,
+  restoreEntries,
+  userEntries,
+} from '../domain/sync/writes';
 import type { Change } from '../types/records';
 import { recordsCommitted } from './slices/records';
 import type { Thunk } from './state';
@@ -18,7 +23,7 @@ export function commit(
     const { records } = getState();
     dispatch(
       recordsCommitted({
-        entries: stamped(records, changes, Date.now()),
+        entries: userEntries(records, changes, Date.now()),
         undo: undoMessage
           ? { message: undoMessage, reversal: reversalOf(records, changes) }
           : undefined,
@@ -34,9 +39,17 @@ export function commit(
 export function commitAutomatic(changes: readonly Change[]): Thunk {
   return (dispatch, getState) => {
     if (changes.length > 0) {
-      const entries = stamped(getState().records, changes, 0);
+      const entries = automaticEntries(getState().records, changes, Date.now());
       dispatch(recordsCommitted({ entries }));
     }
+  };
+}
+
+/** For a backup that replaces everything. Each record that is put keeps the file's `updatedAt`. */
+export function commitRestore(changes: readonly Change[]): Thunk {
+  return (dispatch, getState) => {
+    const entries = restoreEntries(getState().records, changes, Date.now());
+    dispatch(recordsCommitted({ entries }));
   };
 }
 

@@ -3,6 +3,7 @@ import {
   KINDS,
   type Change,
   type Entry,
+  type Kind,
   type Records,
 } from '../../types/records';
 import {
@@ -40,11 +41,13 @@ type Branch = Record<string, unknown>;
 
 /**
  * Copies only the pages that change and the path to them, so that whatever
- * was derived from the others can be kept.
+ * was derived from the others can be kept. A page that `removed` empties stays,
+ * so that saving overwrites its text.
  */
 export function withEntries(
   records: Records,
   entries: readonly Entry[],
+  removed: readonly Entry[] = [],
 ): Records {
   const next = { ...records };
   const copies = new Set<unknown>();
@@ -55,12 +58,27 @@ export function withEntries(
     }
     return parent[key] as Branch;
   };
-  for (const entry of entries) {
+  const pageOf = (entry: Entry) => {
     const [shelf, page] = placeOf(entry);
-    own(own(own(next, entry.kind), shelf), page)[entry.record.id] =
-      entry.record;
+    return own(own(own(next, entry.kind), shelf), page);
+  };
+  for (const entry of removed) {
+    delete pageOf(entry)[entry.record.id];
+  }
+  for (const entry of entries) {
+    pageOf(entry)[entry.record.id] = entry.record;
   }
   return next;
+}
+
+/** Every record of these kinds, deleted or not. */
+export function entriesOf(records: Records, kinds: readonly Kind[]): Entry[] {
+  return kinds.flatMap(kind =>
+    Object.values<Shelf<Stamped>>(records[kind])
+      .flatMap(shelf => Object.values(shelf))
+      .flatMap(page => Object.values(page))
+      .map(record => ({ kind, record }) as Entry),
+  );
 }
 
 const NONE: readonly never[] = [];

@@ -1,7 +1,7 @@
 import { pagesToWrite } from '../../domain/records/storedPages';
 import type { Records } from '../../types/records';
 import { oneAtATime } from '../oneAtATime';
-import { recordsOpened } from '../slices/records';
+import { recordsErased, recordsOpened } from '../slices/records';
 import {
   opened,
   openFailed,
@@ -14,6 +14,7 @@ import type { ListenerKit } from '../state';
 import { readDevice } from './readDevice';
 
 const RETRY_MS = 5000;
+const SET_ASIDE = 'damaged/';
 
 /**
  * Opens the device's records, then writes every change to them. Nothing is
@@ -27,6 +28,8 @@ export function keepSaved({
 }: ListenerKit) {
   let onDevice: Records | undefined;
   let damaged = new Map<string, string>();
+  /** Each waits to hear whether an erasure has reached storage. */
+  const erasures: ((ok: boolean) => void)[] = [];
   let retry: ReturnType<typeof setTimeout> | undefined;
 
   const open = oneAtATime(async () => {
@@ -46,6 +49,22 @@ export function keepSaved({
     dispatch(opened([...damaged.keys()]));
   });
 
+  /** A damaged page is set aside in the same write that replaces it. */
+  const setAside = (texts: Record<string, string>) =>
+    Object.fromEntries(
+      [...damaged]
+        .filter(([key]) => key in texts)
+        .map(([key, text]) => [`${SET_ASIDE}${Date.now()}/${key}`, text]),
+    );
+
+  /** Damaged text is the user's too, so it goes with the rest. */
+  const damageBlanked = async () =>
+    Object.fromEntries(
+      (await services.storage.getAllKeys())
+        .filter(key => key.startsWith(SET_ASIDE) || damaged.has(key))
+        .map(key => [key, '[]']),
+    );
+
   const save = oneAtATime(async () => {
     const { records } = getState();
     if (!onDevice || onDevice === records) {
@@ -53,26 +72,32 @@ export function keepSaved({
     }
     clearTimeout(retry);
     const texts = pagesToWrite(onDevice, records);
-    // A damaged page is set aside in the same write that replaces it.
-    const replaced = [...damaged].filter(([key]) => key in texts);
-    for (const [key, text] of replaced) {
-      texts[`damaged/${Date.now()}/${key}`] = text;
-    }
+    const erasing = [...erasures];
     try {
-      await services.storage.setMany(texts);
+      const extra = erasing.length ? await damageBlanked() : setAside(texts);
+      const written = { ...extra, ...texts };
+      await services.storage.setMany(written);
+      Object.keys(written).forEach(key => damaged.delete(key));
     } catch {
       retry = setTimeout(save, RETRY_MS);
       dispatch(saveFailed());
+      erasing.forEach(onSaved => onSaved(false));
       return;
     }
     onDevice = records;
-    replaced.forEach(([key]) => damaged.delete(key));
+    erasures.splice(0, erasing.length).forEach(onSaved => onSaved(true));
     if (getState().saving.lastSaveFailed) {
       dispatch(saved());
     }
   });
 
   listen({ actionCreator: openRequested, effect: open });
+  listen({
+    actionCreator: recordsErased,
+    effect: ({ payload }) => {
+      erasures.push(payload.onSaved);
+    },
+  });
   listen({
     predicate: (action, state, previous) =>
       state.records !== previous.records || saveRequested.match(action),

@@ -1,6 +1,8 @@
 import { createAction, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import { NO_RECORDS, withEntries } from '../../domain/records/tables';
+import { erased } from '../../domain/sync/leaving';
 import type { Change, Entry, Records } from '../../types/records';
+import type { SyncUpdate } from '../../types/sync';
 
 export interface UndoOffer {
   message: string;
@@ -18,6 +20,14 @@ export const recordsCommitted = createAction<{
   undo?: UndoOffer;
 }>('records/committed');
 
+/** Records from the cloud, and sync's own notes. None of it is queued for sending. */
+export const recordsSynced = createAction<SyncUpdate>('records/synced');
+
+/** The user's data leaves the device. `onSaved` hears whether storage took the change. */
+export const recordsErased = createAction<{ onSaved(ok: boolean): void }>(
+  'records/erased',
+);
+
 const carriesEntries = isAnyOf(recordsOpened, recordsCommitted);
 
 /** Not a `createSlice`: Immer would walk and freeze years of records. */
@@ -25,6 +35,12 @@ export function recordsReducer(
   records: Records = NO_RECORDS,
   action: UnknownAction,
 ): Records {
+  if (recordsSynced.match(action)) {
+    return withEntries(records, action.payload.entries, action.payload.removed);
+  }
+  if (recordsErased.match(action)) {
+    return erased(records);
+  }
   return carriesEntries(action)
     ? withEntries(records, action.payload.entries)
     : records;

@@ -1,0 +1,155 @@
+import type { Day } from '../../types/days';
+import type { Ledger } from '../../types/money';
+import type { Change, Kind, RecordOf, Records } from '../../types/records';
+import type { Draft } from '../../types/records/kind';
+import type { RotaShift } from '../../types/rota';
+import { deletionOf } from '../bills/deletions';
+import { billAfter } from '../bills/edits';
+import { duesIn, ledgerOf, markedAs } from '../bills/ledger';
+import { addDays, laterOf } from '../days';
+import { shortDay } from '../dayWords';
+import { put } from '../records/changes';
+import { liveInTable, liveOnShelf, storedVersion } from '../records/tables';
+import { removeShifts } from '../shifts/edits';
+import { patternShifts, rotaIn, shiftsOn } from '../shifts/rota';
+import { endParts } from '../shifts/series';
+
+/** One thing, entered once on the device and once in the account. */
+export interface Copy {
+  name: string;
+  /** The changes that leave only that side's. */
+  keeping: Record<'device' | 'account', Change[]>;
+}
+
+const PATTERN_DAYS_COMPARED = 56;
+
+function isSameName(a: string, b: string): boolean {
+  return a.toLowerCase() === b.toLowerCase();
+}
+
+function lacks<K extends Kind>(records: Records, kind: K) {
+  return (record: Draft<RecordOf<K>>) =>
+    !storedVersion(records, put(kind, record));
+}
+
+/** Nobody starts two shifts at once, whatever each was called. */
+function isAlike(a: RotaShift, b: RotaShift): boolean {
+  return (
+    a.date === b.date &&
+    a.start === b.start &&
+    (!!a.start || isSameName(a.dutyName, b.dutyName))
+  );
+}
+
+function shiftCopies(device: Records, account: Records, today: Day): Copy[] {
+  const [here, there] = [rotaIn(device, null), rotaIn(account, null)];
+  return liveOnShelf(here.shifts)
+    .filter(lacks(account, 'shifts'))
+    .flatMap(shift => {
+      const twin = shiftsOn(there, shift.date)
+        .filter(lacks(device, 'shifts'))
+        .find(other => isAlike(shift, other));
+      return twin
+        ? {
+            name: `${shift.dutyName} on ${shortDay(shift.date, today)}`,
+            keeping: {
+              device: removeShifts(there, [twin]),
+              account: removeShifts(here, [shift]),
+            },
+          }
+        : [];
+    });
+}
+
+function patternCopies(device: Records, account: Records, today: Day): Copy[] {
+  const onlyIn = (side: Records, other: Records) =>
+    liveOnShelf(rotaIn(side, null).patterns).filter(lacks(other, 'patterns'));
+  return onlyIn(device, account).flatMap(pattern => {
+    const from = laterOf(today, pattern.startDate);
+    const range = { from, to: addDays(from, PATTERN_DAYS_COMPARED) };
+    const shifts = patternShifts(pattern, range);
+    return onlyIn(account, device).flatMap(twin => {
+      const shared = patternShifts(twin, range).find(other =>
+        shifts.some(shift => isAlike(shift, other)),
+      );
+      return shared
+        ? {
+            name: `${shared.dutyName} (repeating)`,
+            keeping: {
+              device: endParts([twin], pattern.startDate),
+              account: endParts([pattern]),
+            },
+          }
+        : [];
+    });
+  });
+}
+
+function paymentsCarried(from: Ledger, to: Ledger): Change[] {
+  return liveOnShelf(from.shelf)
+    .filter(({ status }) => status === 'paid')
+    .flatMap(({ dueDate, paidAt = 0 }) =>
+      duesIn(to, { from: dueDate, to: dueDate })
+        .filter(({ status }) => status === 'unpaid')
+        .map(due => markedAs(due, 'paid', paidAt)),
+    );
+}
+
+/** Either way the account's bill goes on, with its history and savings. The choice is of terms. */
+function billCopy(copy: Ledger, kept: Ledger, today: Day): Copy {
+  const { name, logoKey, amountMinor, currency } = copy.bill;
+  const { frequency, firstDue, lastDue } = copy.bill;
+  const terms = { amountMinor, currency, frequency, firstDue, lastDue };
+  const { accountId, autoPaid, helpSave, splitMonthly } = kept.bill;
+  const entry = {
+    ...terms,
+    name,
+    logoKey,
+    accountId,
+    autoPaid,
+    helpSave: !!helpSave && frequency === 'yearly',
+    splitMonthly: !!splitMonthly && frequency === 'monthly',
+  };
+  const edited = billAfter(kept, entry, today);
+  const foldedInto = (ledger: Ledger) => [
+    ...deletionOf(copy, false, today),
+    ...paymentsCarried(copy, ledger),
+  ];
+  return {
+    name,
+    keeping: {
+      account: foldedInto(kept),
+      device: [
+        put('bills', edited),
+        ...foldedInto(ledgerOf(edited, kept.shelf)),
+      ],
+    },
+  };
+}
+
+function billCopies(device: Records, account: Records, today: Day): Copy[] {
+  const onlyIn = (side: Records, other: Records) =>
+    liveInTable(side.bills)
+      .filter(bill => !bill.historyOnly)
+      .filter(lacks(other, 'bills'))
+      .map(bill => ledgerOf(bill, side.occurrences[bill.id]));
+  const unmatched = onlyIn(account, device);
+  return onlyIn(device, account).flatMap(copy => {
+    const index = unmatched.findIndex(({ bill }) =>
+      isSameName(bill.name, copy.bill.name),
+    );
+    return index < 0
+      ? []
+      : unmatched.splice(index, 1).map(kept => billCopy(copy, kept, today));
+  });
+}
+
+export function copiesIn(
+  device: Records,
+  account: Records,
+  today: Day,
+): Copy[] {
+  return [billCopies, patternCopies, shiftCopies].flatMap(find =>
+    find(device, account, today),
+  );
+}

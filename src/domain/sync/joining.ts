@@ -1,0 +1,133 @@
+import type { Day } from '../../types/days';
+import type { Change, Entry, Records } from '../../types/records';
+import { ONLY } from '../../types/records/kind';
+import type { PayRule } from '../../types/records/pay';
+import type { SyncLink } from '../../types/records/sync';
+import type {
+  ClockReading,
+  SyncAnswer,
+  SyncQuestion,
+  SyncUpdate,
+} from '../../types/sync';
+import { addDays } from '../days';
+import { paydaysBetween } from '../paydays/paydays';
+import { freshId, put } from '../records/changes';
+import {
+  entriesOf,
+  isLive,
+  liveById,
+  storedVersion,
+  withEntries,
+} from '../records/tables';
+import { measured, trueTime } from './clock';
+import { copiesIn } from './copies';
+import { restamped, SYNCED_KINDS } from './documents';
+import { tiesToAccount } from './leaving';
+import { queuing } from './outbox';
+import { userEntries } from './writes';
+
+/** The two sides of a device's first sign-in to an account. */
+export interface Meeting {
+  device: Records;
+  account: Records;
+  today: Day;
+}
+
+export type Answers = Partial<Record<SyncQuestion['about'], SyncAnswer>>;
+
+/** Automatic writes count up from 1. They are not times, so no clock error applies. */
+const FIRST_REAL_STAMP = 1e6;
+
+function payQuestions({ device, account, today }: Meeting): SyncQuestion[] {
+  const here = liveById(device.paySchedule);
+  const there = liveById(account.paySchedule);
+  const comingYear = (rule: PayRule) =>
+    paydaysBetween(rule, today, addDays(today, 366)).join();
+  return here && there && comingYear(here) !== comingYear(there)
+    ? [{ about: 'paySchedule', device: here, account: there }]
+    : [];
+}
+
+export function questionsOf(meeting: Meeting): SyncQuestion[] {
+  const { device, account, today } = meeting;
+  const copies = copiesIn(device, account, today);
+  const names = [...new Set(copies.map(({ name }) => name))];
+  return names.length > 0
+    ? [...payQuestions(meeting), { about: 'copies', names }]
+    : payQuestions(meeting);
+}
+
+function chosenChanges(
+  { device, account, today }: Meeting,
+  { paySchedule, copies = 'both' }: Answers,
+): Change[] {
+  const schedule = paySchedule === 'device' && liveById(device.paySchedule);
+  return [
+    ...(schedule ? [put('paySchedule', schedule)] : []),
+    ...(copies === 'both'
+      ? []
+      : copiesIn(device, account, today).flatMap(copy => copy.keeping[copies])),
+  ];
+}
+
+/**
+ * What the device adds to the account, restamped for its clock's error. The
+ * account's only record of a kind stands: its sender id, its pay schedule.
+ */
+function contributed(
+  { device, account }: Meeting,
+  { checkedAt }: SyncLink,
+  error: number,
+): Entry[] {
+  return entriesOf(device, SYNCED_KINDS)
+    .filter(({ record }) => isLive(record))
+    .flatMap(entry => {
+      const { id, updatedAt } = entry.record;
+      const stamp =
+        updatedAt < FIRST_REAL_STAMP
+          ? updatedAt
+          : trueTime(updatedAt, error, FIRST_REAL_STAMP, checkedAt);
+      const rival = storedVersion(account, entry);
+      const basedOn = rival?.updatedAt ?? 0;
+      const wins =
+        id === ONLY ? !rival || !isLive(rival) : stamp > basedOn || !rival;
+      return wins
+        ? [
+            restamped(entry, Math.max(stamp, basedOn + 1)),
+            queuing(entry, { updatedAt: checkedAt, basedOn, checkedAt: 0 }),
+          ]
+        : [];
+    });
+}
+
+/** The first merge, as one save. It deletes from the account only what the answers say. */
+export function joined(
+  meeting: Meeting,
+  answers: Answers,
+  uid: string,
+  reading: ClockReading,
+): SyncUpdate {
+  const { device, account } = meeting;
+  const offsetInUse = liveById(device.syncLink)?.clockOffset ?? 0;
+  const clock = measured(reading, offsetInUse);
+  const link: SyncLink = {
+    ...clock,
+    id: ONLY,
+    updatedAt: clock.checkedAt,
+    uid,
+    deviceId: freshId(),
+    signedIn: true,
+  };
+  const removed = tiesToAccount(device);
+  const entries: Entry[] = [
+    { kind: 'syncLink', record: link },
+    ...entriesOf(account, [...SYNCED_KINDS, 'syncCursors']),
+    ...contributed(meeting, link, clock.clockOffset - offsetInUse),
+  ];
+  const chosen = userEntries(
+    withEntries(device, entries, removed),
+    chosenChanges(meeting, answers),
+    reading.answeredAt,
+  );
+  return { entries: [...entries, ...chosen], removed };
+}

@@ -1,0 +1,35 @@
+import type { CloudRecords } from '../../services/cloudRecords';
+import { recordsCommitted } from '../slices/records';
+import { opened } from '../slices/saving';
+import { syncRetried, syncStarted, syncStopped } from '../slices/sync';
+import type { ListenerKit } from '../state';
+import { startEngine, type Engine } from './engine';
+
+/** Runs an engine while there is a user and the device's records are open. */
+export function keepSynced(kit: ListenerKit) {
+  const { listen, getState } = kit;
+  let cloud: CloudRecords | undefined;
+  let engine: Engine | undefined;
+
+  const syncWith = (next?: CloudRecords) => {
+    engine?.stop();
+    cloud = next;
+    const isOpen = getState().saving.stage === 'open';
+    engine = cloud && isOpen ? startEngine(kit, cloud) : undefined;
+  };
+
+  listen({
+    actionCreator: syncStarted,
+    effect: ({ payload }) => syncWith(payload),
+  });
+  listen({ actionCreator: syncStopped, effect: () => syncWith(undefined) });
+  listen({ actionCreator: opened, effect: () => syncWith(cloud) });
+  listen({ actionCreator: syncRetried, effect: () => engine?.retry() });
+  listen({
+    predicate: (action, { records }, { records: before }) =>
+      recordsCommitted.match(action) &&
+      (records.outbox !== before.outbox ||
+        records.syncLink !== before.syncLink),
+    effect: () => engine?.onQueued(),
+  });
+}

@@ -1,0 +1,49 @@
+import { liveById, liveInTable } from '../../domain/records/tables';
+import { SYNCED_KINDS } from '../../domain/sync/documents';
+import { outboxSize } from '../../domain/sync/outbox';
+import type { Stamped } from '../../types/records/kind';
+import type { SyncStatus } from '../../types/sync';
+import type { RootState } from '../state';
+
+export const selectSyncLink = (state: RootState) =>
+  liveById(state.records.syncLink);
+export const selectSyncProgress = (state: RootState) => state.sync.progress;
+export const selectSyncQuestion = (state: RootState) => state.sync.question;
+export const selectNeedsUpdate = (state: RootState) => state.sync.needsUpdate;
+
+/** The account that this device has merged with and not signed out of. */
+export function selectSyncedUid(state: RootState): string | undefined {
+  const link = selectSyncLink(state);
+  return link?.signedIn ? link.uid : undefined;
+}
+
+/** Until the first merge is done, that is everything on the device. */
+export function selectUnsyncedCount(state: RootState): number {
+  const { sync, records } = state;
+  return sync.uid && sync.uid !== selectSyncLink(state)?.uid
+    ? SYNCED_KINDS.reduce(
+        (sum, kind) => sum + liveInTable<Stamped>(records[kind]).length,
+        0,
+      )
+    : outboxSize(records.outbox);
+}
+
+export function selectSyncStatus(state: RootState): SyncStatus {
+  const { uid, question, connection, refusedCount, needsUpdate } = state.sync;
+  if (!uid) {
+    return 'off';
+  }
+  if (question) {
+    return 'asking';
+  }
+  if (connection === 'offline' || connection === 'refused') {
+    return connection === 'offline' ? 'offline' : 'notSynced';
+  }
+  if (
+    connection === 'connecting' ||
+    selectUnsyncedCount(state) > refusedCount
+  ) {
+    return 'waiting';
+  }
+  return refusedCount > 0 || needsUpdate ? 'notSynced' : 'synced';
+}
