@@ -1,5 +1,7 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import type { Services } from '../services';
+import { keepAlarmsSet } from './alarms/keepAlarmsSet';
+import { keepBillsPaid } from './bills/keepBillsPaid';
 import { keepEntitled } from './premium/keepEntitled';
 import { keepSaved } from './saving/keepSaved';
 import { rootReducer, type ListenerKit } from './state';
@@ -24,5 +26,7 @@ export function createStore(services: Services) {
   };
   keepSaved(kit);
   keepEntitled(kit);
+  keepBillsPaid(kit);
+  keepAlarmsSet(kit);
   return store;
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import DayAlarms from '../../components/alarms/DayAlarms';
 import DayEntryList from '../../components/calendar/DayEntryList';
 import Card from '../../components/common/Card';
 import Coin from '../../components/common/Coin';
@@ -59,6 +60,7 @@ function DayDetail() {
       ) : (
         <DayEntryList title="Shifts" entries={entries} onPressShift={edit} />
       )}
+      <DayAlarms day={day} onLeave={() => dispatch(closeDay())} />
       <DayBills day={day} onLeave={() => dispatch(closeDay())} />
       {payday && (
         <Card divided>

@@ -2,6 +2,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Users from 'lucide-react-native/icons/users';
 import { memo } from 'react';
+import AlarmsRow from '../../components/alarms/AlarmsRow';
 import Card from '../../components/common/Card';
 import Header from '../../components/common/Header';
 import IconTile from '../../components/common/IconTile';
@@ -41,6 +42,7 @@ function SettingsScreen({ navigation }: TabbedProps<'Settings'>) {
             leading={<IconTile icon={Users} tone={TONES.pink} />}
             onPress={() => navigation.navigate('People')}
           />
+          <AlarmsRow />
         </Card>
       </Section>
       <Section title="Account and data">

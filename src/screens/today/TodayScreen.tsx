@@ -1,6 +1,7 @@
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
+import NextAlarmStrip from '../../components/alarms/NextAlarmStrip';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import Columns from '../../components/common/Columns';
@@ -9,6 +10,7 @@ import Header from '../../components/common/Header';
 import Screen from '../../components/common/Screen';
 import Text from '../../components/common/Text';
 import DueCard from '../../components/money/DueCard';
+import NoticesBell from '../../components/money/NoticesBell';
 import NextFreeRow from '../../components/overlap/NextFreeRow';
 import AdSpace from '../../components/premium/AdSpace';
 import PutAsideRow from '../../components/savings/PutAsideRow';
@@ -59,12 +61,13 @@ function TodayScreen({ navigation }: TabbedProps<'Today'>) {
     ...stepsDue.map(row => <PutAsideRow key={row.due.id} row={row} />),
   ];
   const header = (
-    <Header eyebrow={longDay(today)} title="Today">
+    <Header eyebrow={longDay(today)} title="Today" actions={<NoticesBell />}>
       {leading && <LeadingShift entry={leading} {...shared} />}
       {!leading && started && (
         <Text tone="onHeaderQuiet">No shifts coming up</Text>
       )}
       {furtherRows.slice(0, inHeader)}
+      <NextAlarmStrip />
     </Header>
   );
 
