@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
   ACCESSIBLE,
   getGenericPassword,
@@ -8,9 +9,20 @@ import type { Keychain } from '../keychain';
 
 const service = 'rotapenny.entitlement';
 
+/**
+ * iOS refuses only until the first unlock. Android refuses for good once the
+ * item's key is lost, as after a move to a new phone, so there it starts afresh.
+ */
+function unlessLost(refusal: unknown): false {
+  if (Platform.OS === 'ios') {
+    throw refusal;
+  }
+  return false;
+}
+
 export const deviceKeychain: Keychain = {
   async read() {
-    const item = await getGenericPassword({ service });
+    const item = await getGenericPassword({ service }).catch(unlessLost);
     return item ? item.password : null;
   },
   async write(text) {
