@@ -9,9 +9,10 @@ import type { StorePurchase, Verdict } from '../../types/premium';
 import { oneAtATime } from '../oneAtATime';
 import { selectUser } from '../selectors/account';
 import { selectEntitlement, selectIsPremium } from '../selectors/premium';
-import { checkEnded, entitlementChanged } from '../slices/premium';
+import { checkEnded } from '../slices/premium';
 import { toastShown } from '../slices/toast';
 import type { ListenerKit } from '../state';
+import { acceptVerified } from '../thunks/premium';
 
 /** `news` are purchases that the store has just reported: they are always sent. */
 export type CheckReceipts = (news?: StorePurchase[]) => Promise<Verdict[]>;
@@ -38,22 +39,20 @@ export function receiptChecker(
     const isAnswered = verdicts.length === asked.length;
     const isWhole = isAnswered && !verdicts.some(isPending);
     dispatch(
-      entitlementChanged({
+      acceptVerified({
         ...withVerdicts(selectEntitlement(getState()), verdicts),
         checked: isWhole
           ? { at: Date.now(), ids: asked.map(({ id }) => id), uid }
           : undefined,
       }),
     );
-    if (selectIsPremium(getState())) {
-      if (!wasPremium && !getState().premium.errand) {
-        dispatch(toastShown('Premium is now on'));
-      }
-    } else if (wasPremium) {
-      dispatch(toastShown('Premium was refunded, so it has ended'));
-      dispatch(checkEnded('refunded'));
-    } else {
+    if (wasPremium) {
+      return;
+    }
+    if (!selectIsPremium(getState())) {
       dispatch(checkEnded(isAnswered ? null : 'unconfirmed'));
+    } else if (!getState().premium.errand) {
+      dispatch(toastShown('Premium is now on'));
     }
   }
 

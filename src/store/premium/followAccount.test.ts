@@ -65,6 +65,17 @@ describe.each([
   });
 });
 
+test.each([
+  ['a refund on another device is explained', FREE, 'refunded'],
+  ['a deleted account is not called a refund', null, null],
+])('%s', async (_, held, hitch) => {
+  const shop = aShop(FROM_ACCOUNT);
+  await shop.launch();
+  await shop.signIn('mine');
+  await shop.accountHolds(held);
+  expect([shop.isPremium(), shop.hitch()]).toEqual([false, hitch]);
+});
+
 test('a sign-out known before the keychain is read still counts', async () => {
   const shop = aShop(FROM_ACCOUNT);
   shop.keychain.locked = true;

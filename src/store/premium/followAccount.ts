@@ -7,6 +7,7 @@ import { userChanged } from '../slices/account';
 import { entitlementChanged, keychainRead } from '../slices/premium';
 import { foregrounded } from '../slices/surroundings';
 import type { ListenerKit } from '../state';
+import { acceptVerified } from '../thunks/premium';
 
 /** Follows the signed-in account's entitlement, and tells the server of an earlier preview. */
 export function followAccount({
@@ -39,7 +40,9 @@ export function followAccount({
     cloud.watchEntitlement(uid, held => {
       if (session.uid === uid) {
         session.previewStartedAt = held?.previewStartedAt ?? Infinity;
-        dispatch(entitlementChanged(withAccount(entitlement(), uid, held)));
+        const next = withAccount(entitlement(), uid, held);
+        // The document also goes when the account is deleted, which is no refund.
+        dispatch(held ? acceptVerified(next) : entitlementChanged(next));
       }
     });
 

@@ -1,5 +1,7 @@
+import type { Entitlement } from '../../types/premium';
 import { selectEntitlement, selectIsPremium } from '../selectors/premium';
-import { entitlementChanged } from '../slices/premium';
+import { checkEnded, entitlementChanged } from '../slices/premium';
+import { toastShown } from '../slices/toast';
 import type { Thunk } from '../state';
 
 /** After an alarm is confirmed. Only a free user's first one starts the preview. */
@@ -13,6 +15,18 @@ export function beginPreview(): Thunk {
       dispatch(
         entitlementChanged({ ...entitlement, previewStartedAt: Date.now() }),
       );
+    }
+  };
+}
+
+/** Takes the server's word. It withdraws Premium only for a refund, which the user is told. */
+export function acceptVerified(entitlement: Entitlement): Thunk {
+  return (dispatch, getState) => {
+    const wasPremium = selectIsPremium(getState());
+    dispatch(entitlementChanged(entitlement));
+    if (wasPremium && !selectIsPremium(getState())) {
+      dispatch(toastShown('Premium was refunded, so it has ended'));
+      dispatch(checkEnded('refunded'));
     }
   };
 }
