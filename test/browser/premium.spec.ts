@@ -1,3 +1,4 @@
+import { aShift } from '../support/records';
 import { expect, expectAccessible, openApp, test } from './support';
 import { setStandIns } from './support/standIns';
 import { buyButton, openPremium } from './premiumSteps';
@@ -5,7 +6,9 @@ import { buyButton, openPremium } from './premiumSteps';
 const press = (page, name) => page.getByRole('button', { name }).click();
 const expectText = (page, text) => expect(page.getByText(text)).toBeVisible();
 
-test.beforeEach(({ page }) => openApp(page));
+test.beforeEach(({ page }) =>
+  openApp(page, { changes: [aShift('2027-03-11')] }),
+);
 
 test('a purchase that is cancelled, fails and then goes through', async ({
   page,
@@ -101,6 +104,15 @@ test('Buy is offered only where there is a store that sells', async ({
   await expect(page.getByRole('button', { name: /Buy|Restore/ })).toHaveCount(
     0,
   );
+});
+
+test('a device that cannot ring says so before anyone pays', async ({
+  page,
+}) => {
+  await setStandIns(page, { alarms: 'unsupported' });
+  await openPremium(page);
+  await expectText(page, 'Here, Premium only removes ads');
+  await expect(page.getByText('Try alarms free')).toBeHidden();
 });
 
 test('ads show on the main screens, never in an editor, and go with Premium', async ({

@@ -1,27 +1,42 @@
 import { memo } from 'react';
-import Banner from '../../components/common/Banner';
+import Button from '../../components/common/Button';
 import Header from '../../components/common/Header';
 import Screen from '../../components/common/Screen';
 import Section from '../../components/common/Section';
 import Text from '../../components/common/Text';
 import Benefits from '../../components/premium/Benefits';
+import Caveats from '../../components/premium/Caveats';
 import Checkout from '../../components/premium/Checkout';
 import PremiumHero from '../../components/premium/PremiumHero';
 import PreviewCard from '../../components/premium/PreviewCard';
 import RestoreCard from '../../components/premium/RestoreCard';
 import { useAppSelector } from '../../hooks/store';
+import { selectAlarmState } from '../../store/selectors/alarms';
 import {
   selectCanBuy,
-  selectPremiumLeavesWithAccount,
   selectPremiumSource,
+  selectPreview,
 } from '../../store/selectors/premium';
 import type { RootProps } from '../../types/navigation';
 
 function PremiumScreen({ navigation }: RootProps<'Premium'>) {
   const source = useAppSelector(selectPremiumSource);
   const canBuy = useAppSelector(selectCanBuy);
-  const isTheAccounts = useAppSelector(selectPremiumLeavesWithAccount);
+  const hasPreviewed = useAppSelector(selectPreview).stage !== 'unused';
+  const canRing = useAppSelector(selectAlarmState) !== 'unsupported';
   const isOffered = !source && canBuy;
+
+  const preview = !source && canRing && (
+    <Section title="Free preview">
+      <PreviewCard />
+    </Section>
+  );
+  const toAlarms = canRing && !!source && (
+    <Button
+      label="Go to shift alarms"
+      onPress={() => navigation.navigate('Alarms', undefined, { pop: true })}
+    />
+  );
   return (
     <Screen
       header={
@@ -29,25 +44,14 @@ function PremiumScreen({ navigation }: RootProps<'Premium'>) {
           <PremiumHero standing={source ?? 'free'} />
         </Header>
       }
-      footer={isOffered && <Checkout />}
+      footer={isOffered ? <Checkout /> : toAlarms}
     >
-      {!source && !canBuy && (
-        <Banner
-          title="Buying is not available on this device"
-          message="If you have Premium on another device, sign in on both to use it here."
-        />
-      )}
-      {isTheAccounts && (
-        <Banner message="Premium comes from your account, and stays on this device while you’re signed in." />
-      )}
+      <Caveats canRing={canRing} />
+      {hasPreviewed && preview}
       <Section title={source ? 'What you have' : 'What you get'}>
         <Benefits owned={!!source} />
       </Section>
-      {!source && (
-        <Section title="Free preview">
-          <PreviewCard />
-        </Section>
-      )}
+      {!hasPreviewed && preview}
       {isOffered && (
         <Section title="Already paid?">
           <RestoreCard />
