@@ -5,6 +5,7 @@ import { keepBillsPaid } from './bills/keepBillsPaid';
 import { keepEntitled } from './premium/keepEntitled';
 import { keepSaved } from './saving/keepSaved';
 import { rootReducer, type ListenerKit } from './state';
+import { keepSynced } from './sync/keepSynced';
 
 export function createStore(services: Services) {
   const listeners = createListenerMiddleware();
@@ -25,6 +26,7 @@ export function createStore(services: Services) {
     services,
   };
   keepSaved(kit);
+  keepSynced(kit);
   keepEntitled(kit);
   keepBillsPaid(kit);
   keepAlarmsSet(kit);

@@ -12,6 +12,7 @@ import { premiumReducer } from './slices/premium';
 import { recordsReducer } from './slices/records';
 import { savingSlice } from './slices/saving';
 import { surroundingsReducer } from './slices/surroundings';
+import { syncSlice } from './slices/sync';
 import { toastSlice } from './slices/toast';
 
 export function rootReducer(services: Services) {
@@ -22,6 +23,7 @@ export function rootReducer(services: Services) {
     toast: toastSlice.reducer,
     calendar: calendarSlice.reducer,
     premium: premiumReducer(services),
+    sync: syncSlice.reducer,
     account: accountReducer(services),
   });
 }

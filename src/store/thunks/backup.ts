@@ -11,7 +11,7 @@ import {
   type Envelope,
 } from '../../domain/backup/envelope';
 import type { Result } from '../../types/result';
-import { commit } from '../commit';
+import { commitRestore } from '../commit';
 import { selectToday } from '../selectors/surroundings';
 import { toastShown } from '../slices/toast';
 import type { Thunk } from '../state';
@@ -47,7 +47,7 @@ export function chooseBackup(): Thunk<Promise<Result<Envelope | null>>> {
 
 export function restoreBackup({ entries }: BackupContents): Thunk {
   return (dispatch, getState) => {
-    dispatch(commit(restoreChanges(getState().records, entries)));
+    dispatch(commitRestore(restoreChanges(getState().records, entries)));
     dispatch(toastShown('Backup restored'));
   };
 }
