@@ -103,4 +103,5 @@ export function keepSaved({
       state.records !== previous.records || saveRequested.match(action),
     effect: save,
   });
+  return { open, save };
 }
