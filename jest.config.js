@@ -15,7 +15,12 @@ const publishedAsModules = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+  roots: [
+    '<rootDir>/src',
+    '<rootDir>/dev',
+    '<rootDir>/functions/scripts',
+    '<rootDir>/test',
+  ],
   testMatch: ['**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: ['<rootDir>/test/emulator'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],

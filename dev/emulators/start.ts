@@ -5,13 +5,14 @@ import { rmSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';
+import { startTestStore } from '../testStore/server';
 import { emulatorPorts, HOST, PROJECT_ID } from './addresses';
 import { keepGoogleOffline } from './offline';
 import { bundleFunctions, quietCli, writeProject } from './prepare';
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
-  options: { only: { type: 'string', default: 'auth,firestore' } },
+  options: { only: { type: 'string', default: 'auth,firestore,functions' } },
 });
 const command = positionals.join(' ');
 const ports = emulatorPorts(process.env.EMULATOR_PORT);
@@ -71,6 +72,7 @@ async function runCommand(): Promise<number> {
       FIRESTORE_EMULATOR_HOST: `${HOST}:${ports.firestore}`,
     },
     shell: true,
+    // Vite stops when its input closes, so it gets a pipe that stays open.
     stdio: ['pipe', 'inherit', 'inherit'],
     detached: true,
   });
@@ -85,6 +87,7 @@ async function main(): Promise<number> {
   writeProject(folder, ports);
   if (values.only.includes('functions')) {
     await bundleFunctions(folder);
+    process.env.TEST_STORE_ROOT = await startTestStore(ports.testStore);
   }
 
   console.log(`Starting emulators: ${values.only}`);
