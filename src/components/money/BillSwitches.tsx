@@ -1,20 +1,25 @@
 import { memo } from 'react';
 import type { billFormSchema } from '../../domain/bills/billForm';
+import { useAppSelector } from '../../hooks/store';
 import type { useForm } from '../../hooks/useForm';
+import { selectSavingsPreview } from '../../store/selectors/savings';
+import type { Ledger } from '../../types/money';
 import Card from '../common/Card';
 import SwitchRow from '../common/SwitchRow';
 
 interface Props {
   form: ReturnType<typeof useForm<typeof billFormSchema>>;
-  /** What saving for the bill would take, once the form says enough. */
-  plan?: string;
+  /** The bill as the form has it, once it says enough. */
+  draft?: Ledger;
 }
 
-function BillSwitches({
-  form,
-  plan = 'Put a little aside each payday',
-}: Props) {
+function BillSwitches({ form, draft }: Props) {
   const { frequency } = form.values;
+  const plan = useAppSelector(state =>
+    draft
+      ? selectSavingsPreview(state, draft)
+      : 'Put a little aside each payday',
+  );
   return (
     <Card divided>
       {frequency === 'yearly' && (

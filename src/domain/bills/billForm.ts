@@ -93,12 +93,12 @@ export function answersFor(bill: Draft<Bill>, from?: Day): BillAnswers {
 }
 
 /** A form with one amount, which comes out in minor units. */
-export function amountFormSchema(currency: string) {
+export function amountFormSchema(currency: string, allowsZero = false) {
   return v.object({
     amount: v.pipe(
       v.string(),
       v.rawTransform(({ dataset, addIssue, NEVER }) => {
-        const read = parseAmount(dataset.value, currency);
+        const read = parseAmount(dataset.value, currency, allowsZero);
         if (read.ok) {
           return read.value;
         }

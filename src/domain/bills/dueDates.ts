@@ -23,7 +23,10 @@ export interface Slot {
 }
 
 /** Payments are numbered from 0, the first due date. Empty when `last` is the lesser. */
-type Turns = readonly [first: number, last: number];
+interface Turns {
+  first: number;
+  last: number;
+}
 
 export const ALL_TIME: DayRange = { from: '0001-01-01', to: '9000-12-31' };
 
@@ -55,20 +58,19 @@ export function turnAt(frequency: BillFrequency, start: Day, day: Day): number {
   if (!inMonths) {
     return daysBetween(start, day) / size;
   }
-  const month = monthOf(day);
-  const daysPast =
-    dayOfMonth(day) - dayOfMonth(dayIn(month, dayOfMonth(start)));
-  return (monthsBetween(monthOf(start), month) + daysPast / 31) / size;
+  const usual = dayOfMonth(start);
+  const due = usual > 28 ? Math.min(usual, monthLength(day)) : usual;
+  return (monthsBetween(start, day) + (dayOfMonth(day) - due) / 31) / size;
 }
 
 function turnsIn(terms: Terms, { from, to }: DayRange): Turns {
   const { frequency, firstDue, appliesFrom, lastDue } = terms;
   const first = turnAt(frequency, firstDue, laterOf(from, appliesFrom ?? from));
   const last = turnAt(frequency, firstDue, earlierOf(to, lastDue ?? to));
-  return [
-    Math.max(0, Math.ceil(first)),
-    Math.min(frequency === 'once' ? 0 : Infinity, Math.floor(last)),
-  ];
+  return {
+    first: Math.max(0, Math.ceil(first)),
+    last: Math.min(frequency === 'once' ? 0 : Infinity, Math.floor(last)),
+  };
 }
 
 function slotAt(terms: Terms, turn: number): Slot {
@@ -86,7 +88,7 @@ export function allTermsOf(bill: Scheduled): Terms[] {
 function slotsBy(bill: Scheduled, turnsOf: (terms: Terms) => Turns): Slot[] {
   const slots: Slot[] = [];
   for (const terms of allTermsOf(bill)) {
-    const [first, last] = turnsOf(terms);
+    const { first, last } = turnsOf(terms);
     for (let turn = first; turn <= last; turn++) {
       slots.push(slotAt(terms, turn));
     }
@@ -99,22 +101,29 @@ export function slotsIn(bill: Scheduled, range: DayRange): Slot[] {
 }
 
 export function dueDatesBetween(bill: Scheduled, from: Day, to: Day): Day[] {
-  return slotsIn(bill, { from, to }).map(({ date }) => date);
+  const dates: Day[] = [];
+  for (const terms of allTermsOf(bill)) {
+    const { first, last } = turnsIn(terms, { from, to });
+    for (let turn = first; turn <= last; turn++) {
+      dates.push(dateAtTurn(terms.frequency, terms.firstDue, turn));
+    }
+  }
+  return dates;
 }
 
 /** The first slot in the range under each of the bill's terms. */
 export function firstSlots(bill: Scheduled, range: DayRange): Slot[] {
   return slotsBy(bill, terms => {
-    const [first, last] = turnsIn(terms, range);
-    return [first, Math.min(first, last)];
+    const { first, last } = turnsIn(terms, range);
+    return { first, last: Math.min(first, last) };
   });
 }
 
 /** The last slot in the range under each of the bill's terms. */
 export function lastSlots(bill: Scheduled, range: DayRange): Slot[] {
   return slotsBy(bill, terms => {
-    const [first, last] = turnsIn(terms, range);
-    return [Math.max(first, last), last];
+    const { first, last } = turnsIn(terms, range);
+    return { first: Math.max(first, last), last };
   });
 }
 
@@ -144,13 +153,13 @@ export function periodYears(bill: Scheduled, range: DayRange): number[] {
 /** The slots whose records would share a year's page. */
 export function slotsOfYear(bill: Scheduled, year: number): Slot[] {
   return slotsBy(bill, terms => {
-    const [first, last] = turnsIn(terms, ALL_TIME);
+    const { first, last } = turnsIn(terms, ALL_TIME);
     const start = terms.movedFrom ?? terms.firstDue;
     const turnOn = (day: string) =>
       turnAt(terms.frequency, start, `${year}-${day}`);
-    return [
-      Math.max(first, Math.ceil(turnOn('01-01'))),
-      Math.min(last, Math.floor(turnOn('12-31'))),
-    ];
+    return {
+      first: Math.max(first, Math.ceil(turnOn('01-01'))),
+      last: Math.min(last, Math.floor(turnOn('12-31'))),
+    };
   });
 }

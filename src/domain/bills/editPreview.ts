@@ -7,6 +7,18 @@ import { billFormSchema, type BillAnswers } from './billForm';
 import { billAfter, keepsPast, startOfChange } from './edits';
 import { ledgerOf, nextUnpaid } from './ledger';
 
+/** The bill that the form describes so far, once it has an amount and dates. */
+export function draftLedger(
+  ledger: Ledger | undefined,
+  answers: BillAnswers,
+  today: Day,
+): Ledger | undefined {
+  const parsed = v.safeParse(billFormSchema, { ...answers, name: 'Bill' });
+  return parsed.success
+    ? ledgerOf(billAfter(ledger, parsed.output, today), ledger?.shelf)
+    : undefined;
+}
+
 /** What saving would make the next payment, where the fields alone do not show it. */
 export function editPreview(ledger: Ledger, answers: BillAnswers, today: Day) {
   const parsed = v.safeParse(billFormSchema, answers);

@@ -61,7 +61,14 @@ function notANumber(currency: string) {
 }
 
 /** Reads an amount as people type it, into minor units. It never rounds or guesses. */
-export function parseAmount(text: string, currency: string): Result<number> {
+export function parseAmount(
+  text: string,
+  currency: string,
+  allowsZero = false,
+): Result<number> {
+  const tooSmall = refusal(
+    allowsZero ? 'Enter zero or more' : 'Enter an amount above zero',
+  );
   const typed = text
     .normalize('NFKC')
     .replace(/[’‘]/g, "'")
@@ -76,7 +83,7 @@ export function parseAmount(text: string, currency: string): Result<number> {
   }
   const sign = `${parts[1]}${parts[3]}`.trim().toUpperCase();
   if (/[-−–]/.test(parts[1]!)) {
-    return refusal('Enter an amount above zero');
+    return tooSmall;
   }
   if (sign && !isSignOf(sign, currency)) {
     return currencyOptions().some(({ value }) => isSignOf(sign, value))
@@ -105,7 +112,5 @@ export function parseAmount(text: string, currency: string): Result<number> {
   if (value > amountMinor) {
     return refusal(`Enter ${moneyInWords({ amountMinor, currency })} or less`);
   }
-  return value > 0
-    ? { ok: true, value }
-    : refusal('Enter an amount above zero');
+  return value > 0 || allowsZero ? { ok: true, value } : tooSmall;
 }

@@ -11,6 +11,7 @@ import DateRow from '../../components/money/DateRow';
 import DueChoices from '../../components/money/DueChoices';
 import OwnAmountSheet from '../../components/money/OwnAmountSheet';
 import ShortList from '../../components/money/ShortList';
+import BillSavings from '../../components/savings/BillSavings';
 import { timelineOf } from '../../domain/bills/timeline';
 import { totalInWords } from '../../domain/money/amounts';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
@@ -99,6 +100,7 @@ function BillDetailScreen({ navigation, route }: RootProps<'BillDetail'>) {
         items={coming}
         rowFor={rowFor}
       />
+      <BillSavings billId={billId} />
       <ShortList
         title="Paid history"
         total={totalInWords(paid, bill.currency)}

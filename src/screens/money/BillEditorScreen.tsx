@@ -14,7 +14,7 @@ import {
   type BillAnswers,
   type BillEntry,
 } from '../../domain/bills/billForm';
-import { editPreview } from '../../domain/bills/editPreview';
+import { draftLedger, editPreview } from '../../domain/bills/editPreview';
 import { hasPayments, newPastDates } from '../../domain/bills/edits';
 import { shortDay } from '../../domain/dayWords';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
@@ -94,7 +94,10 @@ function BillEditorScreen({ navigation, route }: RootProps<'BillEditor'>) {
       }
     >
       <BillFields form={form} homeCurrency={currency} />
-      <BillSwitches form={form} />
+      <BillSwitches
+        form={form}
+        draft={draftLedger(ledger, form.values, today)}
+      />
       {preview && <Banner {...preview} />}
       {pastDates && (
         <PastDatesQuestion

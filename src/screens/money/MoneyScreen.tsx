@@ -13,6 +13,8 @@ import AccountSheet from '../../components/money/AccountSheet';
 import BillLists from '../../components/money/BillLists';
 import HeaderTotal from '../../components/money/HeaderTotal';
 import PeriodStepper from '../../components/money/PeriodStepper';
+import AdSpace from '../../components/premium/AdSpace';
+import SavingFor from '../../components/savings/SavingFor';
 import { hasBills } from '../../domain/bills/standing';
 import { useAppSelector } from '../../hooks/store';
 import {
@@ -103,7 +105,10 @@ function MoneyScreen({ navigation }: TabbedProps<'Money'>) {
           {cards.length === 0 && <Button variant="outline" {...newAccount} />}
         </EmptyState>
       )}
-      <BillLists standing={standing} periodsAhead={periodsAhead} />
+      <BillLists standing={standing} periodsAhead={periodsAhead}>
+        <SavingFor />
+      </BillLists>
+      <AdSpace place="money" />
       {addingAccount && (
         <AccountSheet onClose={() => setAddingAccount(false)} />
       )}

@@ -4,6 +4,7 @@ import { billAfter } from '../../domain/bills/edits';
 import { markedAs, withOwnAmount } from '../../domain/bills/ledger';
 import { dayAndMonth } from '../../domain/dayWords';
 import { freshId, put } from '../../domain/records/changes';
+import { savingsDropped } from '../../domain/savings/entries';
 import type { Day } from '../../types/days';
 import type { Due, Ledger } from '../../types/money';
 import type { Account } from '../../types/records/money';
@@ -50,7 +51,11 @@ export function saveBill(
 
 export function removeBill(ledger: Ledger, keepHistory: boolean): Thunk {
   return (dispatch, getState) => {
-    const changes = deletionOf(ledger, keepHistory, selectToday(getState()));
+    const state = getState();
+    const changes = [
+      ...deletionOf(ledger, keepHistory, selectToday(state)),
+      ...(keepHistory ? [] : savingsDropped(state.records, ledger.bill.id)),
+    ];
     dispatch(commit(changes, `${ledger.bill.name} deleted`));
   };
 }
