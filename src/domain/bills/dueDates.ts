@@ -8,6 +8,7 @@ import {
   daysBetween,
   earlierOf,
   laterOf,
+  monthLength,
   monthOf,
   monthsBetween,
   yearOf,
