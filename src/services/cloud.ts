@@ -1,8 +1,10 @@
 import type { CloudOutcome, CloudUser, Provider } from '../types/account';
 import type { Callables, CloudEntitlement } from '../types/callables';
+import type { CloudRecords } from './cloudRecords';
 
 export interface Session {
   user: CloudUser;
+  records: CloudRecords;
 }
 
 export interface Cloud {

@@ -5,7 +5,7 @@ import type { CloudUser, Provider } from '../../types/account';
 /** Signing in with a provider, signing out or deleting. */
 export type AccountTask = Provider | 'signOut' | 'delete';
 
-export interface AccountState {
+interface AccountState {
   /** Undefined until the saved session has been looked for. */
   user: CloudUser | null | undefined;
   task: AccountTask | null;

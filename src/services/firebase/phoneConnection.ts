@@ -1,0 +1,31 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { initializeApp, type FirebaseOptions } from 'firebase/app';
+import {
+  getReactNativePersistence,
+  initializeAuth,
+  type Persistence,
+  type ReactNativeAsyncStorage,
+} from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+import { FUNCTIONS_REGION } from '../../types/callables';
+import { connectionTo } from './connection';
+
+// Firebase's React Native build exports this, and its typings leave it out.
+declare module 'firebase/auth' {
+  export function getReactNativePersistence(
+    storage: ReactNativeAsyncStorage,
+  ): Persistence;
+}
+
+export function phoneConnection(options: FirebaseOptions) {
+  const app = initializeApp(options);
+  const persistence = getReactNativePersistence(
+    createAsyncStorage('rotapenny-session'),
+  );
+  return connectionTo({
+    auth: initializeAuth(app, { persistence }),
+    functions: getFunctions(app, FUNCTIONS_REGION),
+    openFirestore: () => getFirestore(app),
+  });
+}

@@ -1,0 +1,37 @@
+import type { Session } from '../../services/cloud';
+import { selectSessionLost } from '../selectors/account';
+import { userChanged } from '../slices/account';
+import { opened } from '../slices/saving';
+import { toastShown } from '../slices/toast';
+import type { ListenerKit } from '../state';
+import { startSync, stopSync } from '../sync/thunks';
+
+const AFTER_FIRST_SCREEN_MS = 250;
+
+/** Follows the cloud's session, and runs sync for as long as there is one. */
+export function keepSignedIn({
+  listen,
+  dispatch,
+  getState,
+  services: { cloud },
+}: ListenerKit) {
+  if (!cloud) {
+    return;
+  }
+
+  function follow(session: Session | null) {
+    dispatch(session ? startSync(session.records) : stopSync());
+    dispatch(userChanged(session?.user ?? null));
+    if (selectSessionLost(getState())) {
+      dispatch(toastShown('You’ve been signed out. See Account in Settings.'));
+    }
+  }
+
+  listen({
+    actionCreator: opened,
+    effect: async (_, { delay }) => {
+      await delay(AFTER_FIRST_SCREEN_MS);
+      cloud.watchSession(follow);
+    },
+  });
+}
