@@ -16,6 +16,7 @@ test('acceptance 1: a shift added during setup is on Today for tomorrow', async 
   await page.getByLabel('Date', { exact: true }).fill('2027-03-11');
   await button(page, 'Save shift').click();
   await expect(page.getByText('Thu 11 Mar · 07:00 – 15:00')).toBeVisible();
+  await button(page, 'Continue').click();
   await button(page, 'Finish setup').click();
 
   await expect(button(page, /\d to \d/)).toHaveAccessibleName(
@@ -40,6 +41,7 @@ test('setup can start with a bill', async ({ page }) => {
   await page.getByLabel('First due date').fill('2027-03-11');
   await button(page, 'Save bill').click();
   await expect(page.getByText('£131.75 · Monthly')).toBeVisible();
+  await button(page, 'Continue').click();
   await button(page, 'Finish setup').click();
   await expect(button(page, 'Mark Energy paid')).toBeVisible();
 });
@@ -53,7 +55,7 @@ test('setup asks for a missing payday, and keeps the one it is given', async ({
   await page.getByRole('radio', { name: 'Weekly' }).click();
   await button(page, 'Save payday').dblclick();
   await expect(page.getByRole('progressbar')).toHaveAccessibleName(
-    'Step 2 of 2',
+    'Step 2 of 3',
   );
   await button(page, 'Back').click();
   await expect(page.getByRole('radio', { name: 'Weekly' })).toBeChecked();

@@ -32,7 +32,6 @@ function FirstEntryStep({ place }: Props) {
   const duties = useAppSelector(selectEnteredDuties);
   const bills = useAppSelector(selectBills);
   const started = duties.length + bills.length > 0;
-  const onward = place.position === place.length ? 'Finish setup' : 'Continue';
   const tick = <CircleCheck color={palette.success} />;
   return (
     <SetupFrame
@@ -45,7 +44,7 @@ function FirstEntryStep({ place }: Props) {
           ? 'Add more now, or whenever you like.'
           : 'One is enough to begin with. Start with whichever comes next.'
       }
-      footer={started && <Button label={onward} onPress={place.onNext} />}
+      footer={started && <Button label="Continue" onPress={place.onNext} />}
     >
       {started && (
         <Section title="Added">

@@ -1,5 +1,8 @@
 import { memo } from 'react';
+import { useAppSelector } from '../../hooks/store';
 import { usePayForm } from '../../hooks/usePayForm';
+import { useProviders } from '../../hooks/useProviders';
+import { selectUser } from '../../store/selectors/account';
 import Button from '../common/Button';
 import Columns from '../common/Columns';
 import PayFields from '../pay/PayFields';
@@ -11,6 +14,8 @@ interface Props {
 
 function PayStep({ place }: Props) {
   const form = usePayForm();
+  const user = useAppSelector(selectUser);
+  const canSignIn = useProviders().length > 0 && !user;
   return (
     <SetupFrame
       place={place}
@@ -24,6 +29,13 @@ function PayStep({ place }: Props) {
       }
     >
       <PayFields form={form} />
+      {canSignIn && (
+        <Button
+          variant="ghost"
+          label="Already use Rotapenny? Sign in"
+          onPress={place.onSignIn}
+        />
+      )}
     </SetupFrame>
   );
 }

@@ -16,6 +16,7 @@ export interface SetupPlace {
   length: number;
   onBack?(): void;
   onNext(): void;
+  onSignIn(): void;
   onSkipAll(): void;
 }
 

@@ -1,3 +1,4 @@
+import AccountScreen from '../../screens/settings/AccountScreen';
 import type { RootScreens } from '../../types/navigation';
 
-export const accountScreens: RootScreens = {};
+export const accountScreens: RootScreens = { Account: AccountScreen };

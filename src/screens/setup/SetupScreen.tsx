@@ -3,10 +3,11 @@ import { memo, useCallback, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import FirstEntryStep from '../../components/setup/FirstEntryStep';
 import PayStep from '../../components/setup/PayStep';
+import SignInStep from '../../components/setup/SignInStep';
 import { useAppDispatch } from '../../hooks/store';
 import { leaveSetup } from '../../store/thunks/settings';
 
-const STEPS = [PayStep, FirstEntryStep];
+const STEPS = [PayStep, FirstEntryStep, SignInStep];
 
 function SetupScreen() {
   const dispatch = useAppDispatch();
@@ -39,6 +40,7 @@ function SetupScreen() {
         onBack: position > 1 ? () => setPosition(position - 1) : undefined,
         onNext:
           position < STEPS.length ? () => setPosition(position + 1) : leave,
+        onSignIn: () => setPosition(STEPS.indexOf(SignInStep) + 1),
         onSkipAll: leave,
       }}
     />

@@ -1,0 +1,69 @@
+import UserRound from 'lucide-react-native/icons/user-round';
+import { memo } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { TONES } from '../../constants/colors';
+import { SIZE, SPACE } from '../../constants/layout';
+import { PROVIDER_NAMES } from '../../domain/account/troubleWords';
+import { listed } from '../../domain/words';
+import { useTheme } from '../../hooks/useTheme';
+import type { CloudUser } from '../../types/account';
+import IconTile from '../common/IconTile';
+import Text from '../common/Text';
+
+interface Props {
+  user: CloudUser | null | undefined;
+}
+
+function linesFor(user: Props['user']) {
+  if (user === undefined) {
+    return ['Signing in…', 'You can keep planning meanwhile.'];
+  }
+  if (user === null) {
+    return ['Not signed in', 'Your plans are on this device only.'];
+  }
+  const ways = listed(user.providers.map(way => PROVIDER_NAMES[way]));
+  return [`Signed in with ${ways}`, user.email ?? 'No email address shared'];
+}
+
+/** Who is signed in, for the header. */
+function Identity({ user }: Props) {
+  const palette = useTheme();
+  const [standing, detail] = linesFor(user);
+  return (
+    <View accessible style={styles.line}>
+      <IconTile
+        round
+        icon={UserRound}
+        size={SIZE.control}
+        tone={
+          user
+            ? TONES.cyan
+            : { ink: palette.onHeader, fill: palette.headerGlass }
+        }
+      />
+      <View style={styles.words}>
+        <Text variant="heading" tone="onHeader">
+          {standing}
+        </Text>
+        <Text variant="detail" tone="onHeaderQuiet">
+          {detail}
+        </Text>
+      </View>
+      {user === undefined && (
+        <ActivityIndicator aria-hidden color={palette.onHeader} />
+      )}
+    </View>
+  );
+}
+
+export default memo(Identity);
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingVertical: SPACE.xs,
+  },
+  words: { flex: 1 },
+});
