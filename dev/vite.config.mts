@@ -12,7 +12,7 @@ const extensions = [
   '.json',
 ];
 
-const pages = ['index', 'sample', 'seed'].map(
+const pages = ['index', 'sample', 'seed', 'panel', 'cloud'].map(
   name => `${import.meta.dirname}/${name}.html`,
 );
 
@@ -25,6 +25,7 @@ const address = {
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   cacheDir: '../.cache/vite',
+  envPrefix: ['VITE_', 'EMULATOR_'],
   plugins: [react()],
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },

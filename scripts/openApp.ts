@@ -11,6 +11,8 @@ interface Start {
   changes?: readonly Change[];
   /** Leaves setup undone. */
   freshInstall?: boolean;
+  /** The preview's page to open. */
+  path?: string;
 }
 
 /** Fills the browser's storage from a page of its own, on which the app does not run. */
@@ -24,12 +26,17 @@ export async function seedStorage(page: Page, changes: readonly Change[]) {
 
 export async function openApp(
   page: Page,
-  { now = '2027-03-10T09:00', changes = [], freshInstall }: Start = {},
+  {
+    now = '2027-03-10T09:00',
+    changes = [],
+    freshInstall,
+    path = '/',
+  }: Start = {},
 ): Promise<void> {
   const time = await page.evaluate(text => new Date(text).getTime(), now);
   await page.clock.install({ time });
   const setup = freshInstall ? [] : [put('setup', { id: ONLY })];
   await seedStorage(page, [...setup, ...changes]);
-  await page.goto('/');
+  await page.goto(path);
   await page.getByRole('button').or(page.getByRole('tab')).first().waitFor();
 }
