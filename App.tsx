@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
@@ -14,7 +13,7 @@ import Themed from './src/components/shell/Themed';
 import { ServicesContext } from './src/hooks/useServices';
 import RootRouter from './src/navigation/RootRouter';
 import type { Services } from './src/services';
-import { createStore } from './src/store/createStore';
+import { storeFor } from './src/store/createStore';
 
 interface Props {
   services: Services;
@@ -23,14 +22,12 @@ interface Props {
 const OVER_SHEETS = <Messages atTop />;
 
 export default function App({ services }: Props) {
-  const [store] = useState(() => createStore(services));
-
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle="light-content" />
         <ServicesContext value={services}>
-          <Provider store={store}>
+          <Provider store={storeFor(services)}>
             <Themed>
               <CrashGuard>
                 <OpenGate>

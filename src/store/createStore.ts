@@ -1,9 +1,11 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { rememberBy } from '../domain/remember';
 import type { Services } from '../services';
 import { keepAlarmsSet } from './alarms/keepAlarmsSet';
 import { keepBillsPaid } from './bills/keepBillsPaid';
 import { keepEntitled } from './premium/keepEntitled';
 import { keepSaved } from './saving/keepSaved';
+import { readSurroundings, surroundingsRead } from './slices/surroundings';
 import { rootReducer, type ListenerKit } from './state';
 import { keepSynced } from './sync/keepSynced';
 
@@ -25,10 +27,23 @@ export function createStore(services: Services) {
     getState: store.getState,
     services,
   };
-  keepSaved(kit);
+  const { open, save } = keepSaved(kit);
+  const readEntitlement = keepEntitled(kit);
+  const payBills = keepBillsPaid(kit);
+  const setAlarms = keepAlarmsSet(kit);
   keepSynced(kit);
-  keepEntitled(kit);
-  keepBillsPaid(kit);
-  keepAlarmsSet(kit);
-  return store;
+
+  /** What opening the app sets off, as one job that a background refresh can wait for. */
+  async function catchUp() {
+    store.dispatch(surroundingsRead(readSurroundings(services.locale)));
+    await Promise.all([open(), readEntitlement()]);
+    await payBills();
+    await setAlarms();
+    await save();
+  }
+
+  return { ...store, catchUp };
 }
+
+/** The screens and a background refresh share one store: two would overwrite each other's pages. */
+export const storeFor = rememberBy(createStore);

@@ -36,9 +36,8 @@ export async function settled() {
   }
 }
 
-/** A store that has tried to open its storage, as at launch. */
-export async function launchStore(services = {}) {
-  const store = createStore({
+export function testServices(services = {}) {
+  return {
     storage: memoryStorage(),
     locale: {
       conventions: () => ({ weekStart: 1, clock: 24, currency: 'GBP' }),
@@ -47,7 +46,12 @@ export async function launchStore(services = {}) {
     keychain: memoryKeychain(),
     cloud: null,
     ...services,
-  });
+  };
+}
+
+/** A store that has tried to open its storage, as at launch. */
+export async function launchStore(services = {}) {
+  const store = createStore(testServices(services));
   store.dispatch(openRequested());
   await settled();
   return store;

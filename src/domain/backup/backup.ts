@@ -13,6 +13,8 @@ import { parsedJson } from '../json';
 import { drop, put } from '../records/changes';
 import { decodeEntry } from '../records/decode';
 import {
+  entriesOf,
+  isLive,
   liveInTable,
   NO_RECORDS,
   storedVersion,
@@ -65,20 +67,14 @@ export interface BackupContents {
   entries: Entry[];
 }
 
-function backedUpIn(records: Records) {
-  return BACKED_UP.map(kind => ({
-    kind,
-    live: liveInTable<Entry['record']>(records[kind]),
-  }));
-}
-
 export async function writeBackup(
   records: Records,
   madeAt: number,
   { crypto, passphrase, onProgress }: BackupJob,
 ): Promise<Result<string>> {
   const contents: object[] = [{ madeAt }];
-  for (const { kind, live } of backedUpIn(records)) {
+  for (const kind of BACKED_UP) {
+    const live = liveInTable<Entry['record']>(records[kind]);
     for (let from = 0; from < live.length; from += RECORDS_PER_PART) {
       contents.push({
         kind,
@@ -144,8 +140,8 @@ export function restoreChanges(
   entries: readonly Entry[],
 ): Change[] {
   const restored = withEntries(NO_RECORDS, entries);
-  const dropped = backedUpIn(records)
-    .flatMap(({ kind, live }) => live.map(record => drop(kind, record)))
-    .filter(change => !storedVersion(restored, change));
+  const dropped = entriesOf(records, BACKED_UP)
+    .filter(entry => isLive(entry.record) && !storedVersion(restored, entry))
+    .map(({ kind, record }) => drop(kind, record));
   return [...dropped, ...entries.map(({ kind, record }) => put(kind, record))];
 }
