@@ -5,6 +5,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import SyncQuestions from './src/components/account/SyncQuestions';
 import { SheetOverlayContext } from './src/components/common/Sheet';
 import CrashGuard from './src/components/shell/CrashGuard';
 import Messages from './src/components/shell/Messages';
@@ -33,6 +34,7 @@ export default function App({ services }: Props) {
                 <OpenGate>
                   <SheetOverlayContext value={OVER_SHEETS}>
                     <RootRouter />
+                    <SyncQuestions />
                   </SheetOverlayContext>
                   <Messages />
                 </OpenGate>

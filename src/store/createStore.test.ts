@@ -1,11 +1,9 @@
-import { memoryAlarms } from '../../dev/alarms';
 import { aPlan, at, onTheClock } from '../../test/support/alarms';
 import { aBill } from '../../test/support/money';
 import { BOUGHT, memoryKeychain } from '../../test/support/premium';
 import { aShift } from '../../test/support/records';
 import {
   launchStore,
-  memoryStorage,
   settled,
   testServices,
 } from '../../test/support/services';
@@ -17,11 +15,7 @@ afterEach(() => jest.useRealTimers());
 
 test('a background refresh pays bills, sets alarms and saves, with no screen and no timer', async () => {
   jest.useFakeTimers({ now: at('2027-03-10 09:00') });
-  const device = {
-    storage: memoryStorage(),
-    alarms: memoryAlarms(),
-    keychain: memoryKeychain(BOUGHT),
-  };
+  const device = testServices({ keychain: memoryKeychain(BOUGHT) });
   (await launchStore(device)).dispatch(
     commit([
       aBill('Rent', '2027-04-01', {

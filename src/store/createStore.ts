@@ -1,6 +1,7 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { rememberBy } from '../domain/remember';
 import type { Services } from '../services';
+import { keepSignedIn } from './account/keepSignedIn';
 import { keepAlarmsSet } from './alarms/keepAlarmsSet';
 import { keepBillsPaid } from './bills/keepBillsPaid';
 import { keepEntitled } from './premium/keepEntitled';
@@ -32,6 +33,7 @@ export function createStore(services: Services) {
   const payBills = keepBillsPaid(kit);
   const setAlarms = keepAlarmsSet(kit);
   keepSynced(kit);
+  keepSignedIn(kit);
 
   /** What opening the app sets off, as one job that a background refresh can wait for. */
   async function catchUp() {

@@ -2,6 +2,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Users from 'lucide-react-native/icons/users';
 import { memo } from 'react';
+import AccountRow from '../../components/account/AccountRow';
 import AlarmsRow from '../../components/alarms/AlarmsRow';
 import Card from '../../components/common/Card';
 import Header from '../../components/common/Header';
@@ -47,6 +48,7 @@ function SettingsScreen({ navigation }: TabbedProps<'Settings'>) {
       </Section>
       <Section title="Account and data">
         <Card divided>
+          <AccountRow />
           <ListRow
             title="Backup"
             detail="Export or import a locked file"

@@ -1,6 +1,8 @@
 import type { Services } from '..';
+import { cloudVerifier } from '../verifier';
 import { deviceAlarms } from './alarms';
 import { deviceBilling } from './billing';
+import { deviceCloud } from './cloud';
 import { deviceCrypto } from './crypto';
 import { deviceKeychain } from './keychain';
 import { deviceLocale } from './locale';
@@ -17,5 +19,6 @@ export const deviceServices: Services = {
   crypto: deviceCrypto,
   alarms: deviceAlarms,
   billing: deviceBilling,
-  cloud: null,
+  cloud: deviceCloud,
+  verifier: cloudVerifier(deviceCloud),
 };
