@@ -1,13 +1,16 @@
+import { aBill } from '../support/money';
 import { aShift } from '../support/records';
+import { buyButton, openPremium } from './premiumSteps';
+import { button } from './shiftSteps';
 import { expect, expectAccessible, openApp, test } from './support';
 import { setStandIns } from './support/standIns';
-import { buyButton, openPremium } from './premiumSteps';
 
-const press = (page, name) => page.getByRole('button', { name }).click();
 const expectText = (page, text) => expect(page.getByText(text)).toBeVisible();
 
 test.beforeEach(({ page }) =>
-  openApp(page, { changes: [aShift('2027-03-11')] }),
+  openApp(page, {
+    changes: [aShift('2027-03-11'), aBill('Energy', '2027-03-12')],
+  }),
 );
 
 test('a purchase that is cancelled, fails and then goes through', async ({
@@ -63,7 +66,7 @@ test('a purchase during an outage is not offered for sale again', async ({
 
   await page.reload();
   await openPremium(page);
-  await press(page, 'Check again');
+  await button(page, 'Check again').click();
   await expectText(page, 'Your purchase isn’t confirmed yet');
   await expect(buyButton(page)).toBeHidden();
 
@@ -82,7 +85,7 @@ test('Restore says what it found, and welcomes a former subscriber', async ({
     ['subscription', 'Yours for good, as a former subscriber'],
   ]) {
     await setStandIns(page, { restore });
-    await press(page, 'Restore purchase');
+    await button(page, 'Restore purchase').click();
     await expectText(page, told);
   }
 });
@@ -94,7 +97,7 @@ test('Buy is offered only where there is a store that sells', async ({
   await openPremium(page);
   await expectText(page, 'The store couldn’t be reached');
   await setStandIns(page, { store: 'restricted' });
-  await press(page, 'Try again');
+  await button(page, 'Try again').click();
   await expectText(page, 'The store isn’t offering Premium');
 
   await setStandIns(page, { store: 'none' });
@@ -125,10 +128,10 @@ test('ads show on the main screens, never in an editor, and go with Premium', as
     await page.getByRole('tab', { name }).click();
     await expect(ad).toBeVisible();
   }
-  await press(page, 'Add shift');
+  await button(page, 'Add shift').click();
   await expect(page.getByLabel('Duty name')).toBeVisible();
   await expect(ad).toHaveCount(0);
-  await press(page, 'Close');
+  await button(page, 'Close').click();
   await expect(ad).toBeVisible();
 
   await setStandIns(page, { owns: 'premium' });
