@@ -19,14 +19,20 @@ const downwardOnly = LAYERS.slice(1).map((layer, index) => ({
 
 function keptOutOfTheApp(folders) {
   return {
-    target: ['./src', './App.tsx', './index.js'],
+    target: ['./src', './App.tsx', './index.js', './functions/src'],
     from: folders,
     message: 'The app must work with its tooling deleted.',
   };
 }
 
+const serverStaysOnTheServer = { target: './src', from: './functions' };
+
 function restrictedPaths(tooling) {
-  const zones = [...downwardOnly, keptOutOfTheApp(tooling)];
+  const zones = [
+    ...downwardOnly,
+    keptOutOfTheApp(tooling),
+    serverStaysOnTheServer,
+  ];
   return ['error', { basePath: __dirname, zones }];
 }
 

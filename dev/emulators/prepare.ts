@@ -1,5 +1,7 @@
 import { build } from 'esbuild';
+import { once } from 'node:events';
 import { mkdirSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:net';
 import path from 'node:path';
 import deployed from '../../firebase.json';
 import { HOST, type EmulatorPorts } from './addresses';
@@ -7,6 +9,17 @@ import { HOST, type EmulatorPorts } from './addresses';
 function writeJson(file: string, value: unknown): void {
   mkdirSync(path.dirname(file), { recursive: true });
   writeFileSync(file, JSON.stringify(value, null, 2));
+}
+
+/** Checked before anything is written, since a running set keeps its files in the same folder. */
+export async function requireFreePorts(ports: EmulatorPorts): Promise<void> {
+  for (const port of Object.values(ports)) {
+    const server = createServer().listen(port, HOST);
+    await once(server, 'listening').catch(() => {
+      throw new Error(`Port ${port} is taken. Choose another EMULATOR_PORT.`);
+    });
+    await once(server.close(), 'close');
+  }
 }
 
 /** The project as it is deployed, but on our ports and with the dev entry for functions. */
@@ -29,6 +42,7 @@ export function writeProject(folder: string, ports: EmulatorPorts): void {
 }
 
 export async function bundleFunctions(folder: string): Promise<void> {
+  // With no dependencies listed, the worker loads none of Google's code before our entry.
   writeJson(path.join(folder, 'functions/package.json'), { main: 'index.js' });
   await build({
     entryPoints: ['dev/functions/index.ts'],

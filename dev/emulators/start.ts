@@ -1,14 +1,19 @@
 // npm run emulators -- [--only auth,firestore] ['a shell command']
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { rmSync } from 'node:fs';
+import { appendFileSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';
 import { startTestStore } from '../testStore/server';
 import { emulatorPorts, HOST, PROJECT_ID } from './addresses';
 import { keepGoogleOffline } from './offline';
-import { bundleFunctions, quietCli, writeProject } from './prepare';
+import {
+  bundleFunctions,
+  quietCli,
+  requireFreePorts,
+  writeProject,
+} from './prepare';
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
@@ -17,6 +22,7 @@ const { values, positionals } = parseArgs({
 const command = positionals.join(' ');
 const ports = emulatorPorts(process.env.EMULATOR_PORT);
 const folder = path.resolve('.cache/emulators', String(ports.auth));
+const log = path.join(folder, 'emulators.log');
 const hub = `${HOST}:${ports.hub}`;
 
 const interrupted = new Promise<'interrupted'>(resolve => {
@@ -34,6 +40,7 @@ async function stop(child: ChildProcess, reach: 'itself' | 'its group') {
 }
 
 function startCli() {
+  writeFileSync(log, '');
   const cli = spawn(
     'firebase',
     ['emulators:start', '--project', PROJECT_ID, '--only', values.only],
@@ -45,10 +52,9 @@ function startCli() {
     },
   );
   const ready = new Promise<'ready'>((resolve, reject) => {
-    const said: string[] = [];
-    const fail = () => reject(new Error(said.join('\n')));
+    const fail = () => reject(new Error(readFileSync(log, 'utf8')));
     createInterface(cli.stdout).on('line', line => {
-      said.push(line);
+      appendFileSync(log, `${line}\n`);
       if (line.includes('Failed to load function')) {
         fail();
       } else if (line.includes('All emulators ready')) {
@@ -83,7 +89,7 @@ async function runCommand(): Promise<number> {
 
 async function main(): Promise<number> {
   keepGoogleOffline(hub);
-  rmSync(folder, { recursive: true, force: true });
+  await requireFreePorts(ports);
   writeProject(folder, ports);
   if (values.only.includes('functions')) {
     await bundleFunctions(folder);

@@ -5,7 +5,7 @@ import type { AppleReceipt } from '../../src/types/callables';
 import { productIdOf, type KeptSale, type Sales } from './sales';
 import type { Signer } from './signer';
 
-const PAGE_SIZE = 20;
+const TRANSACTIONS_PER_PAGE = 20;
 
 function transactionsOf(sale: KeptSale) {
   return sale.payments.map((payment, period) => ({
@@ -47,7 +47,7 @@ export function appStoreApi(sales: Sales, signer: Signer): Router {
       .filter(other => customerOf(other) === customerOf(sale))
       .flatMap(transactionsOf);
     const from = Number(request.query.revision ?? 0);
-    const to = from + PAGE_SIZE;
+    const to = from + TRANSACTIONS_PER_PAGE;
     return response.json({
       signedTransactions: history.slice(from, to).map(signer.sign),
       hasMore: to < history.length,

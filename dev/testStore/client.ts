@@ -1,7 +1,7 @@
 import type { Receipt } from '../../src/types/callables';
 import { HOST } from '../emulators/addresses';
 
-export type SalePayment = 'paid' | 'refunded' | 'pending' | 'trial';
+type SalePayment = 'paid' | 'refunded' | 'pending' | 'trial';
 
 export interface Sale {
   store: Receipt['store'];
@@ -15,6 +15,8 @@ export interface Sale {
   customer?: string;
   /** Apple: fields to sign in place of the usual ones. */
   signed?: Record<string, unknown>;
+  /** Apple: the receipt is signed under a root that the server does not trust. */
+  forged?: boolean;
   /** Google: the subscription ended over 60 days ago. */
   lapsed?: boolean;
   /** Google: set when the server acknowledges the purchase. */

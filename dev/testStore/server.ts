@@ -27,7 +27,7 @@ export async function startTestStore(port: number): Promise<string> {
       sales.set(id, sale);
       const receipt =
         sale.store === 'apple'
-          ? appleReceipt(sale, signer)
+          ? appleReceipt(sale, sale.forged ? newSigner() : signer)
           : googleReceipt(sale);
       response.json({ id, receipt });
     })

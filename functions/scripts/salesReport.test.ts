@@ -44,6 +44,10 @@ test.each([
     report.replace('GPA.1000-0000-0000-00002', '1E+16'),
     'Row 4: "1E+16" is not an order number.',
   ],
+  [
+    report.replace('subscription', 'Abo'),
+    'Row 2: "Abo" is not a product type.',
+  ],
   [report.replace('0.99', '####'), 'Row 3: "####" is not an amount.'],
   [report.slice(0, report.indexOf('Yearly')), 'Row 4: Quoted field'],
 ])('a damaged report is refused with its cause (%#)', (text, message) => {

@@ -15,6 +15,8 @@ type Column = keyof typeof HEADINGS;
 
 const ORDER_ID = /^GPA\.\d+(-\d+){3}(\.\.\d+)?$/;
 
+const SOLD_ONCE = /^(inapp|onetime|paidapp|rewarded)/;
+
 function plain(text: string): string {
   return text.toLowerCase().replace(/[^a-z0-9.]/g, '');
 }
@@ -57,8 +59,12 @@ function eventIn(row: string[], header: string[]): OrderEvent | null {
   if (plain(cell('app')) !== APP_ID) {
     return null;
   }
-  if (plain(cell('productType')) !== 'subscription') {
+  const productType = plain(cell('productType'));
+  if (SOLD_ONCE.test(productType)) {
     return null;
+  }
+  if (productType !== 'subscription') {
+    throw new Error(`"${cell('productType')}" is not a product type`);
   }
   const orderId = cell('orderId').toUpperCase();
   if (!ORDER_ID.test(orderId)) {
