@@ -1,6 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleSmall from 'lucide-react-native/icons/circle-small';
 import type { LucideIcon } from 'lucide-react-native';
 import Baby from 'lucide-react-native/icons/baby';
 import Briefcase from 'lucide-react-native/icons/briefcase';
@@ -69,9 +66,3 @@ export const ACCOUNT_LOOKS = {
   credit: { icon: CreditCard, stripe: 'accent' },
   unassigned: { icon: Inbox, stripe: 'tabOff' },
 } as const;
-
-export const DUE_LOOKS = {
-  due: { label: 'Unpaid', icon: CircleSmall, tone: TONES.violet },
-  paid: { label: 'Paid', icon: Check, tone: TONES.green },
-  overdue: { label: 'Overdue', icon: CircleAlert, tone: TONES.overdue },
-};

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { ACCOUNT_LOOKS } from '../../constants/billLooks';
 import { countInWords, UNASSIGNED } from '../../domain/bills/billWords';
 import type { AccountStanding } from '../../domain/bills/standing';
@@ -33,7 +34,9 @@ function AccountCard({ standing, currency, hasPayday, onPress }: Props) {
         }
         trailing={
           hasPayday && (
-            <Text variant="heading">{totalInWords(due, currency)}</Text>
+            <Text variant="heading" style={styles.sum}>
+              {totalInWords(due, currency)}
+            </Text>
           )
         }
         onPress={onPress}
@@ -43,3 +46,7 @@ function AccountCard({ standing, currency, hasPayday, onPress }: Props) {
 }
 
 export default memo(AccountCard);
+
+const styles = StyleSheet.create({
+  sum: { flexShrink: 1 },
+});

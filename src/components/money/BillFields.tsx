@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import type { billFormSchema } from '../../domain/bills/billForm';
@@ -16,9 +16,11 @@ import RepeatsField from './RepeatsField';
 interface Props {
   form: ReturnType<typeof useForm<typeof billFormSchema>>;
   homeCurrency: string;
+  /** Shown under the due date. */
+  children?: ReactNode;
 }
 
-function BillFields({ form, homeCurrency }: Props) {
+function BillFields({ form, homeCurrency, children }: Props) {
   const { name, currency, frequency, logoKey, from } = form.values;
   return (
     <>
@@ -54,6 +56,7 @@ function BillFields({ form, homeCurrency }: Props) {
         label={from ? 'Due date' : 'First due date'}
         {...form.field('firstDue')}
       />
+      {children}
       <AccountField {...form.field('accountId')} />
       {frequency !== 'once' && (
         <DateField

@@ -39,7 +39,7 @@ function BillLists({ standing, periodsAhead, children }: Props) {
   if (periodsAhead > 0) {
     return (
       <>
-        <DueList title="Due in this pay period" dues={due} />
+        <DueList title="To pay" dues={due} />
         <DueList title="Due on the payday after" dues={onPayday} />
         <DueList title="Already paid" dues={paid} />
         <DueList title="Overdue" dues={overdue} />

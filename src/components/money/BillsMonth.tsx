@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { DUE_LOOKS } from '../../constants/billLooks';
 import { TONES } from '../../constants/colors';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { TYPE } from '../../constants/typography';
@@ -24,8 +23,13 @@ import { CELL_TEXT_GROWTH } from '../calendar/cellStyles';
 import Marks from '../calendar/Marks';
 import type { DayCell } from '../calendar/MonthCell';
 import MonthGrid from '../calendar/MonthGrid';
-import Coin from '../common/Coin';
-import Pill from '../common/Pill';
+import BillsKey from './BillsKey';
+
+const DUE_TONES = {
+  due: TONES.violet,
+  paid: TONES.green,
+  overdue: TONES.overdue,
+};
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: CELL_TEXT_GROWTH };
 
@@ -54,7 +58,7 @@ function BillsMonth({ month, onPressDay }: Props) {
     if (!mark.bill) {
       return cell;
     }
-    const { ink, fill } = DUE_LOOKS[mark.bill].tone;
+    const { ink, fill } = DUE_TONES[mark.bill];
     const { name, sum, spoken } = dayOfBillsInWords(dues.get(day)!, currency);
     return {
       ...cell,
@@ -82,18 +86,9 @@ function BillsMonth({ month, onPressDay }: Props) {
         cellFor={cellFor}
         onPressDay={onPressDay}
       />
-      <View aria-hidden style={styles.key}>
-        {Object.values(DUE_LOOKS).map(look => (
-          <Pill key={look.label} {...look} />
-        ))}
-        {paydays.length > 0 && (
-          <Pill
-            label="Payday"
-            tone={TONES.amber}
-            leading={<Coin symbol={currencySymbol(currency)} />}
-          />
-        )}
-      </View>
+      <BillsKey
+        coin={paydays.length > 0 ? currencySymbol(currency) : undefined}
+      />
     </>
   );
 }
@@ -106,11 +101,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingLeft: SPACE.xxs + 1,
     borderRadius: RADIUS.cell,
-  },
-  key: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: SPACE.sm,
   },
 });

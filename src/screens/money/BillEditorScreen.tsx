@@ -93,12 +93,13 @@ function BillEditorScreen({ navigation, route }: RootProps<'BillEditor'>) {
         )
       }
     >
-      <BillFields form={form} homeCurrency={currency} />
+      <BillFields form={form} homeCurrency={currency}>
+        {preview && <Banner {...preview} />}
+      </BillFields>
       <BillSwitches
         form={form}
         draft={draftLedger(ledger, form.values, today)}
       />
-      {preview && <Banner {...preview} />}
       {pastDates && (
         <PastDatesQuestion
           dates={pastDates}

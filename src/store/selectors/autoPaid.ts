@@ -37,12 +37,14 @@ export const selectStoredUnread = (state: RootState) =>
 
 /** The ids of the unread payments that still stand. */
 export const selectUnreadIds = createSelector(
-  selectLedgers,
+  (state: RootState) => state.records.bills,
+  (state: RootState) => state.records.occurrences,
   selectStoredUnread,
-  (ledgers, notices = []) =>
+  (bills, occurrences, notices = []) =>
     notices.flatMap(({ billId, period }) => {
-      const ledger = ledgers.find(({ bill }) => bill.id === billId);
-      const record = ledger && recordFor(ledger, period);
+      const bill = liveById(bills, billId);
+      const record =
+        bill && recordFor(ledgerOf(bill, occurrences[billId]), period);
       return record && wasAutoPaid({ record }) ? [record.id] : [];
     }),
 );
