@@ -17,7 +17,7 @@ export interface AlarmScheduler {
   openSettings(): Promise<void>;
 
   schedule(alarm: AlarmRequest): Promise<ScheduleOutcome>;
-  /** Also silences the alarm if it is ringing. */
+  /** May silence the alarm if it is ringing. */
   cancel(id: string): Promise<void>;
   /** What the device will ring. It may include alarms that have begun to. */
   held(): Promise<HeldAlarm[]>;

@@ -67,7 +67,7 @@ function AccessRow({ onPress }: Props) {
           title={`Preview ends ${dayAndTime(preview.endsAt, clock)}`}
           detail={
             firstMissed
-              ? `Without Premium, your first shift with no alarm is ${shiftOnDay(firstMissed, clock)}`
+              ? `Without Premium, alarms stop before ${shiftOnDay(firstMissed, clock)}`
               : 'After that, alarms need Premium. Nothing is charged.'
           }
           {...row}

@@ -26,11 +26,13 @@ function AlarmSwitchCard() {
   function detail(): string {
     if (state !== 'on') {
       return state === 'ended'
-        ? 'Need Premium'
+        ? 'Part of Premium'
         : 'Ring on this device before each shift';
     }
     if (alarms.length === 0) {
-      return 'No alarm to set yet';
+      return cutoff
+        ? `Nothing to ring before ${untilInWords(cutoff, clock)}`
+        : 'Not set yet';
     }
     const until = setUntil({ alarms, cutoff });
     return until

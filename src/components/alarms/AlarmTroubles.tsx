@@ -45,11 +45,11 @@ function AlarmTroubles() {
           kind="error"
           title="Alarms need your permission"
           message="Nothing will ring. In your device’s Settings, allow alarms and notifications for Rotapenny. Your alarms are set as soon as you come back."
-          action={toSettings}
         />
+        <Button compact {...toSettings} />
         <Button
           compact
-          variant="ghost"
+          variant="outline"
           label="Keep alarms off"
           onPress={() => dispatch(turnAlarmsOff())}
         />

@@ -11,7 +11,7 @@ import {
   ALARM_NAMES,
   momentInWords,
   nearDay,
-  plannedInWords,
+  timesInBrief,
 } from '../../domain/alarms/alarmWords';
 import { isConfirmed } from '../../domain/alarms/standing';
 import { useAppSelector } from '../../hooks/store';
@@ -73,9 +73,7 @@ function NextAlarmStrip() {
                 : `No alarm set for ${day}`}
             </Text>
             <Text variant="detail" color={ink}>
-              {planned.times
-                .map(time => plannedInWords(time, planned.shift.date, clock))
-                .join(' · ')}
+              {timesInBrief(planned.times, planned.shift.date, clock)}
             </Text>
           </View>
         </>

@@ -8,8 +8,8 @@ import {
   ALARM_NAMES,
   clockAt,
   dayBeforeNote,
-  plannedInWords,
   shiftAt,
+  timeFor,
 } from '../../domain/alarms/alarmWords';
 import type { ShiftTimes } from '../../domain/alarms/standing';
 import { themedStyles } from '../../hooks/useTheme';
@@ -40,7 +40,7 @@ function ShiftTimesRow({ shift, times, day, clock, onPress }: Props) {
     standing.label,
     day,
     ...times.flatMap(time => [
-      plannedInWords(time, shift.date, clock),
+      `${ALARM_NAMES[time.kind]} ${timeFor(time.fireAt, shift.date, clock)}`,
       gapNote(time.rings),
     ]),
     `for ${shiftAt(shift, clock)}`,

@@ -13,6 +13,12 @@ export const ALARM_NAMES: Record<AlarmKind, string> = {
   leave: 'Leave by',
 };
 
+const BRIEF_NAMES: Record<AlarmKind, string> = {
+  wake: 'Wake',
+  ready: 'Ready',
+  leave: 'Leave',
+};
+
 export function clockAt(instant: number, clock: ClockStyle): string {
   return clockTime(timeAt(instant), clock);
 }
@@ -66,21 +72,27 @@ export function alarmTitle(
 }
 
 export function dayBeforeNote(fireAt: number, date: Day): string | undefined {
-  return dayAt(fireAt) < date ? 'the day before' : undefined;
+  return dayAt(fireAt) < date ? 'day before' : undefined;
 }
 
 /** "05:30", or "23:00 the day before" for a shift on `date`. */
 export function timeFor(fireAt: number, date: Day, clock: ClockStyle): string {
-  return `${clockAt(fireAt, clock)} ${dayBeforeNote(fireAt, date) ?? ''}`.trim();
+  const note = dayBeforeNote(fireAt, date);
+  return `${clockAt(fireAt, clock)}${note ? ` the ${note}` : ''}`;
 }
 
-/** "Wake up 05:30" */
-export function plannedInWords(
-  { kind, fireAt }: PlannedTime,
+/** "Wake 05:30 · Ready 06:00 · Leave 06:30" */
+export function timesInBrief(
+  times: readonly PlannedTime[],
   date: Day,
   clock: ClockStyle,
 ): string {
-  return `${ALARM_NAMES[kind]} ${timeFor(fireAt, date, clock)}`;
+  return times
+    .map(
+      ({ kind, fireAt }) =>
+        `${BRIEF_NAMES[kind]} ${timeFor(fireAt, date, clock)}`,
+    )
+    .join(' · ');
 }
 
 /** "90, 60 and 30 minutes before" */

@@ -16,6 +16,7 @@ import {
   selectAlarmState,
   selectComingAlarms,
   selectPlans,
+  selectTimesOn,
 } from '../selectors/alarms';
 import { selectPreview } from '../selectors/premium';
 import { toastShown } from '../slices/toast';
@@ -101,6 +102,14 @@ describe('following the rota', () => {
     await phone.change(drop('shifts', shift.record));
     await phone.run(turnAlarmsOff());
     expect(phone.ringsAt()).toEqual(['2027-03-11 05:30']);
+  });
+
+  test('an alarm that has rung is not then shown as missing', async () => {
+    const phone = await phoneWithAlarms([aShift('2027-03-10', night)]);
+    await phone.waitUntil('2027-03-10 18:45');
+    expect(
+      phone.read(state => selectTimesOn(state, '2027-03-10')),
+    ).toMatchObject([{ times: [{ kind: 'leave', rings: true }] }]);
   });
 
   test('another person’s shift, an unrelated tap and a passing minute ask nothing of the device', async () => {

@@ -13,7 +13,7 @@ import type { ShiftType } from '../../types/records/rota';
 import type { RootState } from '../state';
 import { selectIsPremium, selectMinute, selectPreview } from './premium';
 import { selectRota } from './rotas';
-import { selectClock, selectToday } from './surroundings';
+import { selectClock } from './surroundings';
 
 /** `ended`: the preview is over, and Premium has not been bought. */
 export type AlarmState = 'on' | 'off' | 'denied' | 'ended' | 'unsupported';
@@ -86,16 +86,16 @@ export const selectComingTimes = createSelector(
   LATEST_ONLY,
 );
 
-/** Nothing for a day that is over. */
+/** Only those still to come: the device keeps no record of what has rung. */
 export const selectTimesOn = createSelector(
   [
     selectPlanning,
     selectComingAlarms,
-    selectToday,
+    selectMinute,
     (_: RootState, day: Day) => day,
   ],
-  ({ rota, plans }, alarms, today, day) =>
-    timesOfShifts(day < today ? [] : shiftsOn(rota, day), plans, alarms, 0),
+  ({ rota, plans }, alarms, now, day) =>
+    timesOfShifts(shiftsOn(rota, day), plans, alarms, now),
   LATEST_ONLY,
 );
 
