@@ -2,7 +2,7 @@ import { ledgerOf } from '../../src/domain/bills/ledger';
 import { suggestedLogo } from '../../src/domain/bills/logos';
 import { put, stamped } from '../../src/domain/records/changes';
 import { liveById, withEntries } from '../../src/domain/records/tables';
-import { dueToShow, planFor } from '../../src/domain/savings/plan';
+import { planToShow } from '../../src/domain/savings/plan';
 import { ONLY } from '../../src/types/records/kind';
 import { aBill } from './money';
 import { applied } from './records';
@@ -47,10 +47,8 @@ export function saver(
       };
     },
     plan(period = undefined) {
-      const book = device.book();
-      const due = dueToShow(book.ledger, device.today, period);
       const schedule = liveById(device.records.paySchedule);
-      return planFor(book, due, schedule, device.today);
+      return planToShow(device.book(), schedule, device.today, period);
     },
     write(made) {
       const entries = stamped(device.records, made, ++now);

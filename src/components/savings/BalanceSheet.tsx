@@ -4,7 +4,7 @@ import { currencySymbol } from '../../domain/money/currencies';
 import { balanceFormSchema } from '../../domain/savings/savingsForms';
 import { useForm } from '../../hooks/useForm';
 import TextField from '../common/TextField';
-import EntrySheet from './EntrySheet';
+import FormSheet from '../money/FormSheet';
 
 interface Props {
   title: string;
@@ -35,7 +35,7 @@ function BalanceSheet({
     onClose();
   });
   return (
-    <EntrySheet
+    <FormSheet
       title={title}
       saveLabel="Save amount"
       dirty={form.dirty}
@@ -52,7 +52,7 @@ function BalanceSheet({
         onSubmitEditing={save}
         {...form.field('amount')}
       />
-    </EntrySheet>
+    </FormSheet>
   );
 }
 

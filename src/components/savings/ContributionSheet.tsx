@@ -8,7 +8,7 @@ import type { Day } from '../../types/days';
 import type { Plan } from '../../types/savings';
 import DateField from '../common/DateField';
 import TextField from '../common/TextField';
-import EntrySheet from './EntrySheet';
+import FormSheet from '../money/FormSheet';
 
 interface Props {
   plan: Plan;
@@ -28,7 +28,7 @@ function ContributionSheet({ plan, today, onClose }: Props) {
     onClose();
   });
   return (
-    <EntrySheet
+    <FormSheet
       title="New contribution"
       saveLabel="Save contribution"
       dirty={form.dirty}
@@ -43,7 +43,7 @@ function ContributionSheet({ plan, today, onClose }: Props) {
         {...form.field('amount')}
       />
       <DateField label="Date" max={today} {...form.field('date')} />
-    </EntrySheet>
+    </FormSheet>
   );
 }
 

@@ -33,7 +33,7 @@ function RenewalMove({ plan }: Props) {
         <ListRow
           title="Move to renewal"
           detail={`${opening} to ${shortDayWithYear(renewal.date)}`}
-          leading={<IconTile icon={Forward} tone={TONES.indigo} />}
+          leading={<IconTile icon={Forward} tone={TONES.blue} />}
           onPress={() => setOpen(true)}
         />
       </Card>

@@ -1,13 +1,15 @@
 import * as v from 'valibot';
+import { applied } from '../../../test/support/records';
 import { saver } from '../../../test/support/savings';
 import { KINDS } from '../../types/records';
-import { withEntries } from '../records/tables';
+import { NO_RECORDS, withEntries } from '../records/tables';
 import {
   contributed,
   heldSet,
   movedOn,
   savedSet,
   savingsDropped,
+  savingsFolded,
   stepTicked,
   withdrawn,
 } from './entries';
@@ -117,6 +119,24 @@ describe('on two devices, offline', () => {
       device.enter(savedSet, 10000),
     );
     expect(merged(...devices).plan().savedMinor).toBe(10000);
+  });
+
+  test('savings survive when two copies of the bill become one', () => {
+    const { records } = add(tick(saver().enter(heldSet, 700)), 4000);
+    const copy = applied(
+      savingsFolded(
+        { records, billId: 'car' },
+        { records: NO_RECORDS, billId: 'copy' },
+      ),
+    );
+    const kept = tick(saver()).enter(heldSet, 900);
+    kept.write(
+      savingsFolded(
+        { records: copy, billId: 'copy' },
+        { records: kept.records, billId: 'car' },
+      ),
+    );
+    expect(kept.plan()).toMatchObject({ savedMinor: 10000, heldMinor: 900 });
   });
 
   test('carry-over made on both happens once', () => {

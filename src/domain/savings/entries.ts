@@ -1,12 +1,12 @@
 import type { Day } from '../../types/days';
 import type { Due } from '../../types/money';
-import type { Change, Records } from '../../types/records';
+import type { Change, RecordOf, Records } from '../../types/records';
 import type { Contribution, Goal } from '../../types/records/savings';
 import type { Plan, SavingsStep } from '../../types/savings';
 import { addDays, daysBetween, earlierOf } from '../days';
 import { drop, freshId, put } from '../records/changes';
-import { liveOnShelf } from '../records/tables';
-import { isCountedIn } from './pots';
+import { liveOnShelf, storedVersion } from '../records/tables';
+import { isCountedIn, latestSetting } from './pots';
 
 // Whatever must count once takes its id from the due date, so that two devices
 // write the same record. Only an added contribution has an id of its own.
@@ -110,9 +110,7 @@ export function movedOn(plan: Plan, amountMinor: number, at: Moment) {
 
 /** A saved amount that was set with the contribution in it comes down by as much. */
 export function withdrawn(plan: Plan, contribution: Contribution): Change[] {
-  const setting = plan.pots.find(({ deposits }) =>
-    deposits.some(({ id }) => id === contribution.id),
-  )?.setting;
+  const setting = contribution.source === 'saved' && latestSetting(plan.pots);
   const changes: Change[] = [drop('contributions', contribution)];
   if (setting && isCountedIn(setting, contribution)) {
     const rest = setting.amountMinor - contribution.amountMinor;
@@ -138,4 +136,25 @@ export function savingsDropped(records: Records, billId: string): Change[] {
       drop('contributions', record),
     ),
   ];
+}
+
+/** When two copies of a bill become one, their savings merge as two devices' would. */
+export function savingsFolded(
+  copy: { records: Records; billId: string },
+  kept: { records: Records; billId: string },
+): Change[] {
+  const { billId } = kept;
+  const taken = (['savingsPlans', 'contributions'] as const).flatMap(kind =>
+    liveOnShelf<RecordOf<typeof kind>>(copy.records[kind][copy.billId]).flatMap(
+      record => {
+        const id = billId + record.id.slice(copy.billId.length);
+        const change = put(kind, { ...record, id, billId });
+        const rival = storedVersion(kept.records, change);
+        const isOutdated =
+          rival && 'enteredAt' in rival && rival.enteredAt > record.enteredAt;
+        return isOutdated ? [] : [change];
+      },
+    ),
+  );
+  return [...savingsDropped(copy.records, copy.billId), ...taken];
 }

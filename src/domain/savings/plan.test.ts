@@ -190,6 +190,24 @@ describe('when the bill changes', () => {
     expect(device.plan('2028-06-yearly').reachedMinor).toBe(500);
   });
 
+  test('a contribution that followed it can still be removed after an edit', () => {
+    const device = tickNext(saver())
+      .write([insurance({ firstDue: '2027-08-20' })])
+      .enter(savedSet, 10000);
+    const lines = historyOf(device.plan());
+    expect(lines.map(line => line.changeMinor)).toEqual([4000, 6000]);
+    device.enter(withdrawn, lines[1].contribution);
+    expect(device.plan().savedMinor).toBe(4000);
+  });
+
+  test('an overdue date stays on show while it holds savings', () => {
+    const device = saving();
+    device.today = '2027-05-25';
+    expect(progress(device)).toBe('£240.00 of £600.00 · due 19 May');
+    device.enter(movedOn, 24000);
+    expect(progress(device)).toBe('£240.00 of £600.00 · due 19 May 2028');
+  });
+
   test('pounds are kept, but never counted as euros', () => {
     const device = saving().write([insurance({ currency: 'EUR' })]);
     expect(device.plan()).toMatchObject({

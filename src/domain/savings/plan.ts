@@ -45,7 +45,7 @@ function stageOf(
   return firstPayday.date < due.date ? 'saving' : 'payInFull';
 }
 
-export function planFor(
+function planFor(
   book: SavingsBook,
   due: Due,
   schedule: PayRule | undefined,
@@ -109,13 +109,27 @@ export function planFor(
   };
 }
 
-/** Without a period, or with one that has gone: the next due date, or else the last. */
-export function dueToShow(ledger: Ledger, today: Day, period?: string) {
-  return (
-    (period ? dueOfPeriod(ledger, period) : undefined) ??
-    nextUnpaid(ledger, today) ??
-    dueBefore(ledger, addDays(today, 1))
-  );
+/**
+ * Without a period, or with one that has gone: the next due date's plan, or
+ * else the last. One that is overdue and holds savings comes first.
+ */
+export function planToShow(
+  book: SavingsBook,
+  schedule: PayRule | undefined,
+  today: Day,
+  period?: string,
+): Plan | undefined {
+  const { ledger } = book;
+  const planOf = (due?: Due) => due && planFor(book, due, schedule, today);
+  const named = period && dueOfPeriod(ledger, period);
+  if (named) {
+    return planOf(named);
+  }
+  const last = dueBefore(ledger, addDays(today, 1));
+  const owing = last?.status === 'unpaid' ? planOf(last) : undefined;
+  return owing?.reachedMinor
+    ? owing
+    : planOf(nextUnpaid(ledger, today) ?? last);
 }
 
 export function openSteps({ steps }: Plan): SavingsStep[] {

@@ -66,3 +66,11 @@ export function savedIn(pots: readonly Pot[]): number {
 export function heldIn(pots: readonly Pot[]): number {
   return addedUp(pots.flatMap(({ held }) => held ?? []));
 }
+
+/** Of those written together, the one that holds the money. */
+export function latestSetting(pots: readonly Pot[]): SavingsPlan | undefined {
+  return pots
+    .flatMap(({ setting }) => setting ?? [])
+    .sort((a, b) => a.enteredAt - b.enteredAt || a.amountMinor - b.amountMinor)
+    .pop();
+}

@@ -11,7 +11,7 @@ test.each([
   [' £0,00 ', 0],
   ['14,99', 1499],
   ['', 'Enter an amount'],
-  ['lots', 'Enter a number, such as 12.50'],
+  ['lO0', 'Enter a number, such as 12.50'],
   ['50.01', 'Only £50.00 is saved'],
 ])('a balance typed as "%s" gives %s', (amount, expected) => {
   expect(outcome(balanceFormSchema('GBP', 5000), { amount })).toBe(expected);

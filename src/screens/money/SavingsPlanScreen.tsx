@@ -5,18 +5,20 @@ import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
 import Header from '../../components/common/Header';
 import Screen from '../../components/common/Screen';
+import ArrowStepper from '../../components/money/ArrowStepper';
 import BillLogo from '../../components/money/BillLogo';
 import ContributionSheet from '../../components/savings/ContributionSheet';
-import DueStepper from '../../components/savings/DueStepper';
 import PlanBalances from '../../components/savings/PlanBalances';
 import PlanNotices from '../../components/savings/PlanNotices';
 import PlanProgress from '../../components/savings/PlanProgress';
 import RenewalMove from '../../components/savings/RenewalMove';
 import SavingsHistory from '../../components/savings/SavingsHistory';
 import StepList from '../../components/savings/StepList';
+import { distanceInWords, shortDayWithYear } from '../../domain/dayWords';
 import { useAppSelector } from '../../hooks/store';
 import { selectPlan } from '../../store/selectors/savings';
 import { selectToday } from '../../store/selectors/surroundings';
+import type { Due } from '../../types/money';
 import type { RootProps } from '../../types/navigation';
 
 function SavingsPlanScreen({ navigation, route }: RootProps<'SavingsPlan'>) {
@@ -38,6 +40,8 @@ function SavingsPlanScreen({ navigation, route }: RootProps<'SavingsPlan'>) {
       </Screen>
     );
   }
+  const showing = (due?: Due) =>
+    due && (() => navigation.setParams({ period: due.period }));
   const shared = { plan, today };
   return (
     <Screen
@@ -61,9 +65,12 @@ function SavingsPlanScreen({ navigation, route }: RootProps<'SavingsPlan'>) {
         )
       }
     >
-      <DueStepper
-        onShow={shown => navigation.setParams({ period: shown })}
-        {...shared}
+      <ArrowStepper
+        noun="due date"
+        title={`Due ${shortDayWithYear(plan.due.date)}`}
+        detail={distanceInWords(plan.due.date, today)}
+        onPrevious={showing(plan.previous)}
+        onNext={showing(plan.renewal)}
       />
       <PlanNotices {...shared} />
       <PlanBalances plan={plan} />

@@ -1,16 +1,9 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { inDueOrder, ledgerOf, nextUnpaid } from '../../domain/bills/ledger';
 import { daysBetween } from '../../domain/days';
-import {
-  dueToShow,
-  isSavedFor,
-  planFor,
-  stepDue,
-} from '../../domain/savings/plan';
+import { isSavedFor, planToShow, stepDue } from '../../domain/savings/plan';
 import { stageInWords } from '../../domain/savings/savingsWords';
-import type { Day } from '../../types/days';
 import type { Ledger } from '../../types/money';
-import type { PayRule } from '../../types/records/pay';
 import type { SavingsBook } from '../../types/savings';
 import type { RootState } from '../state';
 import { selectBills, selectLedger } from './money';
@@ -26,20 +19,14 @@ const bookOf = weakMapMemoize(
   ): SavingsBook => ({ ledger, plans, contributions }),
 );
 
-const planIn = weakMapMemoize(
-  (book: SavingsBook, today: Day, schedule?: PayRule, period?: string) => {
-    const due = dueToShow(book.ledger, today, period);
-    return due && planFor(book, due, schedule, today);
-  },
-);
-
+const planIn = weakMapMemoize(planToShow);
 const stepDueIn = weakMapMemoize(stepDue);
 
 function selectPlanOf(state: RootState, ledger: Ledger, period?: string) {
   const { savingsPlans, contributions } = state.records;
   const { id } = ledger.bill;
   const book = bookOf(ledger, savingsPlans[id], contributions[id]);
-  return planIn(book, selectToday(state), selectPaySchedule(state), period);
+  return planIn(book, selectPaySchedule(state), selectToday(state), period);
 }
 
 export function selectPlan(state: RootState, billId: string, period?: string) {
@@ -49,8 +36,8 @@ export function selectPlan(state: RootState, billId: string, period?: string) {
 
 /** What saving for a bill would ask, whether or not the bill is stored yet. */
 export function selectSavingsPreview(state: RootState, ledger: Ledger): string {
-  const plan =
-    nextUnpaid(ledger, selectToday(state)) && selectPlanOf(state, ledger);
+  const next = nextUnpaid(ledger, selectToday(state));
+  const plan = next && selectPlanOf(state, ledger, next.period);
   return plan ? stageInWords(plan) : 'No more due dates';
 }
 
@@ -72,7 +59,7 @@ export const selectComingPlans = createSelector(
   selectPaySchedule,
   (books, today, schedule) =>
     books
-      .flatMap(book => planIn(book, today, schedule) ?? [])
+      .flatMap(book => planIn(book, schedule, today) ?? [])
       .filter(({ stage }) => stage !== 'paid')
       .sort((a, b) => inDueOrder(a.due, b.due)),
 );

@@ -2,52 +2,49 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { distanceInWords, shortDayWithYear } from '../../domain/dayWords';
-import type { Day } from '../../types/days';
-import type { Plan } from '../../types/savings';
 import IconButton from '../common/IconButton';
 import Text from '../common/Text';
 
 interface Props {
-  plan: Plan;
-  today: Day;
-  onShow(period: string): void;
+  /** What is stepped through, such as "due date". */
+  noun: string;
+  title: string;
+  detail: string;
+  /** An arrow with no handler is disabled. */
+  onPrevious?(): void;
+  onNext?(): void;
 }
 
-function DueStepper({
-  plan: { due, previous, renewal },
-  today,
-  onShow,
-}: Props) {
+function ArrowStepper({ noun, title, detail, onPrevious, onNext }: Props) {
   return (
     <View style={styles.line}>
       <IconButton
         variant="tinted"
         icon={ChevronLeft}
-        label="Previous due date"
-        disabled={!previous}
-        onPress={() => previous && onShow(previous.period)}
+        label={`Previous ${noun}`}
+        disabled={!onPrevious}
+        onPress={() => onPrevious?.()}
       />
       <View aria-live="polite" style={styles.words}>
-        <Text centred role="heading" variant="row">
-          Due {shortDayWithYear(due.date)}
+        <Text centred variant="row">
+          {title}
         </Text>
         <Text centred variant="detail" tone="quiet">
-          {distanceInWords(due.date, today)}
+          {detail}
         </Text>
       </View>
       <IconButton
         variant="tinted"
         icon={ChevronRight}
-        label="Next due date"
-        disabled={!renewal}
-        onPress={() => renewal && onShow(renewal.period)}
+        label={`Next ${noun}`}
+        disabled={!onNext}
+        onPress={() => onNext?.()}
       />
     </View>
   );
 }
 
-export default memo(DueStepper);
+export default memo(ArrowStepper);
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
