@@ -42,7 +42,7 @@ function ContributionSheet({ plan, today, onClose }: Props) {
         prefix={currencySymbol(currency)}
         {...form.field('amount')}
       />
-      <DateField label="Date" max={today} {...form.field('date')} />
+      <DateField label="Date" {...form.field('date')} />
     </FormSheet>
   );
 }
