@@ -1,13 +1,11 @@
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
-import Plus from 'lucide-react-native/icons/plus';
-import { memo, useState } from 'react';
-import Button from '../../components/common/Button';
+import { memo } from 'react';
 import EmptyState from '../../components/common/EmptyState';
 import Header from '../../components/common/Header';
 import Screen from '../../components/common/Screen';
 import ArrowStepper from '../../components/money/ArrowStepper';
 import BillLogo from '../../components/money/BillLogo';
-import ContributionSheet from '../../components/savings/ContributionSheet';
+import AddContribution from '../../components/savings/AddContribution';
 import PlanBalances from '../../components/savings/PlanBalances';
 import PlanNotices from '../../components/savings/PlanNotices';
 import PlanProgress from '../../components/savings/PlanProgress';
@@ -25,7 +23,6 @@ function SavingsPlanScreen({ navigation, route }: RootProps<'SavingsPlan'>) {
   const { billId, period } = route.params;
   const today = useAppSelector(selectToday);
   const plan = useAppSelector(state => selectPlan(state, billId, period));
-  const [contributing, setContributing] = useState(false);
 
   if (!plan) {
     return (
@@ -55,15 +52,7 @@ function SavingsPlanScreen({ navigation, route }: RootProps<'SavingsPlan'>) {
           <PlanProgress plan={plan} />
         </Header>
       }
-      footer={
-        plan.stage !== 'paid' && (
-          <Button
-            icon={Plus}
-            label="Add contribution"
-            onPress={() => setContributing(true)}
-          />
-        )
-      }
+      footer={plan.stage !== 'paid' && <AddContribution {...shared} />}
     >
       <ArrowStepper
         noun="due date"
@@ -77,9 +66,6 @@ function SavingsPlanScreen({ navigation, route }: RootProps<'SavingsPlan'>) {
       <StepList {...shared} />
       <RenewalMove plan={plan} />
       <SavingsHistory {...shared} />
-      {contributing && (
-        <ContributionSheet onClose={() => setContributing(false)} {...shared} />
-      )}
     </Screen>
   );
 }
