@@ -4,8 +4,12 @@ import { useNavigation } from '@react-navigation/native';
 export function useShowMoney() {
   const navigation = useNavigation();
   return () =>
-    navigation.navigate('Tabs', {
-      screen: 'MoneyArea',
-      params: { screen: 'Money', pop: true },
-    });
+    navigation.navigate(
+      'Tabs',
+      {
+        screen: 'MoneyArea',
+        params: { screen: 'Money', pop: true },
+      },
+      { pop: true },
+    );
 }

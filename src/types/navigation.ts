@@ -6,6 +6,7 @@ import type {
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { Day } from './days';
+import type { HelpTopic } from './help';
 import type { WorkType } from './records/alarms';
 import type { Duty, RotaId } from './records/rota';
 
@@ -72,6 +73,9 @@ export type RootRoutes = {
   Premium: undefined;
   Account: undefined;
   Backup: undefined;
+  Help: undefined;
+  HelpGuide: { topic: HelpTopic };
+  About: undefined;
 };
 
 export type RootProps<Name extends keyof RootRoutes> = NativeStackScreenProps<

@@ -1,5 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Info from 'lucide-react-native/icons/info';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Users from 'lucide-react-native/icons/users';
 import { memo } from 'react';
 import AccountRow from '../../components/account/AccountRow';
@@ -60,6 +62,22 @@ function SettingsScreen({ navigation }: TabbedProps<'Settings'>) {
       </Section>
       <Section title="Preferences">
         <PreferencesCard />
+      </Section>
+      <Section title="Help">
+        <Card divided>
+          <ListRow
+            title="Help guides"
+            detail="How each part works"
+            leading={<IconTile icon={LifeBuoy} tone={TONES.green} />}
+            onPress={() => navigation.navigate('Help')}
+          />
+          <ListRow
+            title="About"
+            detail="Your data, credits and this version"
+            leading={<IconTile icon={Info} tone={TONES.slate} />}
+            onPress={() => navigation.navigate('About')}
+          />
+        </Card>
       </Section>
     </Screen>
   );
