@@ -26,7 +26,7 @@ const PROVIDER_IDS: Record<Provider, string> = {
 const PATIENCE_MS: Record<keyof Callables, number> = {
   verifyPurchase: 30_000,
   startPreview: 30_000,
-  deleteAccount: 120_000,
+  deleteAccount: 300_000,
 };
 
 export interface Connection extends Pick<
