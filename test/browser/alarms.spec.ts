@@ -51,6 +51,11 @@ test('acceptance 8: a 09:00 shift with wake offset 90 is confirmed for 07:30, an
   await expect(
     page.getByRole('heading', { name: 'Premium' }).first(),
   ).toBeVisible();
+
+  await button(page, /^(Back|Close)$/).click();
+  await setStandIns(page, { owns: 'premium' });
+  await expect(button(page, 'Confirmed, Thu 18 Mar')).toBeVisible();
+  await expect(toggle(page)).toContainText('Set until the end of Tue 30 Mar');
 });
 
 test('acceptance 9: denying permission reverts the toggle and shows the banner', async ({
