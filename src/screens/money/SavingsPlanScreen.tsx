@@ -3,6 +3,7 @@ import { memo } from 'react';
 import EmptyState from '../../components/common/EmptyState';
 import Header from '../../components/common/Header';
 import Screen from '../../components/common/Screen';
+import Text from '../../components/common/Text';
 import ArrowStepper from '../../components/money/ArrowStepper';
 import BillLogo from '../../components/money/BillLogo';
 import AddContribution from '../../components/savings/AddContribution';
@@ -45,7 +46,16 @@ function SavingsPlanScreen({ navigation, route }: RootProps<'SavingsPlan'>) {
       header={
         <Header
           eyebrow="Savings plan"
-          title={plan.due.bill.name}
+          titleNode={
+            <Text
+              role="heading"
+              variant="title"
+              tone="onHeader"
+              numberOfLines={2}
+            >
+              {plan.due.bill.name}
+            </Text>
+          }
           onBack={navigation.goBack}
           actions={<BillLogo bill={plan.due.bill} />}
         >
