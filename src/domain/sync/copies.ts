@@ -8,7 +8,7 @@ import { billAfter } from '../bills/edits';
 import { duesIn, ledgerOf, markedAs } from '../bills/ledger';
 import { addDays, laterOf } from '../days';
 import { shortDay } from '../dayWords';
-import { put } from '../records/changes';
+import { drop, put } from '../records/changes';
 import { liveInTable, liveOnShelf, storedVersion } from '../records/tables';
 import { removeShifts } from '../shifts/edits';
 import { patternShifts, rotaIn, shiftsOn } from '../shifts/rota';
@@ -41,24 +41,34 @@ function isAlike(a: RotaShift, b: RotaShift): boolean {
   );
 }
 
+/** Each shift stored only on one side, with the other side's like of it. */
+function twinsOf(side: Records, other: Records): [RotaShift, RotaShift][] {
+  const otherRota = rotaIn(other, null);
+  return liveOnShelf(rotaIn(side, null).shifts)
+    .filter(lacks(other, 'shifts'))
+    .flatMap(shift =>
+      shiftsOn(otherRota, shift.date)
+        .filter(lacks(side, 'shifts'))
+        .filter(twin => isAlike(shift, twin))
+        .map((twin): [RotaShift, RotaShift] => [shift, twin]),
+    );
+}
+
 function shiftCopies(device: Records, account: Records, today: Day): Copy[] {
   const [here, there] = [rotaIn(device, null), rotaIn(account, null)];
-  return liveOnShelf(here.shifts)
-    .filter(lacks(account, 'shifts'))
-    .flatMap(shift => {
-      const twin = shiftsOn(there, shift.date)
-        .filter(lacks(device, 'shifts'))
-        .find(other => isAlike(shift, other));
-      return twin
-        ? {
-            name: `${shift.dutyName} on ${shortDay(shift.date, today)}`,
-            keeping: {
-              device: removeShifts(there, [twin]),
-              account: removeShifts(here, [shift]),
-            },
-          }
-        : [];
-    });
+  const copy = (stored: RotaShift, own: RotaShift, accounts: RotaShift) => ({
+    name: `${stored.dutyName} on ${shortDay(stored.date, today)}`,
+    keeping: {
+      device: removeShifts(there, [accounts]),
+      account: removeShifts(here, [own]),
+    },
+  });
+  return [
+    ...twinsOf(device, account).map(([own, twin]) => copy(own, own, twin)),
+    ...twinsOf(account, device)
+      .filter(([, own]) => own.patternId)
+      .map(([stored, own]) => copy(stored, own, stored)),
+  ];
 }
 
 function patternCopies(device: Records, account: Records, today: Day): Copy[] {
@@ -95,8 +105,34 @@ function paymentsCarried(from: Ledger, to: Ledger): Change[] {
     );
 }
 
+/** A saving's id starts with its bill's. One that the account also has counts once. */
+function savingsCarried(
+  device: Records,
+  account: Records,
+  fromId: string,
+  billId: string,
+): Change[] {
+  return (['savingsPlans', 'contributions'] as const).flatMap(kind =>
+    liveOnShelf<RecordOf<typeof kind>>(device[kind][fromId]).flatMap(saving => {
+      const moved = {
+        ...saving,
+        billId,
+        id: saving.id.replace(fromId, billId),
+      };
+      return lacks(account, kind)(moved)
+        ? [drop(kind, saving), put(kind, moved)]
+        : [drop(kind, saving)];
+    }),
+  );
+}
+
 /** Either way the account's bill goes on, with its history and savings. The choice is of terms. */
-function billCopy(copy: Ledger, kept: Ledger, today: Day): Copy {
+function billCopy(
+  copy: Ledger,
+  kept: Ledger,
+  savings: Change[],
+  today: Day,
+): Copy {
   const { name, logoKey, amountMinor, currency } = copy.bill;
   const { frequency, firstDue, lastDue } = copy.bill;
   const terms = { amountMinor, currency, frequency, firstDue, lastDue };
@@ -114,6 +150,7 @@ function billCopy(copy: Ledger, kept: Ledger, today: Day): Copy {
   const foldedInto = (ledger: Ledger) => [
     ...deletionOf(copy, false, today),
     ...paymentsCarried(copy, ledger),
+    ...savings,
   ];
   return {
     name,
@@ -138,9 +175,12 @@ function billCopies(device: Records, account: Records, today: Day): Copy[] {
     const index = unmatched.findIndex(({ bill }) =>
       isSameName(bill.name, copy.bill.name),
     );
-    return index < 0
-      ? []
-      : unmatched.splice(index, 1).map(kept => billCopy(copy, kept, today));
+    const [kept] = index < 0 ? [] : unmatched.splice(index, 1);
+    if (!kept) {
+      return [];
+    }
+    const savings = savingsCarried(device, account, copy.bill.id, kept.bill.id);
+    return billCopy(copy, kept, savings, today);
   });
 }
 

@@ -9,11 +9,19 @@ const MICROS_PER_MS = 1000;
 const OVERLAP = 2 * MINUTE_MS * MICROS_PER_MS;
 
 /** Stepping round a batch takes one more query, which only a large one is worth. */
-const LARGE_BATCH = 10;
+export const LARGE_BATCH = 10;
 const MOST_BATCHES = 60;
 
 function cursorOf(records: Records, kind: Kind) {
   return liveById(records.syncCursors, kind) ?? { readTo: 0, batches: [] };
+}
+
+function cursorAt(id: Kind, readTo: number, times: number[]): Entry {
+  const batches = [...new Set(times)]
+    .filter(time => time > readTo)
+    .sort((a, b) => a - b)
+    .slice(-MOST_BATCHES);
+  return { kind: 'syncCursors', record: { id, updatedAt: 0, readTo, batches } };
 }
 
 /** Everything after the cursor, less the batches that the device holds. */
@@ -43,13 +51,20 @@ export function cursorAfter(
     latest = Math.max(latest, syncedAt);
   }
   const readTo = Math.max(cursor.readTo, latest - OVERLAP);
-  const batches = [...sizes]
-    .filter(([time, size]) => time > readTo && size >= LARGE_BATCH)
-    .map(([time]) => time)
-    .sort((a, b) => a - b)
-    .slice(-MOST_BATCHES);
-  return {
-    kind: 'syncCursors',
-    record: { id: kind, updatedAt: startedAt, readTo, batches },
-  };
+  const large = [...sizes].filter(([, size]) => size >= LARGE_BATCH);
+  return cursorAt(
+    kind,
+    readTo,
+    large.map(([time]) => time),
+  );
+}
+
+/** The cursor once the device has itself written a batch, which it need not read back. */
+export function cursorPassing(
+  records: Records,
+  kind: Kind,
+  syncedAt: number,
+): Entry {
+  const { readTo, batches } = cursorOf(records, kind);
+  return cursorAt(kind, readTo, [...batches, syncedAt]);
 }

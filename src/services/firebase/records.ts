@@ -34,6 +34,9 @@ const REFUSALS = [
   'auth/user-token-expired',
 ];
 
+/** A listener also falls behind for a moment in ordinary use. */
+const OUTAGE_MS = 2000;
+
 const WITH_METADATA = { includeMetadataChanges: true };
 
 function explained(cause: unknown): unknown {
@@ -73,6 +76,7 @@ function within(records: Query, { after, before }: Span): Query {
 function watchAll(queries: Query[], watcher: CollectionWatcher): () => void {
   const behind = new Set(queries);
   const docs: ArrivedDoc[] = [];
+  let outage: ReturnType<typeof setTimeout> | undefined;
   const stops = queries.map(part =>
     onSnapshot(
       part,
@@ -88,18 +92,23 @@ function watchAll(queries: Query[], watcher: CollectionWatcher): () => void {
         }
         if (snapshot.metadata.fromCache) {
           behind.add(part);
-          watcher.onOffline();
+          outage ??= setTimeout(watcher.onOffline, OUTAGE_MS);
           return;
         }
         behind.delete(part);
         if (behind.size === 0) {
+          clearTimeout(outage);
+          outage = undefined;
           watcher.onCurrent(docs.splice(0));
         }
       },
       cause => watcher.onEnded(explained(cause)),
     ),
   );
-  return () => stops.forEach(stop => stop());
+  return () => {
+    clearTimeout(outage);
+    stops.forEach(stop => stop());
+  };
 }
 
 export function firestoreRecords(

@@ -25,7 +25,7 @@ export function startEngine(kit: ListenerKit, cloud: CloudRecords) {
     }
     pass();
   });
-  const uploads = uploader(run);
+  const uploads = uploader(run, watching);
   /** The server's time at the last check, until an edit puts the clock in doubt. */
   let checkedTime: number | undefined;
   let retryMs = FIRST_RETRY_MS;
@@ -51,10 +51,10 @@ export function startEngine(kit: ListenerKit, cloud: CloudRecords) {
     watching.startMissing(checkedTime);
     watching.mergeArrivals();
     const connection = watching.connection();
-    run.report({ connection });
+    run.report({ connection: watching.isPaused() ? 'connecting' : connection });
     // Catching up first clears most stale records from the outbox unsent.
     const caughtUp = connection === 'online' || connection === 'refused';
-    if (caughtUp && (await uploads.sendBatch(watching.isCurrent))) {
+    if (caughtUp && (await uploads.sendBatch())) {
       pass();
     }
     if (watching.anyEnded()) {
@@ -103,7 +103,8 @@ export function startEngine(kit: ListenerKit, cloud: CloudRecords) {
     stop() {
       run.stopped = true;
       clearTimeout(timer);
-      watching.stop();
+      watching.pause();
+      uploads.stop();
     },
   };
 }

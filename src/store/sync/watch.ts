@@ -19,11 +19,14 @@ interface Watch {
 
 const WORST_FIRST = ['offline', 'connecting', 'refused'] as const;
 
+export type Watchers = ReturnType<typeof watchers>;
+
 /** A listener on each collection. `onNews` is called whenever one has something to say. */
 export function watchers(run: Run, onNews: () => void) {
   const watches = new Map<Kind, Watch>();
   /** Their cursors stay put, so that a later version of the app reads what this one cannot. */
   const partlyRead = new Set<Kind>();
+  let paused = false;
 
   function begin(kind: Kind, collection: string, startedAt: number): Watch {
     const hear = (news: Partial<Watch>) => {
@@ -65,7 +68,7 @@ export function watchers(run: Run, onNews: () => void) {
   return {
     startMissing(startedAt: number) {
       for (const [kind, collection] of COLLECTIONS) {
-        if (!watches.has(kind) && !run.stopped) {
+        if (!watches.has(kind) && !paused && !run.stopped) {
           watches.set(kind, begin(kind, collection, startedAt));
         }
       }
@@ -97,6 +100,20 @@ export function watchers(run: Run, onNews: () => void) {
       watches.forEach((watch, kind) => watch.ended && watches.delete(kind));
     },
 
-    stop: () => watches.forEach(watch => watch.stop()),
+    /** Each collection keeps its standing until `resume`. */
+    pause() {
+      paused = true;
+      watches.forEach(watch => watch.stop());
+    },
+
+    resume() {
+      if (paused) {
+        paused = false;
+        watches.clear();
+        onNews();
+      }
+    },
+
+    isPaused: () => paused,
   };
 }

@@ -1,0 +1,23 @@
+import { measured, trueTime } from './clock';
+
+const HOUR = 3_600_000;
+const YEAR = 8760 * HOUR;
+const EDIT = 50 * YEAR;
+const [LAST_CHECK, NOW] = [EDIT - HOUR, EDIT + HOUR];
+
+test.each([
+  ['went fast before the edit', EDIT + YEAR, -YEAR, EDIT],
+  ['went slow before the edit', EDIT - YEAR, YEAR, EDIT],
+  ['went fast after the edit', EDIT, -YEAR, EDIT],
+  ['went slow after the edit', EDIT, YEAR, EDIT],
+  ['was fast and has been put right', EDIT + YEAR, 0, NOW],
+  ['was slow and has been put right', EDIT - YEAR, 0, LAST_CHECK],
+])('an edit’s time when the clock %s', (_, stamp, error, expected) => {
+  expect(trueTime(stamp, error, LAST_CHECK, NOW)).toBe(expected);
+});
+
+test('a slow answer does not disturb a clock that is right', () => {
+  const reading = { server: NOW, askedAt: NOW - 100, answeredAt: NOW + 9000 };
+  expect(measured(reading, 0).clockOffset).toBe(0);
+  expect(measured(reading, YEAR).clockOffset).toBe(-9000);
+});
