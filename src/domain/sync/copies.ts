@@ -8,8 +8,9 @@ import { billAfter } from '../bills/edits';
 import { duesIn, ledgerOf, markedAs } from '../bills/ledger';
 import { addDays, laterOf } from '../days';
 import { shortDay } from '../dayWords';
-import { drop, put } from '../records/changes';
+import { put } from '../records/changes';
 import { liveInTable, liveOnShelf, storedVersion } from '../records/tables';
+import { savingsFolded } from '../savings/entries';
 import { removeShifts } from '../shifts/edits';
 import { patternShifts, rotaIn, shiftsOn } from '../shifts/rota';
 import { endParts } from '../shifts/series';
@@ -105,27 +106,6 @@ function paymentsCarried(from: Ledger, to: Ledger): Change[] {
     );
 }
 
-/** A saving's id starts with its bill's. One that the account also has counts once. */
-function savingsCarried(
-  device: Records,
-  account: Records,
-  fromId: string,
-  billId: string,
-): Change[] {
-  return (['savingsPlans', 'contributions'] as const).flatMap(kind =>
-    liveOnShelf<RecordOf<typeof kind>>(device[kind][fromId]).flatMap(saving => {
-      const moved = {
-        ...saving,
-        billId,
-        id: saving.id.replace(fromId, billId),
-      };
-      return lacks(account, kind)(moved)
-        ? [drop(kind, saving), put(kind, moved)]
-        : [drop(kind, saving)];
-    }),
-  );
-}
-
 /** Either way the account's bill goes on, with its history and savings. The choice is of terms. */
 function billCopy(
   copy: Ledger,
@@ -179,7 +159,10 @@ function billCopies(device: Records, account: Records, today: Day): Copy[] {
     if (!kept) {
       return [];
     }
-    const savings = savingsCarried(device, account, copy.bill.id, kept.bill.id);
+    const savings = savingsFolded(
+      { records: device, billId: copy.bill.id },
+      { records: account, billId: kept.bill.id },
+    );
     return billCopy(copy, kept, savings, today);
   });
 }

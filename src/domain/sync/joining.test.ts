@@ -38,12 +38,12 @@ const daily = (id, startDate, templateShift) =>
     startOffset: 0,
     duties: [{ key: 'k', mask: [true], templateShift }],
   });
-const marked = (billId, period, status = 'paid') =>
+const marked = (billId, month, status = 'paid') =>
   put('occurrences', {
-    id: `${billId}_${period}`,
+    id: `${billId}_${month}-monthly`,
     billId,
-    period,
-    dueDate: `${period}-01`,
+    period: `${month}-monthly`,
+    dueDate: `${month}-01`,
     amountMinor: 10000,
     currency: 'GBP',
     status,
@@ -125,7 +125,10 @@ test.each([
     expect(liveInTable(records.bills)).toMatchObject([
       { id: 'Rent', amountMinor },
     ]);
-    expect(ids('occurrences')).toEqual(['Rent_2027-02', 'Rent_2027-03']);
+    expect(ids('occurrences')).toEqual([
+      'Rent_2027-02-monthly',
+      'Rent_2027-03-monthly',
+    ]);
     expect(ids('contributions')).toEqual(['Rent_2027-04_x']);
   },
 );

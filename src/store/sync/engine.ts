@@ -49,8 +49,11 @@ export function startEngine(kit: ListenerKit, cloud: CloudRecords) {
       checkedTime = reading.server;
     }
     watching.startMissing(checkedTime);
-    watching.mergeArrivals();
     const connection = watching.connection();
+    // At launch a bill must not arrive ahead of its payments.
+    if (connection !== 'connecting') {
+      watching.mergeArrivals();
+    }
     run.report({ connection: watching.isPaused() ? 'connecting' : connection });
     // Catching up first clears most stale records from the outbox unsent.
     const caughtUp = connection === 'online' || connection === 'refused';

@@ -12,7 +12,7 @@ import type { Run } from './run';
 import { selectSyncLink, selectUnsyncedCount } from './selectors';
 import { eraseDevice } from './thunks';
 
-const PAGE_SIZE = 500;
+const DOCS_PER_READ = 500;
 
 /** All that the account holds, with the cursors from which to listen for more. */
 async function download({ cloud, report }: Run): Promise<Records> {
@@ -29,19 +29,19 @@ async function download({ cloud, report }: Run): Promise<Records> {
     let allRead = true;
     let more = counts[index] !== 0;
     while (more) {
-      if (total > PAGE_SIZE) {
+      if (total > DOCS_PER_READ) {
         report({ progress: { direction: 'down', done, total } });
       }
       const page = await cloud.list(
         collection,
-        PAGE_SIZE,
+        DOCS_PER_READ,
         docs[docs.length - 1],
       );
       const read = page.flatMap(doc => entryIn(kind, doc) ?? []);
       docs.push(...page);
       entries.push(...read);
       allRead &&= read.length === page.length;
-      more = page.length === PAGE_SIZE;
+      more = page.length === DOCS_PER_READ;
       done = Math.min(done + page.length, total);
     }
     if (allRead) {
