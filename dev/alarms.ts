@@ -6,7 +6,7 @@ import type {
   PermissionTopic,
 } from '../src/types/alarms';
 
-export interface AlarmOutcomes {
+interface AlarmOutcomes {
   /** One that `refuses` gives permission and then accepts no alarm. */
   device: 'allows' | 'denies' | 'unsupported' | 'refuses';
   /** The most alarms that it holds at once. */
