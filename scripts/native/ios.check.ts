@@ -95,3 +95,13 @@ test('the icon and the launch screen have their pictures', () => {
     }
   }
 });
+
+test('the dev menu, which is nil in a release build, is never passed without a fallback', () => {
+  const passed = filesIn(IOS, /\.swift$/).flatMap(file =>
+    captures(textOf(file), /devMenuConfiguration: (.*)/g),
+  );
+  assert.notEqual(passed.length, 0);
+  for (const value of passed) {
+    assert.match(value, /\?\? RCTDevMenuConfiguration\(\)$/);
+  }
+});
