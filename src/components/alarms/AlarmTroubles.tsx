@@ -81,7 +81,7 @@ function AlarmTroubles() {
         <Banner
           kind="warning"
           title="Notifications are off"
-          message="Your alarms will ring, but Rotapenny can’t warn you before they run out."
+          message="Your alarms will ring, but Rotapenny can’t warn you before they run out. If one rings with no Stop button, open the app to stop it."
           action={toSettings}
         />
       )}

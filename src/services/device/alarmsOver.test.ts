@@ -22,10 +22,9 @@ function phone(os, { has = [], gives = [], supported = true } = {}) {
 const ALL = ['notifications', 'alarms', 'lockScreen'];
 
 test.each([
-  ['android', [], ALL, ALL, 'granted'],
-  ['android', [], ['notifications', 'alarms'], ALL, 'granted'],
-  ['android', [], ['notifications'], ['notifications', 'alarms'], 'denied'],
-  ['android', ['alarms'], [], ['notifications'], 'denied'],
+  ['android', [], ALL, ['alarms', 'lockScreen'], 'granted'],
+  ['android', [], ['alarms'], ['alarms', 'lockScreen'], 'granted'],
+  ['android', [], ['notifications'], ['alarms'], 'denied'],
   ['android', ALL, [], [], 'granted'],
   ['ios', [], ['alarms'], ['alarms'], 'granted'],
   ['ios', ['notifications'], [], ['alarms'], 'denied'],
@@ -39,6 +38,15 @@ test.each([
   },
 );
 
+test.each(['android', 'ios'])(
+  'on %s, turning notifications off leaves alarms allowed, since nothing could say that they had gone',
+  async os => {
+    const { alarms } = phone(os, { has: ['alarms'] });
+    expect(await alarms.permission('alarms')).toBe('granted');
+    expect(await alarms.permission('notifications')).toBe('denied');
+  },
+);
+
 test('an older iPhone has no alarms, but has notifications', async () => {
   const { alarms, asked } = phone('ios', { gives: ALL, supported: false });
   expect(await alarms.askPermission('alarms')).toBe('unsupported');
@@ -47,8 +55,8 @@ test('an older iPhone has no alarms, but has notifications', async () => {
 });
 
 test.each([
-  [[], 'notifications'],
-  [['notifications'], 'alarms'],
+  [[], 'alarms'],
+  [['alarms'], 'notifications'],
 ])('with %j allowed, Settings opens at %s', async (has, page) => {
   const { alarms, native } = phone('android', { has });
   await alarms.openSettings();

@@ -3,18 +3,11 @@ import type { AlarmScheduler } from '../alarms';
 import type { Right, Spec } from './specs/NativeAlarmScheduler';
 
 export function alarmsOver(native: Spec, os: string): AlarmScheduler {
-  const needs: Record<PermissionTopic, Right[]> = {
-    // On Android the Stop button and the ringing screen both come from a notification.
-    alarms: os === 'android' ? ['notifications', 'alarms'] : ['alarms'],
+  // An alarm that may not cover the lock screen still rings.
+  const asked: Record<PermissionTopic, Right[]> = {
+    alarms: os === 'android' ? ['alarms', 'lockScreen'] : ['alarms'],
     notifications: ['notifications'],
   };
-  // An alarm that may not cover the lock screen still rings.
-  const optional: Right[] = os === 'android' ? ['lockScreen'] : [];
-
-  async function firstMissing(rights: Right[]): Promise<Right | undefined> {
-    const allowed = await Promise.all(rights.map(one => native.allows(one)));
-    return rights.find((_, index) => !allowed[index]);
-  }
 
   async function askUntilRefused(rights: Right[]): Promise<void> {
     for (const right of rights) {
@@ -31,24 +24,22 @@ export function alarmsOver(native: Spec, os: string): AlarmScheduler {
     if (topic === 'alarms' && !(await native.supportsAlarms())) {
       return 'unsupported';
     }
-    return (await firstMissing(needs[topic])) ? 'denied' : 'granted';
+    return (await native.allows(topic)) ? 'granted' : 'denied';
   }
 
   return {
     permission,
 
     async askPermission(topic) {
-      if (topic === 'notifications') {
-        await askUntilRefused(needs.notifications);
-      } else if (await native.supportsAlarms()) {
-        await askUntilRefused([...needs.alarms, ...optional]);
+      if ((await permission(topic)) !== 'unsupported') {
+        await askUntilRefused(asked[topic]);
       }
       return permission(topic);
     },
 
     async openSettings() {
-      const missing = await firstMissing(needs.alarms);
-      await native.openSettings(missing ?? 'notifications');
+      const mayRing = await native.allows('alarms');
+      await native.openSettings(mayRing ? 'notifications' : 'alarms');
     },
 
     // Hermes keeps the old time zone until it restarts, so the phone works out the instant itself.
