@@ -113,7 +113,7 @@ export function dueDatesBetween(bill: Scheduled, from: Day, to: Day): Day[] {
 }
 
 /** The first slot in the range under each of the bill's terms. */
-export function firstSlots(bill: Scheduled, range: DayRange): Slot[] {
+function firstSlots(bill: Scheduled, range: DayRange): Slot[] {
   return slotsBy(bill, terms => {
     const { first, last } = turnsIn(terms, range);
     return { first, last: Math.min(first, last) };

@@ -78,3 +78,8 @@ test('every amount that the app writes reads back as itself', () => {
     { seed: 1, numRuns: 500 },
   );
 });
+
+test('a saved amount may be zero, but no less', () => {
+  expect(parseAmount('0.00', 'GBP', true)).toEqual({ ok: true, value: 0 });
+  expect(parseAmount('-1', 'GBP', true).reason).toBe('Enter zero or more');
+});
