@@ -45,6 +45,7 @@ export function appStoreApi(sales: Sales, signer: Signer): Router {
     const customerOf = ({ customer, id }: KeptSale) => customer ?? id;
     const history = [...sales.values()]
       .filter(other => customerOf(other) === customerOf(sale))
+      .filter(other => !other.unlisted)
       .flatMap(transactionsOf);
     const from = Number(request.query.revision ?? 0);
     const to = from + TRANSACTIONS_PER_PAGE;

@@ -17,6 +17,8 @@ export interface Sale {
   signed?: Record<string, unknown>;
   /** Apple: the receipt is signed under a root that the server does not trust. */
   forged?: boolean;
+  /** Apple: the history has not caught up with this sale. */
+  unlisted?: boolean;
   /** Google: the subscription ended over 60 days ago. */
   lapsed?: boolean;
   /** Google: set when the server acknowledges the purchase. */

@@ -123,11 +123,24 @@ describe('Apple', () => {
   test.each([
     [{ bundleId: 'com.example.other' }, no('unverified')],
     [{ environment: 'Xcode' }, no('unverified')],
-    [{ transactionId: '404' }, no('unverified')],
     [{ environment: 'Sandbox' }, BOUGHT],
     [{ price: 0 }, BOUGHT],
   ])('a purchase with %j gives %j', async (signed, answer) => {
     expect(await verify((await sell({ signed })).receipt)).toEqual(answer);
+  });
+
+  test('a genuine purchase that Apple does not list yet is an error, not a no', async () => {
+    const customer = user.uid;
+    await sell({ customer, payments: ['refunded'] });
+    const again = await sell({ customer, unlisted: true });
+    const notFound = await sell({ signed: { transactionId: '404' } });
+    for (const { receipt } of [again, notFound]) {
+      await expect(verify(receipt)).rejects.toMatchObject({
+        code: 'functions/unavailable',
+      });
+    }
+    await shop.change(again.id, { unlisted: false });
+    expect(await verify(again.receipt)).toEqual(BOUGHT);
   });
 
   test('a subscription that a relative paid for does not count', async () => {

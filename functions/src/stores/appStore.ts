@@ -1,6 +1,4 @@
 import {
-  APIError,
-  APIException,
   GetTransactionHistoryVersion,
   InAppOwnershipType,
   OfferDiscountType,
@@ -45,27 +43,21 @@ async function historyOf(
   // A transaction that changes while we page comes again, and the later copy is the truth.
   const latest = new Map<string | undefined, Transaction>();
   let page: HistoryResponse = { hasMore: true };
-  try {
-    while (page.hasMore) {
-      page = await client.getTransactionHistory(
-        transactionId,
-        page.revision ?? null,
-        {},
-        GetTransactionHistoryVersion.V2,
-      );
-      for (const signed of page.signedTransactions ?? []) {
-        const transaction = await verifier.verifyAndDecodeTransaction(signed);
-        latest.set(transaction.transactionId, transaction);
-      }
+  while (page.hasMore) {
+    page = await client.getTransactionHistory(
+      transactionId,
+      page.revision ?? null,
+      {},
+      GetTransactionHistoryVersion.V2,
+    );
+    for (const signed of page.signedTransactions ?? []) {
+      const transaction = await verifier.verifyAndDecodeTransaction(signed);
+      latest.set(transaction.transactionId, transaction);
     }
-  } catch (error) {
-    if (
-      error instanceof APIException &&
-      error.apiError === APIError.TRANSACTION_ID_NOT_FOUND
-    ) {
-      return [];
-    }
-    throw error;
+  }
+  // Just after a payment the history can lag behind the receipt, and is then no verdict.
+  if (!latest.has(transactionId)) {
+    throw new Error('Apple does not list this transaction yet.');
   }
   return [...latest.values()];
 }
