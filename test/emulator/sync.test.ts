@@ -107,6 +107,20 @@ test('a denied write stays on the device and holds up nothing else', async () =>
   await inStep(phone, tablet);
 });
 
+test('damaged storage is made good in both directions', async () => {
+  const march = Array.from({ length: 10 }, () => aShift('2027-03-10'));
+  const { user, phone, tablet } = await twoDevices(march);
+  await phone.goOffline();
+  phone.edit(march[0], aShift('2027-04-01'));
+  await phone.kill({
+    'page/shifts/me/2027-03': '[{',
+    'page/outbox/shifts.me/2027-04': '[{',
+  });
+  await phone.signIn(user);
+  await inStep(phone, tablet);
+  expect(phone.live('shifts')).toHaveLength(11);
+});
+
 test('an automatic write loses to an earlier one by a user', async () => {
   const { phone, tablet } = await twoDevices([aBill('Rent', '2027-03-01')]);
   await tablet.goOffline();

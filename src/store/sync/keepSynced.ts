@@ -1,5 +1,6 @@
+import { repairOf } from '../../domain/sync/repair';
 import type { CloudRecords } from '../../services/cloudRecords';
-import { recordsCommitted } from '../slices/records';
+import { recordsCommitted, recordsSynced } from '../slices/records';
 import { opened } from '../slices/saving';
 import { syncRetried, syncStarted, syncStopped } from '../slices/sync';
 import type { ListenerKit } from '../state';
@@ -7,7 +8,7 @@ import { startEngine, type Engine } from './engine';
 
 /** Runs an engine while there is a user and the device's records are open. */
 export function keepSynced(kit: ListenerKit) {
-  const { listen, getState } = kit;
+  const { listen, dispatch, getState } = kit;
   let cloud: CloudRecords | undefined;
   let engine: Engine | undefined;
 
@@ -23,7 +24,16 @@ export function keepSynced(kit: ListenerKit) {
     effect: ({ payload }) => syncWith(payload),
   });
   listen({ actionCreator: syncStopped, effect: () => syncWith(undefined) });
-  listen({ actionCreator: opened, effect: () => syncWith(cloud) });
+  listen({
+    actionCreator: opened,
+    effect: ({ payload: damagedKeys }) => {
+      const repair = repairOf(getState().records, damagedKeys);
+      if (repair) {
+        dispatch(recordsSynced(repair));
+      }
+      syncWith(cloud);
+    },
+  });
   listen({ actionCreator: syncRetried, effect: () => engine?.retry() });
   listen({
     predicate: (action, { records }, { records: before }) =>

@@ -130,9 +130,9 @@ export async function aDevice(changes = []) {
     },
 
     /** Ends the process and opens the app again: only storage is left. */
-    async kill() {
+    async kill(damage = {}) {
       await settled();
-      storage = memoryStorage({ ...storage.texts });
+      storage = memoryStorage({ ...storage.texts, ...damage });
       device.run(stopSync());
       await terminate(firestore);
       device.store = await launchStore({ storage });
