@@ -8,7 +8,7 @@ import { entriesOf, isLive, withEntries } from '../records/tables';
 import { SYNCED_KINDS } from './documents';
 
 /** The device's own settings. Every other kind is erased, so a new one cannot be forgotten. */
-const KEPT_KINDS: readonly Kind[] = ['setup', 'preferences'];
+const KEPT_KINDS: readonly Kind[] = ['setup', 'preferences', 'alarmSwitch'];
 
 export function erased(records: Records): Records {
   const kinds = KIND_NAMES.filter(kind => !KEPT_KINDS.includes(kind));

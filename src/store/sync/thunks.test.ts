@@ -47,6 +47,7 @@ test('clearing erases damaged text and the Undo too, and keeps the settings', as
   });
   const store = await launchStore({ storage });
   store.dispatch(commit([put('preferences', { id: ONLY, clock: 12 })]));
+  store.dispatch(commit([put('alarmSwitch', { id: ONLY, wanted: true })]));
   store.dispatch(commit([aPerson('p', { name: 'Secret' })], 'Secret added'));
 
   await store.dispatch(leaveAccount('clear'));
@@ -56,4 +57,5 @@ test('clearing erases damaged text and the Undo too, and keeps the settings', as
   const { records, saving } = (await launchStore({ storage })).getState();
   expect(saving.damagedKeys).toEqual([]);
   expect(liveById(records.preferences).clock).toBe(12);
+  expect(liveById(records.alarmSwitch).wanted).toBe(true);
 });
