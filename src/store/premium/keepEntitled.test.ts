@@ -249,6 +249,13 @@ describe('the preview', () => {
     expect(shop.read(selectAlarmCutOff, Date.now())).toBe(WEEK_ON);
   });
 
+  test('is no longer for having begun with the clock set ahead', async () => {
+    const shop = aShop({ previewStartedAt: NOW + 365 * DAY_MS });
+    await shop.launch();
+    await shop.act(beginPreview());
+    expect(shop.read(selectAlarmCutOff, NOW)).toBe(WEEK_ON);
+  });
+
   test('is not used up by someone with Premium', async () => {
     const shop = aShop(BOUGHT);
     await shop.launch();

@@ -1,20 +1,20 @@
+import { withPreviewStart } from '../../domain/premium/preview';
 import type { Entitlement } from '../../types/premium';
 import { selectEntitlement, selectIsPremium } from '../selectors/premium';
 import { checkEnded, entitlementChanged } from '../slices/premium';
 import { toastShown } from '../slices/toast';
 import type { Thunk } from '../state';
 
-/** After an alarm is confirmed. Only a free user's first one starts the preview. */
+/**
+ * After an alarm is confirmed. Only a free user's first one starts the preview,
+ * but a start in the future, from a clock that was set ahead, becomes now.
+ */
 export function beginPreview(): Thunk {
   return (dispatch, getState) => {
     const entitlement = selectEntitlement(getState());
-    if (
-      !selectIsPremium(getState()) &&
-      entitlement.previewStartedAt === undefined
-    ) {
-      dispatch(
-        entitlementChanged({ ...entitlement, previewStartedAt: Date.now() }),
-      );
+    const begun = withPreviewStart(entitlement, Date.now());
+    if (!selectIsPremium(getState()) && begun !== entitlement) {
+      dispatch(entitlementChanged(begun));
     }
   };
 }
