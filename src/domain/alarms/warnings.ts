@@ -1,8 +1,8 @@
-import type { LocalNotification } from '../../types/alarms';
+import type { HeldAlarm, LocalNotification } from '../../types/alarms';
 import type { ScheduledAlarm } from '../../types/records/alarms';
 import { addDays, DAY_MS, dayAt, instantOf } from '../days';
 import { DAYS_AHEAD, horizonFrom, type AlarmFacts } from './agenda';
-import { shiftOnDay, untilInWords } from './alarmWords';
+import { dayAndTime, shiftOnDay, untilInWords } from './alarmWords';
 import { firstShiftFrom, timesBefore, type TimedShift } from './plans';
 import { isConfirmed } from './standing';
 
@@ -11,6 +11,8 @@ export const WARNING_IDS = {
   horizon: 'alarms-horizon',
   unset: 'alarms-unset',
 };
+
+const LOSS = { id: 'alarms-lost', title: 'Alarms have been cancelled' };
 
 type Warning = Required<LocalNotification>;
 
@@ -115,11 +117,22 @@ export function lossNotice(
   const cause = isPermitted
     ? 'Alarms need Premium.'
     : 'Rotapenny is no longer allowed to set alarms.';
+  return lost && { ...LOSS, body: `${cause} ${naming(facts, lost.fireAt)}` };
+}
+
+/** For confirmed alarms that are no longer planned because saved records were damaged. */
+export function damageNotice(
+  confirmed: readonly ScheduledAlarm[],
+  planned: readonly HeldAlarm[],
+  { now, clock }: AlarmFacts,
+): LocalNotification | undefined {
+  const lost = confirmed.find(
+    ({ id, fireAt }) => fireAt > now && !planned.some(kept => kept.id === id),
+  );
   return (
     lost && {
-      id: 'alarms-lost',
-      title: 'Alarms have been cancelled',
-      body: `${cause} ${naming(facts, lost.fireAt)}`,
+      ...LOSS,
+      body: `Some saved data could not be read. Open Rotapenny before ${dayAndTime(lost.fireAt, clock)} to set them again.`,
     }
   );
 }

@@ -152,6 +152,26 @@ describe('opening the app', () => {
     await phone.comeBack();
     expect(phone.ringsAt()).toHaveLength(13);
   });
+
+  test.each([
+    ['patterns', 1],
+    ['alarmSwitch', 1],
+    ['people', 0],
+  ])(
+    'a damaged page of %s brings %i notices of lost alarms',
+    async (kind, count) => {
+      const phone = await phoneWithAlarms([everyDay, aPerson('partner')]);
+      const { texts } = phone.services.storage;
+      texts[Object.keys(texts).find(key => key.includes(kind))] = '[{';
+      await phone.relaunch();
+      await phone.run(turnAlarmsOff());
+      expect(phone.device.shown.map(notice => notice.body)).toEqual(
+        Array(count).fill(
+          'Some saved data could not be read. Open Rotapenny before Thu 11 Mar at 05:30 to set them again.',
+        ),
+      );
+    },
+  );
 });
 
 describe('permission', () => {

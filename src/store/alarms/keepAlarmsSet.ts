@@ -6,6 +6,7 @@ import {
 } from '../../domain/alarms/agenda';
 import { isConfirmed } from '../../domain/alarms/standing';
 import {
+  damageNotice,
   lossNotice,
   WARNING_IDS,
   warningsFor,
@@ -80,6 +81,7 @@ export function keepAlarmsSet({
   services,
 }: ListenerKit) {
   const device = services.alarms;
+  let isFirstPass = true;
 
   const pass = oneAtATime(async () => {
     if (!selectIsReady(getState())) {
@@ -95,7 +97,8 @@ export function keepAlarmsSet({
 
     const isPermitted = permission === 'granted';
     const state = getState();
-    const asked = selectAlarmsWanted(state) && factsIn(state, Date.now());
+    const known = factsIn(state, Date.now());
+    const asked = selectAlarmsWanted(state) && known;
     const facts =
       asked && isPermitted && asked.previewEnd > asked.now ? asked : undefined;
     const confirmed = before.alarms.filter(isConfirmed);
@@ -105,7 +108,12 @@ export function keepAlarmsSet({
       device,
       facts ? warningsFor(facts, alarms) : [],
     );
-    const loss = asked && lossNotice(confirmed, asked, isPermitted);
+    // After the first pass, an alarm that is no longer planned went by an edit.
+    const foundDamage = isFirstPass && state.saving.damagedKeys.length > 0;
+    isFirstPass = false;
+    const loss =
+      (asked && lossNotice(confirmed, asked, isPermitted)) ||
+      (foundDamage && damageNotice(confirmed, planned, known));
     if (loss) {
       await device.notify(loss).catch(() => {});
     }
