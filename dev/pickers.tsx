@@ -48,7 +48,7 @@ function PickerTrigger({
         onChange={({ target }) => {
           const isWhole = target.value !== '' && target.validity.valid;
           setUnfinished(isWhole ? undefined : target.value);
-          if (isWhole) {
+          if (target.value !== '') {
             onChange(target.value);
           }
         }}

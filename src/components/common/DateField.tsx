@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { earlierOf, laterOf } from '../../domain/days';
+import { earlierOf, isWithin, laterOf } from '../../domain/days';
 import { shortDayWithYear } from '../../domain/dayWords';
 import { useAppSelector } from '../../hooks/store';
 import { selectToday } from '../../store/selectors/surroundings';
@@ -31,8 +31,22 @@ function DateField({
   ...words
 }: Props) {
   const today = useAppSelector(selectToday);
+  const [refusal, setRefusal] = useState<{ keeping: Day | undefined }>();
+  const error =
+    refusal && refusal.keeping === value
+      ? `Choose a date from ${shortDayWithYear(min)} to ${shortDayWithYear(max)}`
+      : words.error;
+
+  function take(day: Day) {
+    const fits = isWithin(day, { from: min, to: max });
+    setRefusal(fits ? undefined : { keeping: value });
+    if (fits) {
+      onChange(day);
+    }
+  }
+
   return (
-    <Field {...words}>
+    <Field {...words} error={error}>
       <View style={styles.line}>
         <View style={styles.grown}>
           <PickerControl
@@ -43,8 +57,8 @@ function DateField({
             suggestion={earlierOf(laterOf(today, min), max)}
             min={min}
             max={max}
-            invalid={!!words.error}
-            onChange={onChange}
+            invalid={!!error}
+            onChange={take}
           />
         </View>
         {onClear && !!value && (
