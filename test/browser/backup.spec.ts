@@ -1,21 +1,29 @@
 import { readFile } from 'node:fs/promises';
 import { aPerson, aShift, night } from '../support/records';
-import { expect, expectAccessible, openApp, test } from './support';
+import {
+  button,
+  doubleTap,
+  expect,
+  expectAccessible,
+  field,
+  openApp,
+  openTab,
+  tap,
+  test,
+} from './support';
 
 const PASSPHRASE = 'four on four off';
 
-const tap = (page, name) => page.getByRole('button', { name }).click();
-
 async function openBackupScreen(page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await tap(page, /^Backup/);
 }
 
 async function exported(page) {
   await openBackupScreen(page);
   await tap(page, 'Export backup');
-  await page.getByLabel('Passphrase', { exact: true }).fill(PASSPHRASE);
-  await page.getByLabel('Repeat passphrase', { exact: true }).fill(PASSPHRASE);
+  await field(page, 'Passphrase').fill(PASSPHRASE);
+  await field(page, 'Repeat passphrase').fill(PASSPHRASE);
   const download = page.waitForEvent('download');
   await tap(page, 'Save backup');
   return readFile(await (await download).path());
@@ -34,7 +42,7 @@ async function choose(page, buffer) {
 }
 
 async function unlock(page, passphrase) {
-  await page.getByLabel('Passphrase', { exact: true }).fill(passphrase);
+  await field(page, 'Passphrase').fill(passphrase);
   await tap(page, 'Unlock');
 }
 
@@ -75,7 +83,7 @@ test('a backup replaces another phone’s data after confirmation', async ({
       'made on Wed 10 Mar 2027 and holds 1 shift, 0 patterns, 1 person and 0 bills',
     ),
   ).toBeVisible();
-  await tap(page, 'Replace my data');
+  expect(await doubleTap(button(page, 'Replace my data'))).toHaveLength(1);
   await expect(page.getByText('Backup restored')).toBeVisible();
   await page.reload();
   await expect(page.getByText('ICU · Night')).toBeVisible();

@@ -1,7 +1,13 @@
 import { version } from '../../package.json';
-import { expect, expectAccessible, openApp, test } from './support';
-
-const tap = (page, name) => page.getByRole('button', { name }).click();
+import {
+  expect,
+  expectAccessible,
+  heading,
+  openApp,
+  openTab,
+  tap,
+  test,
+} from './support';
 
 test('each help guide leads to the screen that it explains', async ({
   page,
@@ -17,13 +23,11 @@ test('each help guide leads to the screen that it explains', async ({
     [/^Sync/, 'Open Account', 'Account'],
     [/^Backup/, 'Open Backup', 'Backup'],
   ]) {
-    await page.getByRole('tab', { name: 'Settings' }).click();
+    await openTab(page, 'Settings');
     await tap(page, /^Help guides/);
     await tap(page, guide);
     await tap(page, link);
-    await expect(
-      page.getByRole('heading', { name: screen, exact: true }),
-    ).toBeVisible();
+    await expect(heading(page, screen)).toBeVisible();
     await expect(page.locator('[role="tablist"]')).toHaveCount(1);
     await page.reload();
   }
@@ -33,7 +37,7 @@ test('About gives the version, and it and the guides are accessible', async ({
   page,
 }) => {
   await openApp(page);
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await tap(page, /^About/);
   await expect(page.getByText(`Version ${version}`)).toBeVisible();
   await expectAccessible(page);

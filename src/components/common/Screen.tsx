@@ -1,7 +1,8 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useLayoutEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACE } from '../../constants/layout';
+import { shieldLatestTap } from '../../hooks/tapShield';
 import { themedStyles } from '../../hooks/useTheme';
 import FieldScroller from './FieldScroller';
 import { CentredColumnContext } from './Header';
@@ -21,6 +22,7 @@ function Screen({ header, children, footer, scroll = true, wide }: Props) {
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
   const column = [styles.column, !wide && styles.capped];
+  useLayoutEffect(shieldLatestTap, []);
   return (
     // An edge-to-edge Android window does not resize for the keyboard, so both
     // platforms pad. The keyboard covers the home bar, whose room is given back.

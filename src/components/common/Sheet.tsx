@@ -16,11 +16,13 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
+import { shieldLatestTap } from '../../hooks/tapShield';
 import { useLayout } from '../../hooks/useLayout';
 import { useSheetMotion } from '../../hooks/useSheetMotion';
 import { themedStyles } from '../../hooks/useTheme';
 import FieldScroller from './FieldScroller';
 import IconButton from './IconButton';
+import TapShield from './TapShield';
 import Text from './Text';
 import TopLayer from './TopLayer';
 
@@ -43,6 +45,7 @@ function OpenSheet({ title, onClose, children, footer }: Props) {
   const { motion, panHandlers, rising } = useSheetMotion(onClose);
 
   useLayoutEffect(() => {
+    shieldLatestTap();
     if (Keyboard.isVisible()) {
       Keyboard.dismiss();
     }
@@ -91,7 +94,8 @@ function OpenSheet({ title, onClose, children, footer }: Props) {
         />
       </KeyboardAvoidingView>
       {overlay}
-      {/* The second half of a double tap must not answer the question. */}
+      <TapShield />
+      {/* Nothing is answered while the answers are still moving. */}
       {rising && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </TopLayer>
   );

@@ -1,12 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useLayoutEffect, useRef, useState } from 'react';
+import { memo, useState } from 'react';
 import type { Day } from '../../types/days';
 import type { Plan } from '../../types/savings';
 import Button from '../common/Button';
 import ContributionSheet from './ContributionSheet';
-
-/** The button lies under the sheet's Save, where a double tap would land on it. */
-const REST_MS = 450;
 
 interface Props {
   plan: Plan;
@@ -15,23 +12,12 @@ interface Props {
 
 function AddContribution({ plan, today }: Props) {
   const [open, setOpen] = useState(false);
-  const closedAt = useRef(0);
-  useLayoutEffect(
-    () => () => {
-      if (open) {
-        closedAt.current = Date.now();
-      }
-    },
-    [open],
-  );
   return (
     <>
       <Button
         icon={Plus}
         label="Add contribution"
-        onPress={() =>
-          setOpen(Math.abs(Date.now() - closedAt.current) > REST_MS)
-        }
+        onPress={() => setOpen(true)}
       />
       {open && (
         <ContributionSheet

@@ -4,6 +4,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useSurroundingsWatch } from '../../hooks/useSurroundingsWatch';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { openRequested } from '../../store/slices/saving';
+import TapShield from '../common/TapShield';
 import Setback from './Setback';
 
 interface Props {
@@ -24,7 +25,12 @@ function OpenGate({ children }: Props) {
 
   switch (stage) {
     case 'open':
-      return children;
+      return (
+        <>
+          {children}
+          <TapShield />
+        </>
+      );
     case 'opening':
       return (
         <View style={styles.waiting}>

@@ -18,6 +18,39 @@ async function centreOf(target: Locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+/**
+ * Two taps on one spot, 150 ms apart by the page's clock, whatever lies there
+ * by the second. Gives the names of the controls that the finger touched.
+ */
+export async function doubleTap(target: Locator) {
+  const page = target.page();
+  await target.click({ trial: true });
+  const { x, y } = await centreOf(target);
+  const touched = await page.evaluateHandle(() => {
+    const names: string[] = [];
+    window.addEventListener(
+      'pointerdown',
+      event => {
+        const control = (event.target as Element).closest(
+          'button, input, [tabindex]:not([aria-modal])',
+        );
+        if (control) {
+          names.push(control.ariaLabel ?? control.textContent);
+        }
+      },
+      true,
+    );
+    return names;
+  });
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 3000);
+  await page.touchscreen.tap(x, y);
+  await page.clock.runFor(150);
+  await page.touchscreen.tap(x, y);
+  await page.clock.runFor(500);
+  await page.clock.resume();
+  return touched.jsonValue();
+}
+
 /** Puts a finger on the first stop, moves it through the others and lifts it. */
 export async function touchDrag(page: Page, ...stops: Locator[]) {
   const [first, ...rest] = await Promise.all(stops.map(centreOf));

@@ -1,0 +1,60 @@
+import { useLayoutEffect, useRef, useSyncExternalStore } from 'react';
+import type { GestureResponderEvent } from 'react-native';
+
+/** A little over the longest gap that Android counts as a double tap. */
+const SHIELD_MS = 350;
+/** A change that comes later than this was not the tap's doing. */
+const CAUSE_MS = 1500;
+
+interface Tap {
+  x: number;
+  y: number;
+  at: number;
+}
+
+let latest: Tap | undefined;
+let shielded: Tap | undefined;
+let lowering: ReturnType<typeof setTimeout> | undefined;
+const watchers = new Set<() => void>();
+
+function watch(watcher: () => void) {
+  watchers.add(watcher);
+  return () => watchers.delete(watcher);
+}
+
+function publish(tap?: Tap) {
+  shielded = tap;
+  watchers.forEach(watcher => watcher());
+}
+
+/** For when a tap has put something else under the finger, which a second tap must not reach. */
+export function shieldLatestTap() {
+  if (latest && Date.now() - latest.at < CAUSE_MS) {
+    publish(latest);
+    clearTimeout(lowering);
+    lowering = setTimeout(() => publish(), SHIELD_MS);
+  }
+  latest = undefined;
+}
+
+export function useShieldedTap(): Tap | undefined {
+  return useSyncExternalStore(watch, () => shielded);
+}
+
+/** Gives a control's `onPressIn`. If a tap makes the control go, its spot is shielded. */
+export function useShieldOnceGone() {
+  const own = useRef<Tap>(undefined);
+  useLayoutEffect(
+    () => () => {
+      if (own.current === latest) {
+        shieldLatestTap();
+      }
+    },
+    [],
+  );
+  return ({ nativeEvent: { pageX: x, pageY: y } }: GestureResponderEvent) => {
+    // A key press has no place on the screen.
+    latest = Number.isFinite(x) ? { x, y, at: Date.now() } : undefined;
+    own.current = latest;
+  };
+}
