@@ -9,14 +9,10 @@ import { cutName, newPerson, unusedName } from '../people/people';
 import { put } from '../records/changes';
 import { liveById, liveInTable, liveOnPage } from '../records/tables';
 import { isIdenticalDuty, missingFrom } from '../shifts/duty';
+import { holdRestDays } from '../shifts/edits';
 import { rotaIn } from '../shifts/rota';
 import type { RotaCode } from './format';
-import {
-  changesFor,
-  gapsOnRestDays,
-  replacementsBy,
-  type Replacement,
-} from './replacement';
+import { changesFor, replacementsBy, type Replacement } from './replacement';
 
 const NAMELESS = 'Friend';
 
@@ -159,7 +155,7 @@ export function planImport(
           put('people', { ...person, importedAt: now }),
           put('knownRanges', { id, personId: person.id, from, to, sentAt }),
           ...shiftChanges,
-          ...gapsOnRestDays(rota, code),
+          ...holdRestDays(rota, code),
         ],
   };
 }

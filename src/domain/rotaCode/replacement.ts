@@ -1,12 +1,11 @@
-import type { Day, DayRange } from '../../types/days';
+import type { Day } from '../../types/days';
 import type { Change } from '../../types/records';
 import type { Rota, RotaShift } from '../../types/rota';
-import { eachDay, earlierOf, laterOf } from '../days';
+import { eachDay } from '../days';
 import { put } from '../records/changes';
-import { liveOnShelf } from '../records/tables';
 import { isSameDuty } from '../shifts/duty';
 import { removeShifts } from '../shifts/edits';
-import { gapIn, patternShifts, shiftsOn } from '../shifts/rota';
+import { shiftsOn } from '../shifts/rota';
 import { runsInto, sharedDuty, type RotaCode } from './format';
 
 /** The shifts that a code takes off one day of a rota, and those it puts there. */
@@ -88,17 +87,4 @@ export function changesFor(
     ),
     ...coming.map(shift => put('shifts', shift)),
   ];
-}
-
-/** Takes a pattern's rest days out of it too, so that no later edit to it overrules the code. */
-export function gapsOnRestDays(rota: Rota, range: DayRange): Change[] {
-  return liveOnShelf(rota.patterns).flatMap(pattern => {
-    const worked = patternShifts(pattern, range).map(shift => shift.date);
-    return eachDay({
-      from: laterOf(range.from, pattern.startDate),
-      to: earlierOf(range.to, pattern.endDate ?? range.to),
-    })
-      .filter(day => !worked.includes(day))
-      .map(day => put('patternGaps', gapIn(pattern, day)));
-  });
 }

@@ -1,4 +1,4 @@
-import type { Day, Weekday } from '../../types/days';
+import type { Day, DayRange, Weekday } from '../../types/days';
 import type { Change } from '../../types/records';
 import type { Duty } from '../../types/records/rota';
 import type { Rota, RotaShift } from '../../types/rota';
@@ -6,7 +6,7 @@ import { weekRange } from '../days';
 import { drop, freshId, put } from '../records/changes';
 import { liveOnShelf } from '../records/tables';
 import { dutyOf, isIdenticalDuty, isSameDuty, missingFrom } from './duty';
-import { gapIn, shiftsOn, standingShifts } from './rota';
+import { gapIn, restDayGaps, shiftsOn, standingShifts } from './rota';
 
 /** Whatever is written this way was entered by hand, so it is never `imported`. */
 function written(rota: Rota, duty: Duty, date: Day, id = freshId()): Change {
@@ -32,11 +32,34 @@ export function weeksMadeKnown(
   );
 }
 
+/**
+ * A day taken out of a pattern outlasts it, so its week is stored. Correcting
+ * any other shift says nothing about the rest of its week.
+ */
+function weekKeptKnown(rota: Rota, shift: RotaShift, weekStart: Weekday) {
+  return shift.patternId ? weeksMadeKnown(rota, [shift.date], weekStart) : [];
+}
+
+const only = (date: Day): DayRange => ({ from: date, to: date });
+
+/** Takes rest days out of their patterns, so that no later edit to one puts a shift there. */
+export function holdRestDays(rota: Rota, range: DayRange): Change[] {
+  return restDayGaps(rota, range).map(gap => put('patternGaps', gap));
+}
+
+/** A rest day that loses the shifts entered on it follows its pattern again. */
+function releaseRestDay(rota: Rota, date: Day): Change[] {
+  const shifts = shiftsOn(rota, date);
+  return shifts.some(shift => !shift.patternId && !shift.imported)
+    ? restDayGaps(rota, only(date)).map(gap => drop('patternGaps', gap))
+    : [];
+}
+
 /** A gap takes the whole day out of its pattern, so the day's other duties are stored. */
 function removeFromDay(rota: Rota, date: Day, going: RotaShift[]): Change[] {
   const isGoing = (duty: Duty) => going.some(gone => isSameDuty(gone, duty));
   const broken = liveOnShelf(rota.patterns).filter(pattern =>
-    standingShifts(rota, pattern, { from: date, to: date }).some(isGoing),
+    standingShifts(rota, pattern, only(date)).some(isGoing),
   );
   const staying = shiftsOn(rota, date).filter(
     shift => !isGoing(shift) && broken.some(({ id }) => id === shift.patternId),
@@ -62,6 +85,21 @@ export function removeShifts(
   );
 }
 
+/** The user deletes one shift, or moves it away. */
+export function withdrawShift(
+  rota: Rota,
+  shift: RotaShift,
+  weekStart: Weekday,
+): Change[] {
+  const isAlone = shiftsOn(rota, shift.date).length === 1;
+  return [
+    ...removeShifts(rota, [shift]),
+    ...(isAlone
+      ? releaseRestDay(rota, shift.date)
+      : weekKeptKnown(rota, shift, weekStart)),
+  ];
+}
+
 /** Those of the dates that do not have this shift yet. */
 export function datesWithout(
   rota: Rota,
@@ -82,6 +120,7 @@ export function addShifts(
   const wanted = datesWithout(rota, duty, dates);
   return [
     ...wanted.map(date => written(rota, duty, date)),
+    ...wanted.flatMap(date => holdRestDays(rota, only(date))),
     ...weeksMadeKnown(rota, wanted, weekStart),
   ];
 }
@@ -113,12 +152,15 @@ export function editShift(
   const elsewhere = dates.filter(date => date !== shift.date);
   const copies = addShifts(rota, duty, elsewhere, weekStart);
   if (!dates.includes(shift.date)) {
-    return [...removeShifts(rota, [shift]), ...copies];
+    return [...withdrawShift(rota, shift, weekStart), ...copies];
   }
-  // Correcting a day that is already known says nothing about the rest of its week.
   return isIdenticalDuty(shift, duty)
     ? copies
-    : [...replaceDuty(rota, shift, duty), ...copies];
+    : [
+        ...replaceDuty(rota, shift, duty),
+        ...weekKeptKnown(rota, shift, weekStart),
+        ...copies,
+      ];
 }
 
 /** Leaves a day with just these duties, touching none that it has already. */
@@ -131,5 +173,8 @@ export function setDay(
   return [
     ...removeShifts(rota, missingFrom(duties, before)),
     ...missingFrom(before, duties).map(duty => written(rota, duty, date)),
+    ...(duties.length > 0
+      ? holdRestDays(rota, only(date))
+      : releaseRestDay(rota, date)),
   ];
 }

@@ -42,13 +42,19 @@ export function gapIn(pattern: Draft<Pattern>, date: Day): Draft<PatternGap> {
   return { id: `${seriesId}_${date}`, personId, date, seriesId };
 }
 
+function partCovered(pattern: Draft<Pattern>, range: DayRange): DayRange {
+  return {
+    from: laterOf(range.from, pattern.startDate),
+    to: earlierOf(range.to, pattern.endDate ?? range.to),
+  };
+}
+
 /** What a pattern gives in a range, before any gaps. */
 export function patternShifts(
   pattern: Draft<Pattern>,
   range: DayRange,
 ): RotaShift[] {
-  const from = laterOf(range.from, pattern.startDate);
-  const to = earlierOf(range.to, pattern.endDate ?? range.to);
+  const { from, to } = partCovered(pattern, range);
   const firstStep = pattern.startOffset + daysBetween(pattern.startDate, from);
   return eachDay({ from, to }).flatMap((date, index) =>
     pattern.duties
@@ -62,6 +68,16 @@ export function patternShifts(
         dutyKey: duty.key,
       })),
   );
+}
+
+/** The gaps that would keep these days out of the patterns that rest on them. */
+export function restDayGaps(rota: Rota, range: DayRange): Draft<PatternGap>[] {
+  return liveOnShelf(rota.patterns).flatMap(pattern => {
+    const worked = patternShifts(pattern, range).map(shift => shift.date);
+    return eachDay(partCovered(pattern, range))
+      .filter(day => !worked.includes(day))
+      .map(day => gapIn(pattern, day));
+  });
 }
 
 /** What a pattern gives in a range, less the days that were changed by hand. */

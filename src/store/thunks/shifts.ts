@@ -4,7 +4,7 @@ import {
   addShifts,
   datesWithout,
   editShift,
-  removeShifts,
+  withdrawShift,
 } from '../../domain/shifts/edits';
 import {
   editPatternDuty,
@@ -99,7 +99,7 @@ export function deleteShift(shift: RotaShift, scope: Scope): Thunk {
     const rota = selectRota(getState(), shift.personId);
     const changes =
       scope === 'day'
-        ? removeShifts(rota, [shift])
+        ? withdrawShift(rota, shift, selectWeekStart(getState()))
         : endParts(
             partsOfSeries(rota, shift.patternId),
             firstDayOf(shift, scope),

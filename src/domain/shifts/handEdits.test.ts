@@ -1,0 +1,72 @@
+import { early } from '../../../test/support/records';
+import { presetForm, workedRota } from '../../../test/support/rotas';
+import { isKnown } from '../people/known';
+import { liveOnShelf } from '../records/tables';
+import { addShifts, editShift, setDay, withdrawShift } from './edits';
+import { addPattern, editPattern } from './patternEdits';
+import { withStep } from './patternForm';
+import { shiftsOn } from './rota';
+import { endParts } from './series';
+
+const MONDAY = 1;
+const START = '2027-03-01';
+const REST_DAY = '2027-03-05';
+const form = presetForm('4 on 4 off', START);
+const first = (rota, day) => shiftsOn(rota, day)[0];
+
+/** Turns the pattern's rest days into working days. */
+function turnOver(rota) {
+  const [{ id }] = liveOnShelf(rota.patterns);
+  return editPattern(rota, id, { ...form, startOffset: 4 });
+}
+
+describe('a shift on a pattern’s rest day', () => {
+  test.each([
+    ['added', rota => addShifts(rota, early, [REST_DAY], MONDAY)],
+    ['filled in', rota => setDay(rota, REST_DAY, [early])],
+    [
+      'moved there',
+      rota => editShift(rota, first(rota, START), early, [REST_DAY], MONDAY),
+    ],
+  ])('%s is not doubled by a later edit', (_, enter) => {
+    const mine = workedRota().run(addPattern, form).run(enter).run(turnOver);
+    expect(mine.strip(START, 8)).toBe('....WDDD');
+  });
+
+  test.each([
+    ['deleted', rota => withdrawShift(rota, first(rota, REST_DAY), MONDAY)],
+    ['cleared', rota => setDay(rota, REST_DAY, [])],
+    [
+      'moved away',
+      rota =>
+        editShift(rota, first(rota, REST_DAY), early, ['2027-03-20'], MONDAY),
+    ],
+  ])('%s gives the day back to the pattern', (_, remove) => {
+    const mine = workedRota()
+      .run(addPattern, form)
+      .run(addShifts, early, [REST_DAY], MONDAY)
+      .run(remove);
+    expect(mine.strip(START, 8)).toBe('DDDD....');
+    expect(mine.run(turnOver).strip(START, 8)).toBe('....DDDD');
+  });
+});
+
+test.each([
+  [
+    'swapped',
+    rota => editShift(rota, first(rota, START), early, [START], MONDAY),
+  ],
+  [
+    'left with one of its two shifts',
+    rota => withdrawShift(rota, first(rota, START), MONDAY),
+  ],
+])('a person’s day that was %s stays known without its pattern', (_, edit) => {
+  const watch = presetForm('2 days 2 nights 4 off', START);
+  const { rota } = workedRota([], 'partner')
+    .run(addPattern, withStep(watch, 0, watch.duties))
+    .run(edit)
+    .run(({ patterns }) => endParts(liveOnShelf(patterns)));
+  expect(
+    [START, '2027-03-07', '2027-03-08'].map(day => isKnown(rota, day)),
+  ).toEqual([true, true, false]);
+});
