@@ -176,3 +176,24 @@ test('a cut-off code is refused with its cause, and adds nobody', async ({
   await expect(button(page, 'My rota')).toBeVisible();
   await expect(button(page, 'Sister')).toHaveCount(0);
 });
+
+test('saying that one blank week is free answers for no earlier one', async ({
+  page,
+}) => {
+  await openApp(page, { changes: [aShift('2027-03-03')] });
+  await openShareCard(page);
+  await button(page, 'Next week').click();
+  await textSentBy(page, async () => {
+    await button(page, 'Copy code').click();
+    await button(page, 'Yes, share them as free').click();
+  });
+  await textSentBy(page, () => button(page, 'Copy code').click());
+
+  await button(page, 'Previous week').click();
+  await button(page, 'Increase Weeks').click();
+  await button(page, 'Copy code').click();
+  await expect(page.getByRole('dialog')).toContainText(
+    'no shifts entered from Mon 8 Mar to Sun 21 Mar',
+  );
+  await expectAccessible(page);
+});

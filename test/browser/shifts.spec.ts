@@ -101,3 +101,41 @@ test('swapping a shift takes 5 taps, and deleting it can be undone', async ({
   await button(page, 'Undo').click();
   await expectDatesWith(page, 'ICU').toEqual([2, 18]);
 });
+
+test('over the calendar, the centre button adds to the rota on screen', async ({
+  page,
+}) => {
+  await openApp(page, { changes: [aPerson('Partner')] });
+  await openCalendar(page);
+  await button(page, 'Partner').click();
+  await openNewShift(page);
+  await typeDuty(page, 'Depot', 'Late');
+  await button(page, 'Save shift').click();
+  await expectDatesWith(page, 'Depot').toEqual([10]);
+
+  await page.getByRole('tab', { name: 'Today' }).click();
+  await expect(page.getByText('No shifts or bills yet')).toBeVisible();
+  await openNewShift(page);
+  await expect(button(page, /^Whose shift/)).toContainText('Mine');
+});
+
+test('a night shared without its times is renamed and moved without them', async ({
+  page,
+}) => {
+  const hidden = {
+    dutyName: 'Night',
+    type: 'night',
+    midnights: 1,
+    imported: true,
+  };
+  await openApp(page, {
+    changes: [aPerson('Sister'), aShift('2027-03-11', hidden, 'Sister')],
+  });
+  await openCalendar(page);
+  await button(page, 'Sister').click();
+  await openShift(page, 11, /Night/);
+  await field(page, 'Duty name').fill('Hospice');
+  await field(page, 'Date').fill('2027-03-13');
+  await button(page, 'Save shift').click();
+  await expectDatesWith(page, 'Hospice, Night').toEqual([13]);
+});

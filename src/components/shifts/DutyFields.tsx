@@ -4,6 +4,7 @@ import {
   dutyOfForm,
   finishDay,
   finishProblem,
+  hasHiddenTimes,
   withTimes,
   withType,
   type DutyForm,
@@ -29,6 +30,9 @@ interface Props {
 }
 
 function lengthHint(values: DutyForm, date?: Day): string | undefined {
+  if (hasHiddenTimes(values)) {
+    return 'The times weren’t shared. You can leave them blank.';
+  }
   const duty = dutyOfForm(values);
   const span = clockSpan(duty);
   if (!span || finishProblem(values)) {

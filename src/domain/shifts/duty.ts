@@ -60,7 +60,10 @@ export function daysToFinish({ end, midnights }: Timing): number {
 }
 
 /** The inverse of `daysToFinish`. */
-export function midnightsFor(end: Time, daysLater: number): Duty['midnights'] {
+export function midnightsFor(
+  end: Time | undefined,
+  daysLater: number,
+): Duty['midnights'] {
   return (end === '00:00' ? daysLater - 1 : daysLater) as Duty['midnights'];
 }
 

@@ -91,6 +91,31 @@ test('a night retimed as a day finishes that day, but a 48-hour duty stays long'
   expect(retimed({ ...night, start: '08:00', midnights: 2 })).toBe(2);
 });
 
+describe('a shift shared without its times', () => {
+  const hidden = { dutyName: 'Night', type: 'night', midnights: 1 };
+  const form = formOfDuty(hidden);
+
+  test('is renamed without them, and still runs into the morning', () => {
+    const renamed = { ...form, dutyName: 'ICU' };
+    expect(refusals(renamed)).toEqual([]);
+    expect(dutyOfForm(renamed)).toStrictEqual({ ...hidden, dutyName: 'ICU' });
+  });
+
+  test('is given none by a change of type', () => {
+    expect(dutyOfForm(withType(form, 'late'))).toStrictEqual({
+      ...hidden,
+      type: 'late',
+      midnights: 0,
+    });
+  });
+
+  test('needs both once it has one', () => {
+    expect(refusals(withTimes(form, { start: '20:00' }))).toEqual([
+      'Choose a start and a finish',
+    ]);
+  });
+});
+
 test('a half-typed duty is carried into a pattern whole', () => {
   expect(dutySoFar(BLANK_DUTY)).toBeUndefined();
   expect(dutySoFar(withType(BLANK_DUTY, 'early'))).toEqual({

@@ -33,6 +33,8 @@ const dutyEntries = {
   location: v.unwrap(dutySchema.entries.location),
   /** The times are the user's, so that a change of type leaves them alone. */
   ownTimes: v.boolean(),
+  /** It was shared without its times, and can stay so. */
+  sharedUntimed: v.boolean(),
 };
 
 const dutyFields = v.object(dutyEntries);
@@ -48,6 +50,7 @@ export const BLANK_DUTY: DutyForm = {
   ...USUAL_TIMES.day,
   location: '',
   ownTimes: false,
+  sharedUntimed: false,
 };
 
 function impliedFinishDay({ start, end }: Times): number {
@@ -70,7 +73,15 @@ export function withTimes(form: DutyForm, times: Times): DutyForm {
   return { ...settled(form), ...times, ownTimes: true };
 }
 
+export function hasHiddenTimes(form: DutyForm): boolean {
+  return form.sharedUntimed && !form.start && !form.end;
+}
+
 export function withType(form: DutyForm, type: ShiftType): DutyForm {
+  if (hasHiddenTimes(form)) {
+    const daysLater = impliedFinishDay(USUAL_TIMES[type] ?? {});
+    return type === form.type ? form : settled({ ...form, type, daysLater });
+  }
   return form.ownTimes
     ? { ...form, type }
     : { ...settled(form), type, ...USUAL_TIMES[type] };
@@ -80,7 +91,17 @@ export function formOfDuty(duty: Duty): DutyForm {
   const { dutyName, type, start, end, location = '' } = duty;
   const daysLater = daysToFinish(duty);
   const ownTimes = start !== undefined;
-  return settled({ dutyName, type, start, end, daysLater, location, ownTimes });
+  const sharedUntimed = isWork(duty) && !ownTimes;
+  return settled({
+    dutyName,
+    type,
+    start,
+    end,
+    daysLater,
+    location,
+    ownTimes,
+    sharedUntimed,
+  });
 }
 
 export function dutyOfForm(form: DutyForm): Duty {
@@ -89,17 +110,16 @@ export function dutyOfForm(form: DutyForm): Duty {
     dutyName: form.dutyName.trim(),
     location: form.location.trim(),
   };
-  const timing =
-    isWork(form) && end
-      ? { start, end, midnights: midnightsFor(end, finishDay(form)) }
-      : { midnights: 0 as const };
+  const timing = isWork(form)
+    ? { start, end, midnights: midnightsFor(end, finishDay(form)) }
+    : { midnights: 0 as const };
   return dutyOf({ type, ...words, ...timing });
 }
 
 /** Why a duty cannot finish when the form says, if it cannot. */
 export function finishProblem(form: DutyForm): string | undefined {
   const { start, end } = form;
-  if (!isWork(form)) {
+  if (!isWork(form) || hasHiddenTimes(form)) {
     return undefined;
   }
   if (!start || !end) {

@@ -20,6 +20,7 @@ import {
   dutyOfForm,
   dutySoFar,
   formOfDuty,
+  hasHiddenTimes,
   shiftFormSchema,
 } from '../../domain/shifts/dutyForm';
 import { rotaName, scopeInWords } from '../../domain/shifts/dutyWords';
@@ -81,7 +82,9 @@ function ShiftEditorScreen({
   const typed = dutySoFar(form.values);
   const dates = scope === 'day' ? form.values.dates : [openedOn];
   const note =
-    typed && overlapNote(foreseenOverlaps(rota, typed, dates, shift));
+    typed &&
+    !hasHiddenTimes(form.values) &&
+    overlapNote(foreseenOverlaps(rota, typed, dates, shift));
 
   const save = form.submit(() => {
     dispatch(
