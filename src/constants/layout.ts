@@ -19,7 +19,7 @@ export const SIZE = {
   sheet: 520,
 };
 
-/** Window widths at which the layout changes. */
-export const BREAKPOINTS = { regular: 360, tablet: 700, wide: 960 };
+/** The window widths, and for `short` the height, at which the layout changes. */
+export const BREAKPOINTS = { regular: 360, tablet: 700, wide: 960, short: 500 };
 
 export const PRESSED_OPACITY = 0.6;
