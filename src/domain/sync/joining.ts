@@ -27,7 +27,7 @@ import { queuing } from './outbox';
 import { userEntries } from './writes';
 
 /** The two sides of a device's first sign-in to an account. */
-export interface Meeting {
+interface Meeting {
   device: Records;
   account: Records;
   today: Day;

@@ -39,7 +39,7 @@ const cursorSchema = v.object({
 
 export type SyncLink = v.InferOutput<typeof linkSchema>;
 export type Queued = v.InferOutput<typeof queuedSchema>;
-export type Cursor = v.InferOutput<typeof cursorSchema>;
+type Cursor = v.InferOutput<typeof cursorSchema>;
 
 const onDevice = { collection: null, backedUp: false, placeOf: placeById };
 
