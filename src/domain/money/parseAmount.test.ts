@@ -83,3 +83,25 @@ test('a saved amount may be zero, but no less', () => {
   expect(parseAmount('0.00', 'GBP', true)).toEqual({ ok: true, value: 0 });
   expect(parseAmount('-1', 'GBP', true).reason).toBe('Enter zero or more');
 });
+
+test('any text is refused in words, or read with every digit that was typed', () => {
+  const typed = fc.oneof(
+    fc.string({
+      unit: fc.constantFrom(..."0012359..,, '’-£$€e\u00a0５٣½²"),
+      maxLength: 8,
+    }),
+    fc.string({ unit: 'binary', maxLength: 60, size: 'max' }),
+  );
+  const digits = text => text.replace(/\D/g, '').replace(/^0+|0+$/g, '');
+  fc.assert(
+    fc.property(typed, fc.constantFrom('GBP', 'JPY', 'KWD'), (text, code) => {
+      const { ok, value, reason } = parseAmount(text, code);
+      expect(ok ? `${value}` : reason).toMatch(ok ? /^[1-9]\d*$/ : / \w+ /);
+      expect(reason ?? '').not.toMatch(/NaN|undefined/);
+      expect(!ok || digits(`${value}`) === digits(text.normalize('NFKC'))).toBe(
+        true,
+      );
+    }),
+    { seed: 2, numRuns: 3000 },
+  );
+});
