@@ -10,6 +10,7 @@ import {
   openAccount,
   openCloudApp,
   openTab,
+  refuseWrites,
   signIn,
   signOut,
   someone,
@@ -74,6 +75,24 @@ test('a change made offline is warned of at sign-out, and sent on return', async
   expect(await countInCloud(await uidOf(email), 'occurrences')).toBe(1);
 });
 
+test('a refused change is marked as not synced, until Retry sends it', async ({
+  page,
+}) => {
+  const email = someone();
+  await signIn(page, email);
+  const uid = await uidOf(email);
+  const allowWrites = await refuseWrites(uid);
+  await openTab(page, 'Today');
+  await button(page, 'Mark Energy paid').click();
+  await openAccount(page);
+  await expect(syncCard(page)).toContainText(/^Not synced1 change saved here/);
+
+  await allowWrites();
+  await button(page, 'Retry').click();
+  await expectSynced(page);
+  expect(await countInCloud(uid, 'occurrences')).toBe(1);
+});
+
 test('signing in as somebody else uploads nothing without asking', async ({
   page,
 }) => {
@@ -125,11 +144,14 @@ test('deleting an Apple account asks Apple again, and leaves the device’s copy
   await expectShiftsAfterRestart(page, [11]);
 });
 
-test('the device’s copy is erased only once the account has been', async ({
+test('the device’s copy is erased only once the account has been, and other devices keep theirs', async ({
   page,
+  otherPhone,
 }) => {
   const email = someone();
   await signIn(page, email);
+  await openCloudApp(otherPhone);
+  await signIn(otherPhone, email);
   const deleteEverything = async () => {
     await button(page, 'Delete account').click();
     await page.getByRole('switch', { name: /^Erase this device/ }).click();
@@ -147,4 +169,9 @@ test('the device’s copy is erased only once the account has been', async ({
   await expect(page.getByText('Not signed in')).toBeVisible();
   expect(await uidOf(email)).toBeUndefined();
   await expectShiftsAfterRestart(page, []);
+
+  await expectShiftsAfterRestart(otherPhone, [11]);
+  await openAccount(otherPhone);
+  await button(otherPhone, 'Stay signed out').click();
+  await expect(otherPhone.getByText('Sync has stopped')).toBeHidden();
 });

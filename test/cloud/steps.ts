@@ -9,6 +9,8 @@ const ports = emulatorPorts(process.env.EMULATOR_PORT);
 export const emulator = (name: keyof typeof ports) =>
   `http://${HOST}:${ports[name]}`;
 
+const DOCUMENTS = `${emulator('firestore')}/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
+
 /** An address that no other test signs in with. */
 export const someone = () => `${randomUUID().slice(0, 13)}@example.com`;
 
@@ -56,10 +58,10 @@ export async function signOut(page: Page, parting: 'Keep' | 'Remove') {
   await expect(page.getByText('Not signed in')).toBeVisible();
 }
 
-/** The emulators' documented way for a test to look past the rules. */
-async function inspect(url: string, body?: object) {
+/** The emulators' documented way for a test to act as the server. */
+async function asServer(method: string, url: string, body?: object) {
   const response = await fetch(url, {
-    method: body ? 'POST' : 'GET',
+    method,
     headers: {
       Authorization: 'Bearer owner',
       'Content-Type': 'application/json',
@@ -71,7 +73,8 @@ async function inspect(url: string, body?: object) {
 }
 
 export async function uidOf(email: string) {
-  const { users } = await inspect(
+  const { users } = await asServer(
+    'POST',
     `${emulator('auth')}/identitytoolkit.googleapis.com/v1/projects/${PROJECT_ID}/accounts:lookup`,
     { email: [email] },
   );
@@ -79,8 +82,16 @@ export async function uidOf(email: string) {
 }
 
 export async function countInCloud(uid: string, collection: string) {
-  const { documents = [] } = await inspect(
-    `${emulator('firestore')}/v1/projects/${PROJECT_ID}/databases/(default)/documents/users/${uid}/${collection}`,
+  const { documents = [] } = await asServer(
+    'GET',
+    `${DOCUMENTS}/users/${uid}/${collection}`,
   );
   return documents.length;
+}
+
+/** The rules refuse every write to an account that is being closed. Returns the way to undo it. */
+export async function refuseWrites(uid: string) {
+  const mark = `${DOCUMENTS}/closedAccounts/${uid}`;
+  await asServer('PATCH', mark, {});
+  return () => asServer('DELETE', mark);
 }
