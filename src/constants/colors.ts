@@ -92,8 +92,6 @@ export const TONES = {
   coin: { ink: '#451A03', fill: '#FBBF24' },
 } satisfies Record<string, Tone>;
 
-export type ToneName = keyof typeof TONES;
-
 export const SHIFT_TONES: Record<ShiftType, Tone> = {
   early: TONES.amber,
   day: TONES.cyan,

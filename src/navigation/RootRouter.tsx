@@ -10,38 +10,16 @@ import { useAppSelector } from '../hooks/store';
 import { useTheme } from '../hooks/useTheme';
 import SetupScreen from '../screens/setup/SetupScreen';
 import type { RootScreens } from '../types/navigation';
-import { accountScreens } from './groups/accountScreens';
-import { alarmScreens } from './groups/alarmScreens';
-import { moneyScreens } from './groups/moneyScreens';
-import { payScreens } from './groups/payScreens';
-import { peopleScreens } from './groups/peopleScreens';
-import { premiumScreens } from './groups/premiumScreens';
-import { savingsScreens } from './groups/savingsScreens';
-import { settingsScreens } from './groups/settingsScreens';
-import { sharingScreens } from './groups/sharingScreens';
-import { shiftScreens } from './groups/shiftScreens';
+import { OVER_THE_TABS } from './overTheTabs';
 import Tabs from './Tabs';
 
 const Root = createNativeStackNavigator<ParamListBase>();
 
-function routesFor(screens: RootScreens) {
+function routesFor(screens: Partial<RootScreens>) {
   return Object.entries(screens).map(([name, screen]) => (
     <Root.Screen key={name} name={name} component={screen as ComponentType} />
   ));
 }
-
-const OVER_THE_TABS = routesFor({
-  ...shiftScreens,
-  ...peopleScreens,
-  ...sharingScreens,
-  ...payScreens,
-  ...moneyScreens,
-  ...savingsScreens,
-  ...alarmScreens,
-  ...premiumScreens,
-  ...accountScreens,
-  ...settingsScreens,
-});
 
 function RootRouter() {
   const isSetUp = useAppSelector(state => !!liveById(state.records.setup));
@@ -58,7 +36,7 @@ function RootRouter() {
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Root.Navigator screenOptions={{ headerShown: false }}>
         {routesFor(isSetUp ? { Tabs } : { Setup: SetupScreen })}
-        {OVER_THE_TABS}
+        {routesFor(OVER_THE_TABS)}
       </Root.Navigator>
     </NavigationContainer>
   );

@@ -1,6 +1,6 @@
 import type Svg from 'react-native-svg';
 
-export interface TextFile {
+interface TextFile {
   name: string;
   mimeType: string;
   text: string;

@@ -10,22 +10,22 @@ import type { HelpTopic } from './help';
 import type { WorkType } from './records/alarms';
 import type { Duty, RotaId } from './records/rota';
 
-export type TodayRoutes = {
+type TodayRoutes = {
   Today: undefined;
 };
 
-export type CalendarRoutes = {
+type CalendarRoutes = {
   Calendar: undefined;
 };
 
-export type MoneyRoutes = {
+type MoneyRoutes = {
   Money: undefined;
   BillsCalendar: undefined;
   /** A null account is Unassigned. */
   AccountDetail: { accountId: string | null; periodsAhead?: number };
 };
 
-export type SettingsRoutes = {
+type SettingsRoutes = {
   Settings: undefined;
 };
 
@@ -37,7 +37,7 @@ export type TabRoutes = {
 };
 
 /** Setup, the tabs, and the screens that any tab can open over the tab bar. */
-export type RootRoutes = {
+type RootRoutes = {
   Setup: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
@@ -83,9 +83,8 @@ export type RootProps<Name extends keyof RootRoutes> = NativeStackScreenProps<
   Name
 >;
 
-/** One area's share of the root routes. */
 export type RootScreens = {
-  [Name in keyof RootRoutes]?: ComponentType<RootProps<Name>>;
+  [Name in keyof RootRoutes]: ComponentType<RootProps<Name>>;
 };
 
 export type StackedRoutes = TodayRoutes &

@@ -5,7 +5,7 @@ import type { Conventions } from '../../types/conventions';
 import type { Day, Time } from '../../types/days';
 
 /** What the device says about when and where the user is. */
-export interface Surroundings extends Conventions {
+interface Surroundings extends Conventions {
   today: Day;
   time: Time;
 }

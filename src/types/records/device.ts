@@ -3,7 +3,7 @@ import { idField, recordFields } from './fields';
 import { defineKind, placeById } from './kind';
 
 /** What the user chose in Settings. An absent field follows the device. */
-export const preferencesSchema = v.object({
+const preferencesSchema = v.object({
   ...recordFields,
   weekStart: v.optional(v.picklist([0, 1, 2, 3, 4, 5, 6])),
   clock: v.optional(v.picklist([12, 24])),
@@ -12,10 +12,10 @@ export const preferencesSchema = v.object({
 });
 
 /** Exists once setup has been finished or skipped on this device. */
-export const setupSchema = v.object(recordFields);
+const setupSchema = v.object(recordFields);
 
 /** What the calendar shows, kept over a restart. */
-export const calendarChoiceSchema = v.object({
+const calendarChoiceSchema = v.object({
   ...recordFields,
   view: v.picklist(['month', 'week', 'day']),
   personId: v.nullable(idField),

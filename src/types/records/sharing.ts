@@ -3,7 +3,7 @@ import { idField, NAME_LIMIT, recordFields } from './fields';
 import { defineKind, placeById } from './kind';
 
 /** Who the user's rota codes come from. `sender` is random, and is not the sign-in id. */
-export const sharerSchema = v.object({
+const sharerSchema = v.object({
   ...recordFields,
   sender: idField,
   name: v.optional(v.pipe(v.string(), v.maxLength(NAME_LIMIT))),
