@@ -10,6 +10,10 @@ test('without a Firebase project, Account says that sync is not set up', async (
   await expect(page.getByRole('note')).toContainText('Sync is not set up');
   await expect(button(page, /^Sign in/)).toHaveCount(0);
   await expectAccessible(page);
+  await button(page, 'Make a backup').click();
+  await expect(
+    page.getByRole('heading', { name: 'Backup', exact: true }),
+  ).toBeVisible();
 });
 
 test('planning without signing in neither loads Firebase nor sends it anything', async ({

@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, useState } from 'react';
@@ -9,6 +10,7 @@ import SyncCard from '../../components/account/SyncCard';
 import WhatSyncs from '../../components/account/WhatSyncs';
 import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
+import EmptyState from '../../components/common/EmptyState';
 import Header from '../../components/common/Header';
 import Screen from '../../components/common/Screen';
 import Section from '../../components/common/Section';
@@ -52,7 +54,20 @@ function AccountScreen({ navigation }: RootProps<'Account'>) {
         </Text>
       )}
       {user ? <SyncCard /> : <SignInChoices />}
-      {isOffered && <WhatSyncs />}
+      {isOffered ? (
+        <WhatSyncs />
+      ) : (
+        <EmptyState
+          icon={Archive}
+          title="Moving to a new phone?"
+          message="A backup file carries your shifts, people and bills across."
+        >
+          <Button
+            label="Make a backup"
+            onPress={() => navigation.navigate('Backup')}
+          />
+        </EmptyState>
+      )}
       {user && (
         <Section title="Manage">
           <Button
