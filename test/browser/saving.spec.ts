@@ -1,11 +1,28 @@
+import storeV1 from '../fixtures/store-v1.json';
+import { aBill, easterPay } from '../support/money';
 import { aShift } from '../support/records';
-import { expect, expectAccessible, openApp, tap, test } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  heading,
+  openApp,
+  openTab,
+  tap,
+  test,
+} from './support';
 import { inStorage } from './support/storage';
 
 test('with the storage full, the user is told, and Retry saves the edit', async ({
   page,
 }) => {
-  await openApp(page, { freshInstall: true });
+  await openApp(page, {
+    changes: [
+      easterPay,
+      aBill('Gym', '2027-03-11'),
+      aBill('Rent', '2027-03-12'),
+    ],
+  });
   const realTransaction = await page.evaluateHandle(() => {
     const { transaction } = IDBDatabase.prototype;
     IDBDatabase.prototype.transaction = () => {
@@ -13,8 +30,12 @@ test('with the storage full, the user is told, and Retry saves the edit', async 
     };
     return transaction;
   });
-  await tap(page, 'Skip setup');
+  await tap(page, 'Mark Gym paid');
+  await tap(page.getByRole('alert'), 'Dismiss');
+  await expect(page.getByRole('alert')).toBeHidden();
+  await tap(page, 'Mark Rent paid');
   await expect(page.getByRole('alert')).toContainText('aren’t saved yet');
+  await expect(page.getByText('Rent marked paid')).toBeHidden();
   await expectAccessible(page);
 
   await realTransaction.evaluate(transaction => {
@@ -22,9 +43,10 @@ test('with the storage full, the user is told, and Retry saves the edit', async 
     const buttons = [...document.querySelectorAll('button')];
     buttons.find(button => button.textContent === 'Retry').click();
   });
+  await expect(page.getByText('Rent marked paid')).toBeVisible();
   await expect(page.getByRole('alert')).toBeHidden();
   await page.reload();
-  await expect(page.getByText('No shifts or bills yet')).toBeVisible();
+  await expect(heading(page, '£0.00 due before payday')).toBeVisible();
 });
 
 test('a damaged month is named and kept, and the rest opens', async ({
@@ -40,6 +62,39 @@ test('a damaged month is named and kept, and the rest opens', async ({
   await expect(page.getByText('Ward A · Early')).toBeVisible();
   expect(await inStorage(page, 'get', april)).toBe('[{"id":');
 });
+
+// Each loss leaves other records pointing at something that is not there.
+for (const [words, kinds] of Object.entries({
+  people: ['people', 'accounts', 'paySchedule', 'alarmPlans'],
+  bills: ['bills', 'patterns', 'knownRanges'],
+  payments: ['occurrences', 'savingsPlans', 'shifts'],
+})) {
+  test(`the main screens open without ${kinds.join(', ')}`, async ({
+    page,
+  }) => {
+    await openApp(page);
+    await page.goto('/seed.html');
+    for (const [key, text] of Object.entries(storeV1)) {
+      const isLost = kinds.includes(key.split('/')[1]);
+      await inStorage(page, 'put', isLost ? text.slice(0, 20) : text, key);
+    }
+    await page.goto('/');
+    await tap(page.getByRole('alert').filter({ hasText: words }), 'Dismiss');
+    for (const [tab, screen] of [
+      ['Today', /^Paid notices/],
+      ['Calendar', /^Share my rota/],
+      ['Money', /^Bills calendar/],
+      ['Money', /^(Current account|Unassigned)/],
+      ['Settings', /^People/],
+      ['Settings', /^Alarms/],
+    ] as const) {
+      await openTab(page, tab);
+      await button(page, screen).first().click();
+      await tap(page, /^(Back|Close)$/);
+    }
+    await expect(heading(page, 'Settings')).toBeVisible();
+  });
+}
 
 test('data from a newer version asks for an update', async ({ page }) => {
   await openApp(page, { changes: [aShift('2027-03-10')] });

@@ -16,7 +16,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
-import { shieldLatestTap } from '../../hooks/tapShield';
+import { shieldLatestTap, useShieldOnceGone } from '../../hooks/tapShield';
 import { useLayout } from '../../hooks/useLayout';
 import { useSheetMotion } from '../../hooks/useSheetMotion';
 import { themedStyles } from '../../hooks/useTheme';
@@ -43,6 +43,7 @@ function OpenSheet({ title, onClose, children, footer }: Props) {
   const overlay = useContext(SheetOverlayContext);
   const { isTablet } = useLayout();
   const { motion, panHandlers, rising } = useSheetMotion(onClose);
+  const noteTap = useShieldOnceGone();
 
   useLayoutEffect(() => {
     shieldLatestTap();
@@ -89,6 +90,7 @@ function OpenSheet({ title, onClose, children, footer }: Props) {
         <Pressable
           accessible={false}
           tabIndex={-1}
+          onPressIn={noteTap}
           onPress={() => onClose()}
           style={[StyleSheet.absoluteFill, styles.scrim]}
         />

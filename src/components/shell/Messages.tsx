@@ -6,7 +6,11 @@ import { damageMessage } from '../../domain/records/damage';
 import { latestMountedHook } from '../../hooks/latestMounted';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { undoLastChange } from '../../store/commit';
-import { damageAcknowledged, saveRequested } from '../../store/slices/saving';
+import {
+  damageAcknowledged,
+  failureAcknowledged,
+  saveRequested,
+} from '../../store/slices/saving';
 import { toastDismissed } from '../../store/slices/toast';
 import Snackbar from './Snackbar';
 
@@ -28,8 +32,12 @@ function Messages({ atTop }: Props) {
   const inFront = useIsInFront();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
-  const toast = useAppSelector(state => state.toast);
-  const { damagedKeys, lastSaveFailed } = useAppSelector(state => state.saving);
+  const toast = useAppSelector(state =>
+    state.toast?.unsaved ? null : state.toast,
+  );
+  const { damagedKeys, lastSaveFailed, failureSeen } = useAppSelector(
+    state => state.saving,
+  );
 
   useEffect(() => {
     if (!toast) {
@@ -57,11 +65,12 @@ function Messages({ atTop }: Props) {
           onDismiss={() => dispatch(damageAcknowledged())}
         />
       )}
-      {lastSaveFailed && (
+      {lastSaveFailed && !failureSeen && (
         <Snackbar
           urgent
           message="Your latest changes aren’t saved yet. Keep Rotapenny open and free up some storage."
           action={{ label: 'Retry', onPress: () => dispatch(saveRequested()) }}
+          onDismiss={() => dispatch(failureAcknowledged())}
         />
       )}
       {toast && (

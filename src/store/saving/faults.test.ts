@@ -167,6 +167,22 @@ test.each([1, 2, 3])(
   },
 );
 
+test.each([
+  ['Shift added on Mon 1 Mar', shifts.enterShift(null, early, ['2027-03-01'])],
+  ['Backup restored', restoreBackup({ entries: [] })],
+])('“%s” is held back until it is true', async (message, edit) => {
+  const storage = memoryStorage({ ...storeV1 });
+  const store = await launchStore({ storage });
+  storage.broken = true;
+  store.dispatch(edit);
+  await settled();
+  expect(store.getState().toast).toMatchObject({ message, unsaved: true });
+
+  storage.broken = false;
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(store.getState().toast).toMatchObject({ message, unsaved: false });
+});
+
 test.each(Object.keys(storeV1).filter(isPageKey))(
   'with %s cut off, the rest opens, the user is told and the text is kept',
   async key => {

@@ -10,6 +10,7 @@ import {
   saveFailed,
   saveRequested,
 } from '../slices/saving';
+import { toastHeld, toastReleased } from '../slices/toast';
 import type { ListenerKit } from '../state';
 import { readDevice } from './readDevice';
 
@@ -65,7 +66,7 @@ export function keepSaved({
         .map(key => [key, '[]']),
     );
 
-  const save = oneAtATime(async () => {
+  async function write() {
     const { records } = getState();
     if (!onDevice || onDevice === records) {
       return;
@@ -89,6 +90,14 @@ export function keepSaved({
     if (getState().saving.lastSaveFailed) {
       dispatch(saved());
     }
+  }
+
+  const save = oneAtATime(async () => {
+    const { records, toast } = getState();
+    await write();
+    if (toast?.unsaved && toast === getState().toast && onDevice === records) {
+      dispatch(toastReleased());
+    }
   });
 
   listen({ actionCreator: openRequested, effect: open });
@@ -100,7 +109,9 @@ export function keepSaved({
   });
   listen({
     predicate: (action, state, previous) =>
-      state.records !== previous.records || saveRequested.match(action),
+      state.records !== previous.records ||
+      saveRequested.match(action) ||
+      toastHeld.match(action),
     effect: save,
   });
   return { open, save };

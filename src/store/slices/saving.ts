@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { recordsCommitted } from './records';
 
 export type OpenFault = 'unreadable' | 'newerFormat';
 
@@ -7,12 +8,15 @@ interface Saving {
   /** The storage keys of damaged pages that the user has yet to acknowledge. */
   damagedKeys: string[];
   lastSaveFailed: boolean;
+  /** The user has put the warning away. Their next edit brings it back. */
+  failureSeen: boolean;
 }
 
 const initialState: Saving = {
   stage: 'opening',
   damagedKeys: [],
   lastSaveFailed: false,
+  failureSeen: false,
 };
 
 export const savingSlice = createSlice({
@@ -35,10 +39,19 @@ export const savingSlice = createSlice({
     saveRequested() {},
     saved(saving) {
       saving.lastSaveFailed = false;
+      saving.failureSeen = false;
     },
     saveFailed(saving) {
       saving.lastSaveFailed = true;
     },
+    failureAcknowledged(saving) {
+      saving.failureSeen = true;
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(recordsCommitted, saving => {
+      saving.failureSeen = false;
+    });
   },
 });
 
@@ -50,4 +63,5 @@ export const {
   saveRequested,
   saved,
   saveFailed,
+  failureAcknowledged,
 } = savingSlice.actions;

@@ -5,6 +5,8 @@ import { recordsCommitted } from './records';
 interface Toast {
   message: string;
   reversal?: Change[];
+  /** It confirms a change, so it is held back until storage has taken that. */
+  unsaved?: boolean;
 }
 
 function touches(entries: Entry[], reversal: Change[] = []): boolean {
@@ -19,12 +21,17 @@ export const toastSlice = createSlice({
     toastShown: (_, action: PayloadAction<string>) => ({
       message: action.payload,
     }),
+    toastHeld: (_, action: PayloadAction<string>) => ({
+      message: action.payload,
+      unsaved: true,
+    }),
+    toastReleased: toast => toast && { ...toast, unsaved: false },
     toastDismissed: () => null,
   },
   extraReducers: builder => {
     builder.addCase(recordsCommitted, (toast, { payload }) => {
       if (payload.undo) {
-        return payload.undo;
+        return { ...payload.undo, unsaved: true };
       }
       // Undoing after a later edit to the same record would lose that edit.
       return toast && touches(payload.entries, toast.reversal) ? null : toast;
@@ -32,4 +39,5 @@ export const toastSlice = createSlice({
   },
 });
 
-export const { toastShown, toastDismissed } = toastSlice.actions;
+export const { toastShown, toastHeld, toastReleased, toastDismissed } =
+  toastSlice.actions;

@@ -13,7 +13,7 @@ import {
 import type { Result } from '../../types/result';
 import { commitRestore } from '../commit';
 import { selectToday } from '../selectors/surroundings';
-import { toastShown } from '../slices/toast';
+import { toastHeld } from '../slices/toast';
 import type { Thunk } from '../state';
 
 export function exportBackup(job: BackupJob): Thunk<Promise<Result<unknown>>> {
@@ -48,6 +48,6 @@ export function chooseBackup(): Thunk<Promise<Result<Envelope | null>>> {
 export function restoreBackup({ entries }: BackupContents): Thunk {
   return (dispatch, getState) => {
     dispatch(commitRestore(restoreChanges(getState().records, entries)));
-    dispatch(toastShown('Backup restored'));
+    dispatch(toastHeld('Backup restored'));
   };
 }
