@@ -14,6 +14,7 @@ export const BUTTON_IS_ON =
 interface Props {
   label: string;
   onPress(): void;
+  onPressIn?(): void;
   selected?: boolean;
   icon?: LucideIcon;
   leading?: ReactNode;
@@ -26,6 +27,7 @@ interface Props {
 function Chip({
   label,
   onPress,
+  onPressIn,
   selected,
   icon: Icon,
   leading,
@@ -50,6 +52,7 @@ function Chip({
       role={role}
       aria-label={name}
       onPress={() => onPress()}
+      onPressIn={onPressIn}
       style={[
         styles.frame,
         selected && { backgroundColor: chosen.fill, borderColor: chosen.fill },

@@ -1,20 +1,33 @@
 import { memo } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { PRESSED_OPACITY } from '../../constants/layout';
 import { useShieldOnceGone } from '../../hooks/tapShield';
 
-type Props = Omit<PressableProps, 'style' | 'onPressIn'> & {
+/** A browser waits 50 ms before a press begins; a phone does not. */
+const AT_ONCE = Platform.select({ web: { delayPressIn: 0 } });
+
+type Props = Omit<PressableProps, 'style'> & {
   style?: StyleProp<ViewStyle>;
 };
 
-function Touchable({ role = 'button', style, disabled, ...rest }: Props) {
+function Touchable({
+  role = 'button',
+  style,
+  disabled,
+  onPressIn,
+  ...rest
+}: Props) {
   const noteTap = useShieldOnceGone();
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      onPressIn={noteTap}
+      {...AT_ONCE}
+      onPressIn={event => {
+        noteTap(event);
+        onPressIn?.(event);
+      }}
       style={({ pressed }) => [
         style,
         pressed && styles.held,
