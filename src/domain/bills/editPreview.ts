@@ -4,7 +4,7 @@ import type { Ledger } from '../../types/money';
 import { shortDay } from '../dayWords';
 import { moneyInWords } from '../money/amounts';
 import { billFormSchema, type BillAnswers } from './billForm';
-import { billAfter, keepsPast, startOfChange } from './edits';
+import { billAfter, keepsPast, repriced, startOfChange } from './edits';
 import { ledgerOf, nextUnpaid } from './ledger';
 
 /** The bill that the form describes so far, once it has an amount and dates. */
@@ -29,9 +29,10 @@ export function editPreview(ledger: Ledger, answers: BillAnswers, today: Day) {
   const start = startOfChange(ledger.bill, parsed.output, today);
   const from = start === today ? 'today' : shortDay(start, today);
   const next = nextUnpaid(ledgerOf(bill, ledger.shelf), start);
+  const isRepriced = repriced(ledger, parsed.output).length > 0;
   return {
     title: next
-      ? `Next: ${moneyInWords(next)} on ${shortDay(next.date, today)}`
+      ? `Next: ${moneyInWords(isRepriced ? parsed.output : next)} on ${shortDay(next.date, today)}`
       : 'No more due dates',
     message: `Changes apply from ${from}. Earlier and paid ones stay as they are.`,
   };

@@ -1,60 +1,14 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
-import { aBill, FREQUENCIES } from '../../../test/support/money';
-import { applied } from '../../../test/support/records';
+import { FREQUENCIES } from '../../../test/support/money';
+import { line, rentFrom } from '../../../test/support/rent';
 import { KINDS } from '../../types/records';
 import { addDays } from '../days';
-import { put } from '../records/changes';
-import { liveById, liveInTable } from '../records/tables';
-import { answersFor, billFormSchema } from './billForm';
+import { liveInTable } from '../records/tables';
 import { deletionOf } from './deletions';
-import { billAfter, newPastDates } from './edits';
-import {
-  duesIn,
-  ledgerOf,
-  markedAs,
-  nextUnpaid,
-  overdueOn,
-  withOwnAmount,
-} from './ledger';
+import { newPastDates } from './edits';
+import { markedAs, nextUnpaid, overdueOn, withOwnAmount } from './ledger';
 import { timelineOf } from './timeline';
-
-function rentFrom(firstDue, fields) {
-  const rent = {
-    records: applied([aBill('Rent', firstDue, fields)]),
-    apply(changes) {
-      rent.records = applied(changes, rent.records);
-    },
-    ledger: () =>
-      ledgerOf(
-        liveById(rent.records.bills, 'Rent'),
-        rent.records.occurrences.Rent,
-      ),
-    entry: changed =>
-      v.parse(billFormSchema, {
-        ...answersFor(rent.ledger().bill, changed?.from),
-        ...changed,
-      }),
-    until: to => duesIn(rent.ledger(), { from: '2000-01-01', to }),
-    lines: to => rent.until(to).map(line),
-    mark(status, ...dates) {
-      const dues = dates.flatMap(day =>
-        duesIn(rent.ledger(), { from: day, to: day }),
-      );
-      rent.apply(dues.map(due => markedAs(due, status, 1)));
-    },
-    edit(today, changed) {
-      rent.apply([
-        put('bills', billAfter(rent.ledger(), rent.entry(changed), today)),
-      ]);
-    },
-  };
-  return rent;
-}
-
-function line({ date, amountMinor, currency, status }) {
-  return `${date} ${currency} ${amountMinor / 100} ${status}`;
-}
 
 test.each(['ticked', 'paid before the bill was entered'])(
   'twelve payments, %s, keep their total after a price rise',
@@ -223,39 +177,6 @@ test('a date keeps its own amount through a tick, an untick and an edit', () => 
   ]);
 });
 
-test.each([
-  [{ from: '2027-02-28', amount: '2' }, '01-31 100, 02-28 2, 03-31 2'],
-  [{ from: '2027-01-31', amount: '2' }, '01-31 2, 02-28 2, 03-31 2'],
-  [
-    { from: '2027-02-28', firstDue: '2027-02-15' },
-    '01-31 100, 02-15 100, 03-15 100',
-  ],
-  [
-    { from: '2027-02-28', frequency: 'fourWeekly' },
-    '01-31 100, 02-28 100, 03-28 100',
-  ],
-  [{ from: '2027-02-28', name: 'Flat' }, '01-31 100, 02-28 100, 03-31 100'],
-])('this and later ones: %j gives %s', (changed, expected) => {
-  for (const today of ['2027-01-10', '2027-02-10']) {
-    const rent = rentFrom('2027-01-31');
-    rent.edit(today, changed);
-    const dues = rent
-      .until('2027-03-31')
-      .map(due => `${due.date.slice(5)} ${due.amountMinor / 100}`);
-    expect(dues.join(', ')).toBe(expected);
-  }
-});
-
-test('a later edit does not bring a planned price rise forward', () => {
-  const rent = rentFrom('2027-04-01');
-  rent.edit('2027-03-10', { from: '2027-05-01', amount: '200' });
-  rent.edit('2027-03-11', { lastDue: '2027-05-31' });
-  expect(rent.lines('2028-01-01')).toEqual([
-    '2027-04-01 GBP 100 unpaid',
-    '2027-05-01 GBP 200 unpaid',
-  ]);
-});
-
 test('saving is off until asked for, and belongs to its own frequency', () => {
   const rent = rentFrom('2027-04-01', { frequency: 'yearly' });
   const both = { helpSave: true, splitMonthly: true };
@@ -268,38 +189,6 @@ test('saving is off until asked for, and belongs to its own frequency', () => {
     helpSave: false,
     splitMonthly: true,
   });
-});
-
-test('no change from a chosen due date alters a payment or charges a period twice', () => {
-  const steps = fc.record({
-    paid: fc.nat(),
-    chosen: fc.nat(),
-    moved: fc.integer({ min: -20, max: 20 }),
-    amount: fc.constantFrom('50', '200'),
-    frequency: fc.constantFrom('weekly', 'fourWeekly', 'monthly'),
-  });
-  fc.assert(
-    fc.property(fc.array(steps, { maxLength: 5 }), run => {
-      const rent = rentFrom('2026-10-31', { paidBefore: '2026-12-01' });
-      const having = status =>
-        rent.until('2027-10-01').filter(due => due.status === status);
-      const pick = place => having('unpaid')[place % having('unpaid').length];
-      for (const { paid, chosen, moved, ...changed } of run) {
-        rent.apply([markedAs(pick(paid), 'paid', 1)]);
-        const history = having('paid').map(line);
-        const from = pick(chosen).date;
-        rent.edit('2027-03-10', {
-          ...changed,
-          from,
-          firstDue: addDays(from, moved),
-        });
-        expect(having('paid').map(line)).toEqual(history);
-        const ids = rent.until('2027-10-01').map(({ id }) => id);
-        expect([...new Set(ids)]).toEqual(ids);
-      }
-    }),
-    { seed: 1 },
-  );
 });
 
 test('no run of payments and edits changes the past or charges a period twice', () => {

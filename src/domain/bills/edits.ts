@@ -1,9 +1,10 @@
 import type { Day } from '../../types/days';
 import type { Ledger } from '../../types/money';
+import type { Change } from '../../types/records';
 import type { Draft } from '../../types/records/kind';
 import type { Bill } from '../../types/records/money';
 import { addDays, earlierOf, laterOf } from '../days';
-import { freshId } from '../records/changes';
+import { freshId, put } from '../records/changes';
 import { liveOnShelf } from '../records/tables';
 import type { BillEntry } from './billForm';
 import {
@@ -14,7 +15,7 @@ import {
   slotFrom,
   termsOn,
 } from './dueDates';
-import { duesIn } from './ledger';
+import { duesIn, withoutOwnAmount } from './ledger';
 import { termsFrom, termsIn, unmovedStart, withoutBlanks } from './terms';
 
 const ENTERED_TERMS = [
@@ -112,9 +113,14 @@ function amendedTerms(
     return { ...next, appliesFrom, paidBefore, movedFrom };
   }
   const start = startOfChange(bill, entry, today);
+  const movedFrom = unmovedStart(old, next, entry.from);
+  // A bill that ends before its planned change resumes from that end, if ever.
+  const resumesOn = next.lastDue
+    ? earlierOf(start, addDays(next.lastDue, 1))
+    : start;
   return {
-    ...termsFrom(bill, { ...next, movedFrom: unmovedStart(old, next) }, start),
-    plannedFrom: start > today ? start : undefined,
+    ...termsFrom(bill, { ...next, movedFrom }, start),
+    plannedFrom: resumesOn > today ? resumesOn : undefined,
   };
 }
 
@@ -147,4 +153,30 @@ export function billAfter(
     ...(autoPaid && bill.autoPaid && { autoPaidFrom: bill.autoPaidFrom }),
     ...amendedTerms(ledger, entry, today),
   });
+}
+
+/** A new price for a chosen due date, or for a one-off, replaces any amount of its own. */
+export function repriced(ledger: Ledger, entry: BillEntry): Change[] {
+  const { bill } = ledger;
+  const day = entry.from ?? (bill.frequency === 'once' && bill.firstDue);
+  const { amountMinor, currency } = termsOn(bill, entry.from);
+  const isSamePrice =
+    amountMinor === entry.amountMinor && currency === entry.currency;
+  return !day || isSamePrice
+    ? []
+    : duesIn(ledger, { from: day, to: day })
+        .filter(due => due.status === 'unpaid' && due.record?.ownAmount)
+        .map(withoutOwnAmount);
+}
+
+export function billSaved(
+  ledger: Ledger | undefined,
+  entry: BillEntry,
+  today: Day,
+  paidBefore?: Day,
+): Change[] {
+  return [
+    put('bills', billAfter(ledger, entry, today, paidBefore)),
+    ...(ledger ? repriced(ledger, entry) : []),
+  ];
 }

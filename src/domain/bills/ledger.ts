@@ -196,3 +196,7 @@ export function withOwnAmount(due: Due, amountMinor: number): Change {
     ownAmount: true,
   });
 }
+
+export function withoutOwnAmount(due: Due): Change {
+  return recorded(due, { ...due.record, ownAmount: false });
+}

@@ -1,7 +1,13 @@
 import type { Day } from '../../types/days';
 import type { Draft } from '../../types/records/kind';
 import type { Bill, Terms } from '../../types/records/money';
-import { addDays, daysBetween, earlierOf, laterOf } from '../days';
+import {
+  addDays,
+  daysBetween,
+  earlierOf,
+  laterOf,
+  monthsBetween,
+} from '../days';
 import {
   ALL_TIME,
   allTermsOf,
@@ -30,23 +36,36 @@ export function withoutBlanks<Fields extends object>(fields: Fields): Fields {
 }
 
 /**
- * Pairs the new first due date with the nearest old date, whose period it takes.
- * A monthly bill needs no pairing: its period is the calendar month.
+ * The old payment that a new date stands for: the chosen one, unless it has
+ * passed a neighbour. Otherwise a monthly bill's in that month, or the nearest.
  */
+function pairedTurn({ frequency, firstDue }: Terms, day: Day, chosen?: Day) {
+  if (frequency === 'once') {
+    return 0;
+  }
+  const turn = turnAt(frequency, firstDue, day);
+  const chosenTurn = chosen ? turnAt(frequency, firstDue, chosen) : Infinity;
+  if (Math.abs(turn - chosenTurn) < 1) {
+    return chosenTurn;
+  }
+  return frequency === 'monthly'
+    ? monthsBetween(firstDue, day)
+    : Math.round(turn);
+}
+
+/** Pairs the new first due date with an old one, whose period it takes. */
 export function unmovedStart(
   old: Terms,
   { frequency, firstDue }: Terms,
+  chosen?: Day,
 ): Day | undefined {
-  if (frequency !== old.frequency || frequency === 'monthly') {
+  if (frequency !== old.frequency) {
     return undefined;
   }
-  const turn =
-    frequency === 'once'
-      ? 0
-      : Math.round(turnAt(frequency, old.firstDue, firstDue));
-  const nearest = dateAtTurn(frequency, old.firstDue, turn);
+  const turn = pairedTurn(old, firstDue, chosen);
+  const paired = dateAtTurn(frequency, old.firstDue, turn);
   const start = dateAtTurn(frequency, old.movedFrom ?? old.firstDue, turn);
-  const isNear = Math.abs(daysBetween(nearest, firstDue)) <= LONGEST_MOVE;
+  const isNear = Math.abs(daysBetween(paired, firstDue)) <= LONGEST_MOVE;
   return isNear && start !== firstDue ? start : undefined;
 }
 

@@ -1,6 +1,6 @@
 import type { AccountEntry, BillEntry } from '../../domain/bills/billForm';
 import { accountDeletion, deletionOf } from '../../domain/bills/deletions';
-import { billAfter } from '../../domain/bills/edits';
+import { billSaved } from '../../domain/bills/edits';
 import { markedAs, withOwnAmount } from '../../domain/bills/ledger';
 import { dayAndMonth } from '../../domain/dayWords';
 import { freshId, put } from '../../domain/records/changes';
@@ -35,14 +35,14 @@ export function saveBill(
 ): Thunk {
   return (dispatch, getState, { alarms }) => {
     const ledger = selectLedger(getState(), billId);
-    const bill = billAfter(ledger, entry, selectToday(getState()), paidBefore);
+    const today = selectToday(getState());
     dispatch(
       commit(
-        [put('bills', bill)],
-        `${bill.name} ${ledger ? 'saved' : 'added'}`,
+        billSaved(ledger, entry, today, paidBefore),
+        `${entry.name} ${ledger ? 'saved' : 'added'}`,
       ),
     );
-    if (bill.autoPaid && !ledger?.bill.autoPaid) {
+    if (entry.autoPaid && !ledger?.bill.autoPaid) {
       // Whatever the answer, payments are still listed behind the bell.
       alarms.askPermission('notifications').catch(() => undefined);
     }

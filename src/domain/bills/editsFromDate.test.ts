@@ -1,0 +1,125 @@
+import fc from 'fast-check';
+import { line, rentFrom } from '../../../test/support/rent';
+import { addDays } from '../days';
+import { markedAs, withOwnAmount } from './ledger';
+
+const brief = (rent, to) =>
+  rent
+    .until(to)
+    .map(due => `${due.date.slice(5)} ${due.amountMinor / 100}`)
+    .join(', ');
+
+test.each([
+  [{ from: '2027-02-28', amount: '2' }, '01-31 100, 02-28 2, 03-31 2'],
+  [{ from: '2027-01-31', amount: '2' }, '01-31 2, 02-28 2, 03-31 2'],
+  [
+    { from: '2027-02-28', firstDue: '2027-02-15' },
+    '01-31 100, 02-15 100, 03-15 100',
+  ],
+  [
+    { from: '2027-02-28', frequency: 'fourWeekly' },
+    '01-31 100, 02-28 100, 03-28 100',
+  ],
+  [{ from: '2027-02-28', name: 'Flat' }, '01-31 100, 02-28 100, 03-31 100'],
+])('this and later ones: %j gives %s', (changed, expected) => {
+  for (const today of ['2027-01-10', '2027-02-10']) {
+    const rent = rentFrom('2027-01-31');
+    rent.edit(today, changed);
+    expect(brief(rent, '2027-03-31')).toBe(expected);
+  }
+});
+
+test('a later edit does not bring a planned price rise forward', () => {
+  const rent = rentFrom('2027-04-01');
+  rent.edit('2027-03-10', { from: '2027-05-01', amount: '200' });
+  rent.edit('2027-03-11', { lastDue: '2027-05-31' });
+  expect(rent.lines('2028-01-01')).toEqual([
+    '2027-04-01 GBP 100 unpaid',
+    '2027-05-01 GBP 200 unpaid',
+  ]);
+});
+
+test('April’s payment, brought forward into March, is still made, through later edits too', () => {
+  const rent = rentFrom('2027-03-01');
+  rent.mark('paid', '2027-03-01');
+  rent.edit('2027-03-10', { from: '2027-04-01', firstDue: '2027-03-28' });
+  expect(brief(rent, '2027-04-30')).toBe('03-01 100, 03-28 100, 04-28 100');
+  rent.mark('paid', '2027-03-28');
+  rent.edit('2027-04-02', { amount: '2' });
+  rent.edit('2027-04-03', { from: '2027-05-28', firstDue: '2027-06-01' });
+  expect(brief(rent, '2027-07-01')).toBe(
+    '03-01 100, 03-28 100, 04-28 2, 06-01 2, 07-01 2',
+  );
+});
+
+test.each([
+  ['2027-03-15', '03-12 100, 03-15 100, 03-29 100'],
+  ['2027-03-23', '03-12 100, 03-23 100'],
+])(
+  'Friday’s payment moved to %s is still that week’s, and a skipped week stays skipped',
+  (firstDue, expected) => {
+    const rent = rentFrom('2027-03-12', { frequency: 'weekly' });
+    rent.mark('paid', '2027-03-12');
+    rent.mark('skipped', '2027-03-26');
+    rent.edit('2027-03-13', { from: '2027-03-19', firstDue });
+    expect(brief(rent, '2027-03-31')).toBe(expected);
+  },
+);
+
+test('a new price replaces the chosen date’s own amount, and no other’s', () => {
+  const rent = rentFrom('2027-04-01');
+  rent.apply(rent.until('2027-05-01').map(due => withOwnAmount(due, 4200)));
+  rent.edit('2027-03-10', { from: '2027-04-01', name: 'Flat' });
+  expect(brief(rent, '2027-04-01')).toBe('04-01 42');
+  rent.edit('2027-03-10', { from: '2027-04-01', amount: '2' });
+  expect(brief(rent, '2027-06-01')).toBe('04-01 2, 05-01 42, 06-01 2');
+});
+
+test('a new price replaces a one-off’s own amount', () => {
+  const rent = rentFrom('2027-04-01', { frequency: 'once' });
+  rent.apply([withOwnAmount(rent.until('2027-04-01')[0], 4200)]);
+  rent.edit('2027-03-10', { amount: '2' });
+  expect(brief(rent, '2027-06-01')).toBe('04-01 2');
+});
+
+test('lifting a last due date that lay before a planned change leaves no gap', () => {
+  const rent = rentFrom('2027-03-01');
+  rent.edit('2027-03-10', { from: '2027-06-01', firstDue: '2027-06-05' });
+  rent.edit('2027-03-12', { firstDue: '2027-03-05', lastDue: '2027-04-10' });
+  rent.edit('2027-03-13', { lastDue: undefined });
+  expect(brief(rent, '2027-06-30')).toBe(
+    '03-01 100, 04-01 100, 05-05 100, 06-05 100',
+  );
+});
+
+test('no change from a chosen due date alters a payment or charges a period twice', () => {
+  const steps = fc.record({
+    paid: fc.nat(),
+    chosen: fc.nat(),
+    moved: fc.integer({ min: -20, max: 20 }),
+    amount: fc.constantFrom('50', '200'),
+    frequency: fc.constantFrom('weekly', 'fourWeekly', 'monthly'),
+  });
+  fc.assert(
+    fc.property(fc.array(steps, { maxLength: 5 }), run => {
+      const rent = rentFrom('2026-10-31', { paidBefore: '2026-12-01' });
+      const having = status =>
+        rent.until('2027-10-01').filter(due => due.status === status);
+      const pick = place => having('unpaid')[place % having('unpaid').length];
+      for (const { paid, chosen, moved, ...changed } of run) {
+        rent.apply([markedAs(pick(paid), 'paid', 1)]);
+        const history = having('paid').map(line);
+        const from = pick(chosen).date;
+        rent.edit('2027-03-10', {
+          ...changed,
+          from,
+          firstDue: addDays(from, moved),
+        });
+        expect(having('paid').map(line)).toEqual(history);
+        const ids = rent.until('2027-10-01').map(({ id }) => id);
+        expect([...new Set(ids)]).toEqual(ids);
+      }
+    }),
+    { seed: 1 },
+  );
+});
