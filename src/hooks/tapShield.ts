@@ -27,7 +27,7 @@ function publish(tap?: Tap) {
   watchers.forEach(watcher => watcher());
 }
 
-/** For when a tap has put something else under the finger, which a second tap must not reach. */
+/** Keeps a second tap from whatever is now under the finger. */
 export function shieldLatestTap() {
   if (latest && Date.now() - latest.at < CAUSE_MS) {
     publish(latest);

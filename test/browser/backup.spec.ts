@@ -25,7 +25,7 @@ async function exported(page) {
   await field(page, 'Passphrase').fill(PASSPHRASE);
   await field(page, 'Repeat passphrase').fill(PASSPHRASE);
   const download = page.waitForEvent('download');
-  await tap(page, 'Save backup');
+  expect(await doubleTap(button(page, 'Save backup'))).toHaveLength(1);
   return readFile(await (await download).path());
 }
 

@@ -15,6 +15,8 @@ import {
 } from './support';
 import { savedRecords } from './support/storage';
 
+test.use({ permissions: ['clipboard-write'] });
+
 async function tapTwice(page, name) {
   expect(await doubleTap(button(page, name).last()), `${name}`).toHaveLength(1);
 }
@@ -54,10 +56,19 @@ test.describe('a double tap acts once, and reaches nothing underneath', () => {
     await expectSaved(page, 'shifts', 2);
     await tapTwice(page, 'Undo');
     await expectSaved(page, 'shifts', 3);
+
+    await openTab(page, 'Settings');
+    await tap(page, /^Alarms/);
+    await tap(page, 'Early shifts');
+    await tapTwice(page, 'Save plan');
   });
 
   test('with people', async ({ page }) => {
-    await openApp(page);
+    await openApp(page, { changes: [aShift('2027-03-10')] });
+    await openTab(page, 'Calendar');
+    await tapTwice(page, 'Share my rota');
+    await tapTwice(page, /^Share$/);
+    await tapTwice(page, /^(Back|Close)$/);
     await tapTwice(page, /^Add$/);
     await tapTwice(page, 'Add person');
     await tap(page, 'Paste rota code');
@@ -90,6 +101,10 @@ test.describe('a double tap acts once, and reaches nothing underneath', () => {
     await expect(heading(page, '£30.00 due before payday')).toBeVisible();
 
     await openTab(page, 'Money');
+    await tap(page, /^Energy/);
+    await tapTwice(page, 'Edit bill');
+    await tapTwice(page, 'Delete bill');
+    await tapTwice(page, /^Delete/);
     await tap(page, /^Joint/);
     await tapTwice(page, 'Delete');
     await tapTwice(page, 'Delete account');

@@ -41,7 +41,7 @@ test('with the storage full, the user is told, and Retry saves the edit', async 
   await realTransaction.evaluate(transaction => {
     IDBDatabase.prototype.transaction = transaction;
     const buttons = [...document.querySelectorAll('button')];
-    buttons.find(button => button.textContent === 'Retry').click();
+    buttons.find(each => each.textContent === 'Retry').click();
   });
   await expect(page.getByText('Rent marked paid')).toBeVisible();
   await expect(page.getByRole('alert')).toBeHidden();

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
 import { ActivityIndicator } from 'react-native';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
+import { shieldLatestTap } from '../../hooks/tapShield';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -24,7 +24,8 @@ interface Props {
   compact?: boolean;
   /** An accessible name, where the label alone is unclear. */
   name?: string;
-  style?: StyleProp<ViewStyle>;
+  /** Each of several quick taps counts, as on Undo. */
+  repeats?: boolean;
 }
 
 function Button({
@@ -36,7 +37,7 @@ function Button({
   disabled,
   compact,
   name,
-  style,
+  repeats,
 }: Props) {
   const styles = useStyles();
   const ink = useTheme()[INKS[variant]];
@@ -45,8 +46,13 @@ function Button({
       aria-label={name}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
-      style={[styles.frame, styles[variant], compact && styles.compact, style]}
+      onPress={() => {
+        if (!repeats) {
+          shieldLatestTap();
+        }
+        onPress();
+      }}
+      style={[styles.frame, styles[variant], compact && styles.compact]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={ink} />

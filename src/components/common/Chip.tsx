@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { Platform } from 'react-native';
 import type { Tone } from '../../constants/colors';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
@@ -17,7 +17,6 @@ interface Props {
   onPressIn?(): void;
   selected?: boolean;
   icon?: LucideIcon;
-  leading?: ReactNode;
   role?: 'button' | 'radio' | 'checkbox' | 'switch';
   selectedTone?: Tone;
   /** An accessible name, where the label alone is unclear. */
@@ -30,7 +29,6 @@ function Chip({
   onPressIn,
   selected,
   icon: Icon,
-  leading,
   role = 'button',
   selectedTone,
   name,
@@ -58,7 +56,7 @@ function Chip({
         selected && { backgroundColor: chosen.fill, borderColor: chosen.fill },
       ]}
     >
-      {Icon ? <Icon size={SIZE.iconSmall} color={ink} /> : leading}
+      {Icon && <Icon size={SIZE.iconSmall} color={ink} />}
       <Text variant="detailStrong" color={ink} style={styles.words}>
         {label}
       </Text>

@@ -1,7 +1,6 @@
 import { memo, useState, type ReactNode } from 'react';
 import { SaveAttemptContext } from '../../hooks/useKeepInView';
 import type { LeaveGuard } from '../../hooks/useLeaveGuard';
-import Banner from './Banner';
 import Button from './Button';
 import Header from './Header';
 import LeaveDialog from './LeaveDialog';
@@ -13,8 +12,6 @@ interface Props {
   guard: LeaveGuard;
   saveLabel: string;
   onSave(): void;
-  /** A refusal that belongs to no one field. */
-  error?: string;
   actions?: ReactNode;
   children: ReactNode;
 }
@@ -25,7 +22,6 @@ function FormScreen({
   guard,
   saveLabel,
   onSave,
-  error,
   actions,
   children,
 }: Props) {
@@ -47,12 +43,7 @@ function FormScreen({
             actions={actions}
           />
         }
-        footer={
-          <>
-            {!!error && <Banner kind="error" message={error} />}
-            <Button label={saveLabel} onPress={save} />
-          </>
-        }
+        footer={<Button label={saveLabel} onPress={save} />}
       >
         {children}
       </Screen>

@@ -6,20 +6,15 @@ import FieldFace from './FieldFace';
 import Sheet from './Sheet';
 import Touchable from './Touchable';
 
-interface Props<Value> extends OneOf<Value> {
-  placeholder?: string;
-}
-
 function SelectField<const Value>({
   options,
   value,
   onChange,
-  placeholder = 'Choose',
   ...words
-}: Props<Value>) {
+}: OneOf<Value>) {
   const [choosing, setChoosing] = useState(false);
   const chosen = options.find(option => option.value === value);
-  const wording = chosen?.label ?? placeholder;
+  const wording = chosen?.label ?? 'Choose';
   return (
     <Field {...words}>
       <Touchable

@@ -1,47 +1,45 @@
+import fc from 'fast-check';
 import * as v from 'valibot';
-import { seededChance } from '../../../dev/sample/chance';
-import storeV1 from '../../../test/fixtures/store-v1.json';
-import { early, leave, night } from '../../../test/support/records';
-import { codeText, lateOn } from '../../../test/support/rotaCodes';
-import { presetForm } from '../../../test/support/rotas';
-import { fridayPay, insurance } from '../../../test/support/savings';
-import {
-  launchStore,
-  memoryStorage,
-  settled,
-} from '../../../test/support/services';
-import { answersFor, billFormSchema } from '../../domain/bills/billForm';
-import { addDays, eachDay } from '../../domain/days';
-import { damageMessage } from '../../domain/records/damage';
-import { isPageKey } from '../../domain/records/storedPages';
+import { seededChance } from '../dev/sample/chance';
+import storeV1 from './fixtures/store-v1.json';
+import { early, leave, night } from './support/records';
+import { codeText, lateOn } from './support/rotaCodes';
+import { presetForm } from './support/rotas';
+import { fridayPay, insurance } from './support/savings';
+import { launchStore, memoryStorage, settled } from './support/services';
+import { answersFor, billFormSchema } from '../src/domain/bills/billForm';
+import { addDays, eachDay } from '../src/domain/days';
+import { damageMessage } from '../src/domain/records/damage';
+import { isPageKey, readPage } from '../src/domain/records/storedPages';
 import {
   NO_RECORDS,
   entriesOf,
   isLive,
   withEntries,
-} from '../../domain/records/tables';
-import { readRotaCode } from '../../domain/rotaCode/read';
-import { shiftsOn } from '../../domain/shifts/rota';
-import { KIND_NAMES, KINDS } from '../../types/records';
-import { undoLastChange } from '../commit';
+} from '../src/domain/records/tables';
+import { readRotaCode } from '../src/domain/rotaCode/read';
+import { shiftsOn } from '../src/domain/shifts/rota';
+import { KIND_NAMES, KINDS } from '../src/types/records';
+import { undoLastChange } from '../src/store/commit';
 import {
   selectAccounts,
   selectLedgers,
   selectMonthDues,
-} from '../selectors/money';
-import { selectPeople, selectRota } from '../selectors/rotas';
-import { selectPlan } from '../selectors/savings';
-import { saveRequested } from '../slices/saving';
-import { restoreBackup } from '../thunks/backup';
-import * as money from '../thunks/money';
-import { savePaySchedule } from '../thunks/pay';
-import { addPerson, removePerson } from '../thunks/people';
-import { addContribution } from '../thunks/savings';
-import { importRota } from '../thunks/sharing';
-import * as shifts from '../thunks/shifts';
-import { readDevice } from './readDevice';
+} from '../src/store/selectors/money';
+import { selectPeople, selectRota } from '../src/store/selectors/rotas';
+import { selectPlan } from '../src/store/selectors/savings';
+import { saveRequested } from '../src/store/slices/saving';
+import { restoreBackup } from '../src/store/thunks/backup';
+import * as money from '../src/store/thunks/money';
+import { savePaySchedule } from '../src/store/thunks/pay';
+import { addPerson, removePerson } from '../src/store/thunks/people';
+import { addContribution } from '../src/store/thunks/savings';
+import { importRota } from '../src/store/thunks/sharing';
+import * as shifts from '../src/store/thunks/shifts';
+import { readDevice } from '../src/store/saving/readDevice';
 
 const MARCH = eachDay({ from: '2027-03-01', to: '2027-03-31' });
+const PAGES = Object.keys(storeV1).filter(isPageKey);
 const BACKED_UP = KIND_NAMES.filter(kind => KINDS[kind].backedUp);
 
 /** The same text for the same records, whatever the order of records and fields. */
@@ -183,7 +181,34 @@ test.each([
   expect(store.getState().toast).toMatchObject({ message, unsaved: false });
 });
 
-test.each(Object.keys(storeV1).filter(isPageKey))(
+test('a stored or backed-up record with any value in any field is read or refused', () => {
+  const odd = fc.constantFrom(
+    '',
+    '__proto__',
+    '2027-02-30',
+    '24:00',
+    -1,
+    1e300,
+    undefined,
+  );
+  const values = fc.sample(fc.oneof(odd, fc.jsonValue()), {
+    seed: 5,
+    numRuns: 40,
+  });
+  for (const key of PAGES) {
+    const record = Object.assign({}, ...JSON.parse(storeV1[key]));
+    for (const field of Object.keys(record)) {
+      const text = JSON.stringify(
+        values.map(value => ({ ...record, [field]: value })),
+      );
+      const { entries, whole } = readPage(key, text);
+      expect(whole).toBe(false);
+      expect(() => withEntries(NO_RECORDS, entries)).not.toThrow();
+    }
+  }
+});
+
+test.each(PAGES)(
   'with %s cut off, the rest opens, the user is told and the text is kept',
   async key => {
     const { [key]: whole, ...others } = storeV1;
