@@ -11,6 +11,7 @@ interface Props {
   /** What it does, such as "Next month". */
   label: string;
   onPress(): void;
+  onPressIn?(): void;
   variant?: keyof typeof INKS;
   color?: string;
   disabled?: boolean;
@@ -20,6 +21,7 @@ function IconButton({
   icon: Icon,
   label,
   onPress,
+  onPressIn,
   variant = 'plain',
   color,
   disabled,
@@ -31,6 +33,7 @@ function IconButton({
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
+      onPressIn={onPressIn}
       style={[styles.square, variant !== 'plain' && styles[variant]]}
     >
       <Icon size={SIZE.icon} color={color ?? palette[INKS[variant]]} />
