@@ -36,9 +36,9 @@ export default function App({ services }: Props) {
                     <RootRouter />
                     <SyncQuestions />
                   </SheetOverlayContext>
-                  <Messages />
                 </OpenGate>
               </CrashGuard>
+              <Messages />
             </Themed>
           </Provider>
         </ServicesContext>
