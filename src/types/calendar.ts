@@ -11,10 +11,11 @@ export type Showing = Omit<CalendarChoice, keyof Stamped>;
 
 export type CalendarView = Showing['view'];
 
-/** One month of one rota. */
+/** One month of one rota, or of Overlap. */
 export interface MonthPage {
   personId: RotaId;
   month: Month;
+  comparedIds?: string[];
 }
 
 /** One day of one rota. */

@@ -16,12 +16,13 @@ const QUARTERS = [1, 4, 7, 10].map(first => [first, first + 1, first + 2]);
 
 interface Props {
   month: Month;
+  onPressIn(month: Month): void;
   onPick(month: Month): void;
   onToday(): void;
   onClose(): void;
 }
 
-function MonthPicker({ month, onPick, onToday, onClose }: Props) {
+function MonthPicker({ month, onPressIn, onPick, onToday, onClose }: Props) {
   const [year, setYear] = useState(yearOf(month));
   const closing = (act: () => void) => () => {
     onClose();
@@ -66,6 +67,7 @@ function MonthPicker({ month, onPick, onToday, onClose }: Props) {
                 label={shortMonthName(each)}
                 name={monthTitle(each)}
                 selected={each === month}
+                onPressIn={() => onPressIn(each)}
                 onPress={closing(() => onPick(each))}
               />
             );

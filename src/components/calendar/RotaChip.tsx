@@ -13,16 +13,18 @@ interface Props {
   /** `null` is the user. */
   person: Person | null;
   shown: boolean;
+  onPressIn(personId: RotaId): void;
   onPress(personId: RotaId): void;
   onPlaced(personId: RotaId, place: LayoutRectangle): void;
 }
 
-function RotaChip({ person, shown, onPress, onPlaced }: Props) {
+function RotaChip({ person, shown, onPressIn, onPress, onPlaced }: Props) {
   const styles = useStyles();
   const personId = person?.id ?? null;
   return (
     <Touchable
       {...{ [BUTTON_IS_ON]: shown }}
+      onPressIn={() => onPressIn(personId)}
       onPress={() => onPress(personId)}
       onLayout={event => onPlaced(personId, event.nativeEvent.layout)}
       style={[styles.pill, shown && styles.litPill]}

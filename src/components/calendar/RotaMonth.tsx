@@ -3,6 +3,9 @@ import { rememberBy } from '../../domain/remember';
 import { useCellFormat } from '../../hooks/useCellFormat';
 import type { DayMark, DayMarks, RotaDay } from '../../types/calendar';
 import type { Day, Month, Weekday } from '../../types/days';
+import type { Comparison } from '../../types/overlap';
+import { overlapRowHeight } from '../overlap/CellLane';
+import { useOverlapCells } from '../overlap/useOverlapCells';
 import Marks from './Marks';
 import type { DayCell } from './MonthCell';
 import MonthGrid from './MonthGrid';
@@ -14,6 +17,8 @@ interface Props {
   today: Day;
   days: readonly RotaDay[];
   marks: DayMarks;
+  /** Shown in place of the days and marks. The grid is the same, so its cells are reused. */
+  comparison?: Comparison;
   selectedDay?: Day;
   onPressDay(day: Day): void;
 }
@@ -28,14 +33,17 @@ function marked(cell: DayCell, mark: DayMark | undefined): DayCell {
   return { ...cell, words, marks: drawn(mark) };
 }
 
-function RotaMonth({ days, marks, ...grid }: Props) {
+function RotaMonth({ days, marks, comparison, ...grid }: Props) {
   const format = useCellFormat();
+  const overlapCells = useOverlapCells(format);
+  const together = comparison && overlapCells(comparison, grid.month);
   return (
     <MonthGrid
       {...grid}
       grow
-      rowHeight={format.rowHeight}
+      rowHeight={together ? overlapRowHeight(format) : format.rowHeight}
       cellFor={(day, index) =>
+        together?.[index] ??
         marked(rotaCell(days[index]!, format), marks.get(day))
       }
     />

@@ -18,11 +18,18 @@ interface Props {
   people: readonly Person[];
   /** The last of them is kept in view. */
   shownIds: readonly RotaId[];
+  onPressIn(personId: RotaId): void;
   onPress(personId: RotaId): void;
   onAddPerson(): void;
 }
 
-function RotaSwitch({ people, shownIds, onPress, onAddPerson }: Props) {
+function RotaSwitch({
+  people,
+  shownIds,
+  onPressIn,
+  onPress,
+  onAddPerson,
+}: Props) {
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const strip = useRef({
     places: new Map<RotaId, LayoutRectangle>(),
@@ -80,6 +87,7 @@ function RotaSwitch({ people, shownIds, onPress, onAddPerson }: Props) {
             key={person?.id ?? ''}
             person={person}
             shown={shownIds.includes(person?.id ?? null)}
+            onPressIn={onPressIn}
             onPress={onPress}
             onPlaced={notePlace}
           />

@@ -15,16 +15,21 @@ const ENTRY_OFFSET = 40;
 interface Props {
   /** 1 for the next period, -1 for the one before. */
   onTurn(count: number): void;
+  /** Told which way a swipe has set off. */
+  onBegin?(count: number): void;
   children: ReactNode;
 }
 
-function SwipeArea({ onTurn, children }: Props) {
+function SwipeArea({ onTurn, onBegin, children }: Props) {
   const [shift] = useState(() => new Animated.Value(0));
   const [swiping, setSwiping] = useState(false);
   const swipe = usePanGesture({
     activeOffsetX: [-SLOP, SLOP],
     failOffsetY: [-SLOP, SLOP],
-    onActivate: () => setSwiping(true),
+    onActivate: ({ velocityX }) => {
+      setSwiping(true);
+      onBegin?.(velocityX > 0 ? -1 : 1);
+    },
     onUpdate: ({ translationX }) => shift.setValue(translationX * GIVE),
     onDeactivate: ({ translationX, velocityX, canceled }) => {
       const reach = translationX + velocityX * COAST_SECONDS;

@@ -1,9 +1,7 @@
 import { memo, useCallback } from 'react';
 import OverlapDay from '../../components/overlap/OverlapDay';
 import OverlapKey from '../../components/overlap/OverlapKey';
-import OverlapMonth from '../../components/overlap/OverlapMonth';
 import OverlapWeek from '../../components/overlap/OverlapWeek';
-import { monthOf } from '../../domain/days';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useLayout } from '../../hooks/useLayout';
 import {
@@ -36,17 +34,7 @@ function CalendarBody() {
   return (
     <>
       <MonthPages selectedDay={selected} onPressDay={onPressDay} />
-      {view === 'month' && comparison && (
-        <>
-          <OverlapMonth
-            comparison={comparison}
-            month={monthOf(period.from)}
-            selected={selected}
-            onPressDay={onPressDay}
-          />
-          <OverlapKey />
-        </>
-      )}
+      {view === 'month' && comparison && <OverlapKey />}
       {view === 'week' && comparison && (
         <OverlapWeek
           comparison={comparison}

@@ -15,11 +15,16 @@ import {
   selectView,
 } from '../../store/selectors/calendar';
 import { selectPeople } from '../../store/selectors/rotas';
-import { leaveCalendar, tapRota } from '../../store/thunks/calendar';
+import {
+  expectRota,
+  leaveCalendar,
+  tapRota,
+} from '../../store/thunks/calendar';
 import type { RotaId } from '../../types/records/rota';
 import CalendarTitle from './CalendarTitle';
 
 interface Props {
+  onBeginTurn(count: number): void;
   onTurn(count: number): void;
 }
 
@@ -33,6 +38,10 @@ function Rotas() {
     <RotaSwitch
       people={people}
       shownIds={overlap ? [null, ...comparedIds] : [personId]}
+      onPressIn={useCallback(
+        (id: RotaId) => dispatch(expectRota(id)),
+        [dispatch],
+      )}
       onPress={useCallback((id: RotaId) => dispatch(tapRota(id)), [dispatch])}
       onAddPerson={useCallback(
         () => navigation.navigate('AddPerson'),
@@ -42,7 +51,7 @@ function Rotas() {
   );
 }
 
-function CalendarHeader({ onTurn }: Props) {
+function CalendarHeader({ onBeginTurn, onTurn }: Props) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const view = useAppSelector(selectView);
@@ -63,12 +72,14 @@ function CalendarHeader({ onTurn }: Props) {
             variant="header"
             icon={ChevronLeft}
             label={`Previous ${view}`}
+            onPressIn={() => onBeginTurn(-1)}
             onPress={() => onTurn(-1)}
           />
           <IconButton
             variant="header"
             icon={ChevronRight}
             label={`Next ${view}`}
+            onPressIn={() => onBeginTurn(1)}
             onPress={() => onTurn(1)}
           />
           <IconButton

@@ -6,7 +6,7 @@ import AdSpace from '../../components/premium/AdSpace';
 import { SPACE } from '../../constants/layout';
 import { useAppDispatch } from '../../hooks/store';
 import { useLayout } from '../../hooks/useLayout';
-import { turnPeriod } from '../../store/thunks/calendar';
+import { expectTurn, turnPeriod } from '../../store/thunks/calendar';
 import CalendarBody from './CalendarBody';
 import CalendarCaption from './CalendarCaption';
 import CalendarFooter from './CalendarFooter';
@@ -23,15 +23,22 @@ function CalendarScreen() {
     (count: number) => dispatch(turnPeriod(count)),
     [dispatch],
   );
+  const beginTurn = useCallback(
+    (count: number) => dispatch(expectTurn(count)),
+    [dispatch],
+  );
   return (
-    <Screen scroll={false} header={<CalendarHeader onTurn={turn} />}>
+    <Screen
+      scroll={false}
+      header={<CalendarHeader onBeginTurn={beginTurn} onTurn={turn} />}
+    >
       <View style={[styles.panes, isWide && styles.sideBySide]}>
         <ScrollView
           contentContainerStyle={[styles.page, isTablet && styles.roomy]}
         >
           <CalendarTools />
           <CalendarCaption />
-          <SwipeArea onTurn={turn}>
+          <SwipeArea onBegin={beginTurn} onTurn={turn}>
             <CalendarBody />
           </SwipeArea>
           {!isWide && <CalendarFooter />}

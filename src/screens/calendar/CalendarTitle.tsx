@@ -6,17 +6,17 @@ import Text from '../../components/common/Text';
 import Touchable from '../../components/common/Touchable';
 import { SIZE, SPACE } from '../../constants/layout';
 import { periodTitle } from '../../domain/calendar/periods';
-import { dayIn, monthOf } from '../../domain/days';
+import { dayIn } from '../../domain/days';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
 import {
-  selectFocusedDay,
+  selectFocusedMonth,
   selectPeriod,
   selectView,
 } from '../../store/selectors/calendar';
 import { dayFocused } from '../../store/slices/calendar';
-import { showPeriod } from '../../store/thunks/calendar';
+import { expectPage, showPeriod } from '../../store/thunks/calendar';
 
 /** The length of a title such as "22 – 28 Mar". A week in two months needs smaller type. */
 const ONE_MONTH_WEEK = 11;
@@ -30,7 +30,7 @@ function CalendarTitle() {
   const { isNarrow, isTablet } = useLayout();
   const period = useAppSelector(selectPeriod);
   const view = useAppSelector(selectView);
-  const month = useAppSelector(state => monthOf(selectFocusedDay(state)));
+  const month = useAppSelector(selectFocusedMonth);
   const [picking, setPicking] = useState(false);
   const title = periodTitle(period, view, isNarrow);
   const narrowVariant = title.length > ONE_MONTH_WEEK ? 'row' : 'heading';
@@ -55,6 +55,7 @@ function CalendarTitle() {
       {picking && (
         <MonthPicker
           month={month}
+          onPressIn={touched => dispatch(expectPage({}, touched))}
           onPick={picked => dispatch(showPeriod(dayIn(picked, 1)))}
           onToday={() => dispatch(dayFocused(null))}
           onClose={() => setPicking(false)}

@@ -11,7 +11,11 @@ import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useLayout } from '../../hooks/useLayout';
 import { selectIsOverlap, selectView } from '../../store/selectors/calendar';
 import { selectPeople } from '../../store/selectors/rotas';
-import { leaveCalendar, showInCalendar } from '../../store/thunks/calendar';
+import {
+  expectPage,
+  leaveCalendar,
+  showInCalendar,
+} from '../../store/thunks/calendar';
 
 const VIEWS = [
   { value: 'month', label: 'Month' },
@@ -42,6 +46,9 @@ function CalendarTools() {
         icon={isNarrow ? undefined : Blend}
         selected={overlap}
         selectedTone={TONES.freeStrong}
+        onPressIn={() =>
+          dispatch(expectPage({ overlap: !overlap && !isAlone }))
+        }
         onPress={() =>
           isAlone
             ? navigation.navigate('AddPerson')

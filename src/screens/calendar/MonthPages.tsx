@@ -1,10 +1,12 @@
-import { memo, startTransition, useEffect, useState } from 'react';
+import { memo, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import RotaMonth from '../../components/calendar/RotaMonth';
 import { seated } from '../../domain/calendar/pages';
 import { useAppSelector } from '../../hooks/store';
 import {
+  selectExpectedPage,
   selectMonthPages,
+  selectPageComparison,
   selectPageDays,
   selectPageMarks,
 } from '../../store/selectors/calendar';
@@ -14,9 +16,6 @@ import {
 } from '../../store/selectors/surroundings';
 import type { MonthPage } from '../../types/calendar';
 import type { Day } from '../../types/days';
-
-/** Lets the tap's own frame go out first. */
-const DRAW_AHEAD_DELAY_MS = 50;
 
 interface Props {
   selectedDay?: Day;
@@ -35,6 +34,7 @@ const PageGrid = memo(function Grid({
       today={useAppSelector(selectToday)}
       days={useAppSelector(state => selectPageDays(state, page))}
       marks={useAppSelector(state => selectPageMarks(state, page))}
+      comparison={useAppSelector(state => selectPageComparison(state, page))}
     />
   );
 });
@@ -51,27 +51,39 @@ const PageSeat = memo(function Seat({
 });
 
 /**
- * One rota's month, where the calendar shows one. The likeliest next pages are
- * drawn out of sight between taps, so that most taps only swap two of them.
+ * The month on screen, where the calendar shows one. The page that a finger is
+ * on is drawn out of sight, so that letting go only swaps two pages. It takes
+ * over the cells of a page that is unlikely to be wanted again.
  */
 function MonthPages({ selectedDay, onPressDay }: Props) {
-  const wanted = useAppSelector(selectMonthPages);
+  const likely = useAppSelector(selectMonthPages);
+  const expected = useAppSelector(selectExpectedPage);
   const [seats, setSeats] = useState<MonthPage[]>([]);
+  const [shown] = likely;
 
+  const draw = useCallback(
+    (page: MonthPage) =>
+      setSeats(old => seated(old, [page], likely.concat(expected ?? []))),
+    [likely, expected],
+  );
+
+  if (shown && !seats.includes(shown)) {
+    draw(shown);
+  }
+
+  const undrawn = expected && !seats.includes(expected) ? expected : undefined;
   useEffect(() => {
-    const timer = setTimeout(
-      () => startTransition(() => setSeats(old => seated(old, wanted, wanted))),
-      DRAW_AHEAD_DELAY_MS,
-    );
+    // The timer lets the control show that it is pressed first.
+    const timer = undrawn && setTimeout(() => draw(undrawn), 0);
     return () => clearTimeout(timer);
-  }, [wanted]);
+  }, [undrawn, draw]);
 
-  return seated(seats, wanted.slice(0, 1), wanted).map((page, seat) => (
+  return seats.map((page, seat) => (
     <PageSeat
       key={seat}
       page={page}
-      shown={page === wanted[0]}
-      selectedDay={page === wanted[0] ? selectedDay : undefined}
+      shown={page === shown}
+      selectedDay={page === shown ? selectedDay : undefined}
       onPressDay={onPressDay}
     />
   ));

@@ -10,7 +10,7 @@ import { isWithin, monthOf, monthRange, yearOf } from '../../domain/days';
 import { filledInUntil } from '../../domain/people/known';
 import { liveById } from '../../domain/records/tables';
 import { listed } from '../../domain/words';
-import type { DayMarks, MonthPage } from '../../types/calendar';
+import type { DayMarks, MonthPage, Showing } from '../../types/calendar';
 import type { Day, Month } from '../../types/days';
 import type { RotaId } from '../../types/records/rota';
 import type { RootState } from '../state';
@@ -97,25 +97,50 @@ export function selectCaption(state: RootState): string {
   return needsYear ? `${year} · ${words}` : words;
 }
 
-const pageOf = weakMapMemoize((personId: RotaId, month: Month): MonthPage => ({
-  personId,
-  month,
-}));
+const rotaPage = weakMapMemoize(
+  (month: Month, personId: RotaId): MonthPage => ({ personId, month }),
+);
 
-/** The page on screen, then those to draw ahead. None in Overlap, or by week or day. */
+const overlapPage = weakMapMemoize(
+  (month: Month, ...comparedIds: string[]): MonthPage => ({
+    personId: null,
+    month,
+    comparedIds,
+  }),
+);
+
+/** The same object for the same page. */
+export function pageOf(
+  { overlap, comparedIds, personId }: Showing,
+  month: Month,
+) {
+  return overlap
+    ? overlapPage(month, ...comparedIds)
+    : rotaPage(month, personId);
+}
+
+export const selectFocusedMonth = (state: RootState) =>
+  monthOf(selectFocusedDay(state));
+
+/** The page on screen, then the likeliest next ones. None by week or day. */
 export const selectMonthPages = createSelector(
-  (state: RootState) =>
-    selectView(state) === 'month' && !selectIsOverlap(state)
-      ? monthOf(selectFocusedDay(state))
-      : undefined,
-  selectShownRotaId,
+  selectFocusedMonth,
+  selectCalendarChoice,
   selectPeople,
-  (month, personId, people) => {
+  (month, choice, people) => {
     const ids = people.map(person => person.id);
-    const pages = month ? pagesAround({ personId, month }, ids) : [];
-    return pages.map(page => pageOf(page.personId, page.month));
+    const { view, personId } = choice;
+    const pages = view === 'month' ? pagesAround({ personId, month }, ids) : [];
+    return pages.map(page =>
+      pageOf({ ...choice, personId: page.personId }, page.month),
+    );
   },
 );
+
+export const selectExpectedPage = (state: RootState) => state.calendar.expected;
+
+export const selectPageComparison = (state: RootState, page: MonthPage) =>
+  page.comparedIds && selectComparison(state, page.comparedIds);
 
 const wholeMonth = weakMapMemoize((month: Month) => {
   const { from, to } = monthRange(month);
@@ -134,9 +159,11 @@ const selectMonthMarks = createSelector(
   dayMarks,
 );
 
-/** Money is the user's own, so another person's rota has no marks. */
+/** Money is the user's own, so only their own rota has marks. */
 export const selectPageMarks = (state: RootState, page: MonthPage) =>
-  page.personId === null ? selectMonthMarks(state, page.month) : NO_MARKS;
+  page.personId === null && !page.comparedIds
+    ? selectMonthMarks(state, page.month)
+    : NO_MARKS;
 
 const joined = weakMapMemoize(
   (first: DayMarks, second: DayMarks): DayMarks =>

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { MonthPage } from '../../types/calendar';
 import type { Day } from '../../types/days';
 
 interface CalendarState {
@@ -6,6 +7,8 @@ interface CalendarState {
   day: Day | null;
   /** The day's sheet is up, where the layout has no other place for the day. */
   dayOpen: boolean;
+  /** Where the control that was last touched leads. */
+  expected?: MonthPage;
 }
 
 export const calendarSlice = createSlice({
@@ -20,7 +23,10 @@ export const calendarSlice = createSlice({
       day: payload,
       dayOpen: true,
     }),
+    pageExpected(calendar, { payload }: PayloadAction<MonthPage>) {
+      calendar.expected = payload;
+    },
   },
 });
 
-export const { dayFocused, dayOpened } = calendarSlice.actions;
+export const { dayFocused, dayOpened, pageExpected } = calendarSlice.actions;

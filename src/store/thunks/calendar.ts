@@ -1,22 +1,24 @@
 import { afterChipTap, firstCompared } from '../../domain/calendar/choice';
 import { periodAround, periodsOn } from '../../domain/calendar/periods';
-import { isWithin } from '../../domain/days';
+import { addMonths, isWithin } from '../../domain/days';
 import { put } from '../../domain/records/changes';
 import type { Showing } from '../../types/calendar';
-import type { Day } from '../../types/days';
+import type { Day, Month } from '../../types/days';
 import { ONLY } from '../../types/records/kind';
 import type { RotaId } from '../../types/records/rota';
 import { commit } from '../commit';
 import {
+  pageOf,
   selectCalendarChoice,
   selectFocusedDay,
+  selectFocusedMonth,
   selectShownRotaId,
   selectView,
 } from '../selectors/calendar';
 import { selectPeople } from '../selectors/rotas';
 import { selectToday, selectWeekStart } from '../selectors/surroundings';
-import { dayFocused, dayOpened } from '../slices/calendar';
-import type { Thunk } from '../state';
+import { dayFocused, dayOpened, pageExpected } from '../slices/calendar';
+import type { RootState, Thunk } from '../state';
 
 interface Sight extends Partial<Showing> {
   date?: Day;
@@ -24,21 +26,38 @@ interface Sight extends Partial<Showing> {
   openDay?: boolean;
 }
 
+function showingAfter(state: RootState, wanted: Partial<Showing>): Showing {
+  const before = selectCalendarChoice(state);
+  const {
+    view = before.view,
+    personId = before.personId,
+    overlap = before.overlap && wanted.personId === undefined,
+    comparedIds = before.comparedIds,
+  } = wanted;
+  const after = { view, personId, overlap, comparedIds };
+  if (overlap && !before.overlap && !wanted.comparedIds) {
+    after.comparedIds = firstCompared(after, selectPeople(state));
+  }
+  return after;
+}
+
 function choose(wanted: Partial<Showing>): Thunk {
   return (dispatch, getState) => {
     const before = selectCalendarChoice(getState());
-    const {
-      view = before.view,
-      personId = before.personId,
-      overlap = before.overlap && wanted.personId === undefined,
-      comparedIds = before.comparedIds,
-    } = wanted;
-    const after = { view, personId, overlap, comparedIds };
-    if (overlap && !before.overlap && !wanted.comparedIds) {
-      after.comparedIds = firstCompared(after, selectPeople(getState()));
-    }
+    const after = showingAfter(getState(), wanted);
     if (JSON.stringify(after) !== JSON.stringify(before)) {
       dispatch(commit([put('calendarChoice', { id: ONLY, ...after })]));
+    }
+  };
+}
+
+/** Has the month that a control leads to drawn while the finger is still on it. */
+export function expectPage(wanted: Partial<Showing>, month?: Month): Thunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const after = showingAfter(state, wanted);
+    if (after.view === 'month') {
+      dispatch(pageExpected(pageOf(after, month ?? selectFocusedMonth(state))));
     }
   };
 }
@@ -61,6 +80,14 @@ export function tapRota(personId: RotaId): Thunk {
   };
 }
 
+export function expectRota(personId: RotaId): Thunk {
+  return (dispatch, getState) => {
+    dispatch(
+      expectPage(afterChipTap(selectCalendarChoice(getState()), personId)),
+    );
+  };
+}
+
 /** Shows the month, week or day around a day. One that holds today is focused on today. */
 export function showPeriod(day: Day): Thunk {
   return (dispatch, getState) => {
@@ -75,6 +102,12 @@ export function turnPeriod(count: number): Thunk {
   return (dispatch, getState) => {
     const { view } = selectCalendarChoice(getState());
     dispatch(showPeriod(periodsOn(selectFocusedDay(getState()), view, count)));
+  };
+}
+
+export function expectTurn(count: number): Thunk {
+  return (dispatch, getState) => {
+    dispatch(expectPage({}, addMonths(selectFocusedMonth(getState()), count)));
   };
 }
 

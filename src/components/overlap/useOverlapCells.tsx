@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { Text } from 'react-native';
 import { TONES } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
@@ -9,16 +8,15 @@ import { dayInWords } from '../../domain/overlap/overlapWords';
 import { endsInMorning } from '../../domain/overlap/stints';
 import { daysTogether } from '../../domain/overlap/verdict';
 import { dutyTitle, TYPE_NAMES } from '../../domain/shifts/dutyWords';
-import { useCellFormat } from '../../hooks/useCellFormat';
+import type { CellFormat } from '../../hooks/useCellFormat';
 import { useLayout } from '../../hooks/useLayout';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
-import type { Day, Month } from '../../types/days';
+import type { Month } from '../../types/days';
 import type { Comparison, DayTogether, Lane } from '../../types/overlap';
 import type { Duty } from '../../types/records/rota';
 import { CELL_TEXT_GROWTH, DATE_LINE } from '../calendar/cellStyles';
 import type { DayCell } from '../calendar/MonthCell';
-import MonthGrid from '../calendar/MonthGrid';
-import CellLane, { laneSlots, overlapRowHeight } from './CellLane';
+import CellLane, { laneSlots } from './CellLane';
 import CellVerdict from './CellVerdict';
 
 const LOOKS = {
@@ -31,13 +29,6 @@ const LOOKS = {
 /** Up to this many people each keep their own line in every cell. */
 const FIXED_LANES = 3;
 
-interface Props {
-  comparison: Comparison;
-  month: Month;
-  selected?: Day;
-  onPressDay(day: Day): void;
-}
-
 function atWork(lanes: readonly Lane[]) {
   return lanes.flatMap(({ person, stints }, line) => {
     const stint = stints.find(each => !endsInMorning(each));
@@ -45,16 +36,12 @@ function atWork(lanes: readonly Lane[]) {
   });
 }
 
-function OverlapMonth({ comparison, month, selected, onPressDay }: Props) {
-  const { party, today, weekStart, clock } = comparison;
+/** Gives the month cells of a comparison, from the 1st on. */
+export function useOverlapCells(format: CellFormat) {
   const styles = useStyles();
   const palette = useTheme();
-  const format = useCellFormat();
   const { isNarrow } = useLayout();
-  const days = daysTogether(party, monthRange(month));
-  const isCrowd = party.length > FIXED_LANES;
   const crowdLanes = format.large ? FIXED_LANES : 2;
-  const slots = laneSlots(format)(isCrowd ? crowdLanes : party.length);
 
   function labelOf(duty: Duty): string {
     if (format.large) {
@@ -67,8 +54,8 @@ function OverlapMonth({ comparison, month, selected, onPressDay }: Props) {
   }
 
   function cellOf(together: DayTogether): DayCell {
-    const { verdict } = together;
-    const words = dayInWords(together, clock);
+    const { verdict, lanes } = together;
+    const words = dayInWords(together, format.clock);
     const look = LOOKS[verdict];
     if (verdict === 'free' || verdict === 'off') {
       const color = verdict === 'free' ? TONES.free.ink : palette.success;
@@ -78,7 +65,9 @@ function OverlapMonth({ comparison, month, selected, onPressDay }: Props) {
         content: <CellVerdict verdict={verdict} color={color} />,
       };
     }
-    const workers = atWork(together.lanes);
+    const isCrowd = lanes.length > FIXED_LANES;
+    const slots = laneSlots(format)(isCrowd ? crowdLanes : lanes.length);
+    const workers = atWork(lanes);
     const more = workers.length - slots.length;
     return {
       words,
@@ -103,21 +92,9 @@ function OverlapMonth({ comparison, month, selected, onPressDay }: Props) {
     };
   }
 
-  return (
-    <MonthGrid
-      grow
-      month={month}
-      weekStart={weekStart}
-      today={today}
-      rowHeight={overlapRowHeight(format)}
-      selectedDay={selected}
-      cellFor={(_, index) => cellOf(days[index]!)}
-      onPressDay={onPressDay}
-    />
-  );
+  return ({ party }: Comparison, month: Month) =>
+    daysTogether(party, monthRange(month)).map(cellOf);
 }
-
-export default memo(OverlapMonth);
 
 const useStyles = themedStyles(palette => ({
   more: {
