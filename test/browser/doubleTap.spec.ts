@@ -104,7 +104,6 @@ test.describe('a double tap acts once, and reaches nothing underneath', () => {
     await tap(page, /^Energy/);
     await tapTwice(page, 'Edit bill');
     await tapTwice(page, 'Delete bill');
-    await tapTwice(page, /^Delete/);
     await tap(page, /^Joint/);
     await tapTwice(page, 'Delete');
     await tapTwice(page, 'Delete account');
