@@ -8,6 +8,7 @@ import type { Account } from '../../types/records/money';
 import Button from '../common/Button';
 import Columns from '../common/Columns';
 import ConfirmDialog from '../common/ConfirmDialog';
+import Section from '../common/Section';
 import AccountSheet from './AccountSheet';
 
 interface Props {
@@ -21,22 +22,24 @@ function AccountActions({ account, onDeleted }: Props) {
   const stop = () => setDoing(undefined);
   return (
     <>
-      <Columns>
-        <Button
-          compact
-          variant="outline"
-          icon={Pencil}
-          label="Rename"
-          onPress={() => setDoing('rename')}
-        />
-        <Button
-          compact
-          variant="danger"
-          icon={Trash}
-          label="Delete"
-          onPress={() => setDoing('delete')}
-        />
-      </Columns>
+      <Section title="This account">
+        <Columns>
+          <Button
+            compact
+            variant="outline"
+            icon={Pencil}
+            label="Rename"
+            onPress={() => setDoing('rename')}
+          />
+          <Button
+            compact
+            variant="danger"
+            icon={Trash}
+            label="Delete"
+            onPress={() => setDoing('delete')}
+          />
+        </Columns>
+      </Section>
       {doing === 'rename' && <AccountSheet account={account} onClose={stop} />}
       {doing === 'delete' && (
         <ConfirmDialog

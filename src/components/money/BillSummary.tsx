@@ -1,17 +1,17 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SIZE, SPACE } from '../../constants/layout';
+import { SPACE } from '../../constants/layout';
 import { repeatInWords, UNASSIGNED } from '../../domain/bills/billWords';
 import { termsOn } from '../../domain/bills/dueDates';
 import { moneyInWords } from '../../domain/money/amounts';
 import { useAppSelector } from '../../hooks/store';
-import { useLayout } from '../../hooks/useLayout';
 import { selectAccounts } from '../../store/selectors/money';
 import type { Day } from '../../types/days';
 import type { Draft } from '../../types/records/kind';
 import type { Bill } from '../../types/records/money';
 import Text from '../common/Text';
 import BillLogo from './BillLogo';
+import Figure from './Figure';
 
 interface Props {
   bill: Draft<Bill>;
@@ -20,19 +20,16 @@ interface Props {
 
 /** What a bill costs at present, how often, and how it is paid. */
 function BillSummary({ bill, today }: Props) {
-  const { isNarrow } = useLayout();
   const account = useAppSelector(selectAccounts).find(
     ({ id }) => id === bill.accountId,
   );
   const terms = termsOn(bill, today);
   return (
-    <View style={styles.line}>
-      <BillLogo bill={bill} size={SIZE.control} />
-      <View style={styles.words}>
-        <Text variant={isNarrow ? 'title' : 'figure'} tone="onHeader">
-          {moneyInWords(terms)}
-        </Text>
-        <Text variant="detail" tone="onHeaderQuiet">
+    <View style={styles.block}>
+      <Figure sum={moneyInWords(terms)} meaning={repeatInWords(terms)} />
+      <View style={styles.line}>
+        <BillLogo bill={bill} size={SPACE.xxl} />
+        <Text variant="detail" tone="onHeaderQuiet" style={styles.words}>
           {repeatInWords(terms)} · {account?.name ?? UNASSIGNED}
           {bill.autoPaid && ' · Paid automatically'}
         </Text>
@@ -44,6 +41,7 @@ function BillSummary({ bill, today }: Props) {
 export default memo(BillSummary);
 
 const styles = StyleSheet.create({
+  block: { gap: SPACE.xs, paddingHorizontal: SPACE.xxs },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   words: { flex: 1 },
 });

@@ -14,9 +14,10 @@ interface Props {
 }
 
 function BillSwitches({ form, draft }: Props) {
-  const { frequency } = form.values;
+  const { frequency, helpSave, splitMonthly } = form.values;
+  const isSaving = frequency === 'yearly' ? helpSave : splitMonthly;
   const plan = useAppSelector(state =>
-    draft
+    draft && isSaving
       ? selectSavingsPreview(state, draft)
       : 'Put a little aside each payday',
   );

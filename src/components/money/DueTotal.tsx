@@ -8,12 +8,9 @@ import { selectPayWindow } from '../../store/selectors/money';
 import { selectCurrency } from '../../store/selectors/surroundings';
 import type { Standing } from '../../types/money';
 import Chip from '../common/Chip';
-import Text from '../common/Text';
+import Figure from './Figure';
 import OverduePill from './OverduePill';
 import Spread from './Spread';
-
-/** The most characters that the smallest phone fits on a line at full size. */
-const LONGEST_FIGURE = 15;
 
 interface Props {
   standing: Standing;
@@ -22,7 +19,7 @@ interface Props {
 }
 
 /** The total before payday, with what is overdue beside it. */
-function DueTotal({ standing, periodsAhead, tone }: Props) {
+function DueTotal({ standing, periodsAhead, tone = 'text' }: Props) {
   const navigation = useNavigation();
   const currency = useAppSelector(selectCurrency);
   const window = useAppSelector(state => selectPayWindow(state, periodsAhead));
@@ -30,14 +27,7 @@ function DueTotal({ standing, periodsAhead, tone }: Props) {
   return (
     <Spread>
       {window.payday ? (
-        <Text
-          role="heading"
-          aria-label={`${total} due ${whenDue(window)}`}
-          variant={total.length > LONGEST_FIGURE ? 'title' : 'figure'}
-          tone={tone}
-        >
-          {total}
-        </Text>
+        <Figure sum={total} meaning={`due ${whenDue(window)}`} tone={tone} />
       ) : (
         <Chip
           icon={CalendarClock}

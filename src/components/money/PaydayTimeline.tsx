@@ -5,6 +5,7 @@ import { daysBetween } from '../../domain/days';
 import { shortDay } from '../../domain/dayWords';
 import { currencySymbol } from '../../domain/money/currencies';
 import type { Payday } from '../../domain/paydays/paydays';
+import { useLayout } from '../../hooks/useLayout';
 import { themedStyles } from '../../hooks/useTheme';
 import type { Day } from '../../types/days';
 import type { Due } from '../../types/money';
@@ -24,6 +25,7 @@ interface Props {
 /** The days up to payday, with a dot on each that has a bill to pay. */
 function PaydayTimeline({ today, from, payday, due, currency }: Props) {
   const styles = useStyles();
+  const { isNarrow } = useLayout();
   const length = daysBetween(from, payday.date);
   const days = [...new Set(due.map(({ date }) => date))];
   return (
@@ -48,7 +50,7 @@ function PaydayTimeline({ today, from, payday, due, currency }: Props) {
         </Text>
         <Text variant="detail" tone="onHeaderQuiet" style={styles.far}>
           Payday {shortDay(payday.date)}
-          {payday.reason && ` (${payday.reason})`}
+          {!isNarrow && payday.reason && ` (${payday.reason})`}
         </Text>
       </View>
     </View>

@@ -6,6 +6,7 @@ import { amountFor } from '../../domain/savings/savingsWords';
 import { themedStyles } from '../../hooks/useTheme';
 import type { Plan } from '../../types/savings';
 import Text from '../common/Text';
+import Figure from '../money/Figure';
 import Spread from '../money/Spread';
 
 interface Props {
@@ -20,14 +21,7 @@ function PlanProgress({ plan: { due, reachedMinor, leftMinor } }: Props) {
   const percent = Math.min(100, (100 * reachedMinor) / due.amountMinor);
   return (
     <View style={styles.block}>
-      <Text
-        role="heading"
-        aria-label={`${reached} of ${target} put aside`}
-        variant="figure"
-        tone="onHeader"
-      >
-        {reached}
-      </Text>
+      <Figure sum={reached} meaning={`of ${target} put aside`} />
       <View style={styles.groove}>
         <View style={[styles.reached, { width: `${percent}%` }]} />
       </View>

@@ -1,5 +1,6 @@
 import { memo } from 'react';
-import { distanceInWords, shortDay } from '../../domain/dayWords';
+import { roughDistance } from '../../domain/bills/billWords';
+import { shortDay } from '../../domain/dayWords';
 import { openSteps } from '../../domain/savings/plan';
 import { addedUp } from '../../domain/savings/pots';
 import { amountFor } from '../../domain/savings/savingsWords';
@@ -30,9 +31,7 @@ function StepList({ plan, today }: Props) {
         key={`${step.tick?.period ?? plan.due.period} ${step.usual}`}
         title={day}
         detail={
-          step.tick
-            ? 'Put aside'
-            : `Payday ${distanceInWords(step.date, today)}`
+          step.tick ? 'Put aside' : `Payday ${roughDistance(step.date, today)}`
         }
         trailing={amount}
         control={

@@ -41,7 +41,11 @@ export function dueHeading(hasPayday: boolean): string {
     : `Due in the next ${DAYS_WITHOUT_PAYDAY} days`;
 }
 
-/** "Fri 12 Mar", "Due today", "Was due Mon 8 Mar", "Paid · due Mon 1 Mar". */
+function verbFor(due: Due): string {
+  return paysItself(due) ? 'Goes out' : 'Due';
+}
+
+/** "Fri 12 Mar", "Due today", "Goes out tomorrow", "Was due Mon 8 Mar", "Paid · due Mon 1 Mar". */
 export function dueInWords(due: Due, today: Day): string {
   const day = shortDay(due.date, today);
   switch (stateOf(due, today)) {
@@ -50,13 +54,26 @@ export function dueInWords(due: Due, today: Day): string {
     case 'overdue':
       return `Was due ${day}`;
     case 'due':
-      return daysBetween(today, due.date) < 2
-        ? `Due ${distanceInWords(due.date, today)}`
-        : day;
+      if (daysBetween(today, due.date) < 2) {
+        return `${verbFor(due)} ${distanceInWords(due.date, today)}`;
+      }
+      return paysItself(due) ? `${verbFor(due)} ${day}` : day;
   }
 }
 
 const FAR_OFF_DAYS = 60;
+
+/** "in 5 days", "in 4 months", "2 years ago" */
+export function roughDistance(day: Day, today: Day): string {
+  const days = Math.abs(daysBetween(today, day));
+  if (days <= FAR_OFF_DAYS) {
+    return distanceInWords(day, today);
+  }
+  const months = Math.round(days / 30.4);
+  const span =
+    months < 24 ? `${months} months` : `${Math.round(months / 12)} years`;
+  return day > today ? `in ${span}` : `${span} ago`;
+}
 
 function paidInWords(due: Due, today: Day): string {
   if (wasAutoPaid(due)) {
@@ -75,11 +92,7 @@ export function statusInWords(due: Due, today: Day): string {
   if (days < 0) {
     return `${counted(-days, 'day')} overdue`;
   }
-  const when =
-    days > FAR_OFF_DAYS
-      ? `in ${Math.round(days / 30.4)} months`
-      : distanceInWords(due.date, today);
-  return `${paysItself(due) ? 'Goes out' : 'Due'} ${when}`;
+  return `${verbFor(due)} ${roughDistance(due.date, today)}`;
 }
 
 /** A day with at least one bill: two short lines for its cell, and the whole to read out. */

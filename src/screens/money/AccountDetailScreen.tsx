@@ -9,6 +9,7 @@ import Screen from '../../components/common/Screen';
 import AccountActions from '../../components/money/AccountActions';
 import BillLists from '../../components/money/BillLists';
 import HeaderTotal from '../../components/money/HeaderTotal';
+import NameHeading from '../../components/money/NameHeading';
 import { ACCOUNT_KIND_NAMES, UNASSIGNED } from '../../domain/bills/billWords';
 import { hasBills } from '../../domain/bills/standing';
 import { useAppSelector } from '../../hooks/store';
@@ -31,7 +32,7 @@ function AccountDetailScreen({
     <Screen
       header={
         <Header
-          title={account?.name ?? UNASSIGNED}
+          titleNode={<NameHeading name={account?.name ?? UNASSIGNED} />}
           eyebrow={
             account ? ACCOUNT_KIND_NAMES[account.kind] : 'Bills with no account'
           }

@@ -9,6 +9,7 @@ import Screen from '../../components/common/Screen';
 import BillSummary from '../../components/money/BillSummary';
 import DateRow from '../../components/money/DateRow';
 import DueChoices from '../../components/money/DueChoices';
+import NameHeading from '../../components/money/NameHeading';
 import OwnAmountSheet from '../../components/money/OwnAmountSheet';
 import ShortList from '../../components/money/ShortList';
 import BillSavings from '../../components/savings/BillSavings';
@@ -55,7 +56,7 @@ function BillDetailScreen({ navigation, route }: RootProps<'BillDetail'>) {
   );
   const header = (
     <Header
-      title={bill.name}
+      titleNode={<NameHeading name={bill.name} />}
       onBack={close}
       actions={
         !bill.historyOnly && (

@@ -1,23 +1,23 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import SwipeArea from '../../components/calendar/SwipeArea';
 import Button from '../../components/common/Button';
 import Columns from '../../components/common/Columns';
 import Header from '../../components/common/Header';
-import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/common/Screen';
 import Text from '../../components/common/Text';
+import ArrowStepper from '../../components/money/ArrowStepper';
 import BillsDaySheet from '../../components/money/BillsDaySheet';
 import BillsMonth from '../../components/money/BillsMonth';
 import DueList from '../../components/money/DueList';
+import Figure from '../../components/money/Figure';
 import Spread from '../../components/money/Spread';
 import { SPACE } from '../../constants/layout';
 import { stateOf } from '../../domain/bills/standing';
 import { addMonths, monthOf } from '../../domain/days';
 import { monthTitle } from '../../domain/dayWords';
 import { totalInWords } from '../../domain/money/amounts';
+import { counted } from '../../domain/words';
 import { useAppSelector } from '../../hooks/store';
 import { useLayout } from '../../hooks/useLayout';
 import { selectMonthDues } from '../../store/selectors/money';
@@ -32,7 +32,7 @@ import type { TabbedProps } from '../../types/navigation';
 const SIDE_BY_SIDE = [3, 2];
 
 function BillsCalendarScreen({ navigation }: TabbedProps<'BillsCalendar'>) {
-  const { isNarrow, isWide } = useLayout();
+  const { isWide } = useLayout();
   const today = useAppSelector(selectToday);
   const currency = useAppSelector(selectCurrency);
   const [month, setMonth] = useState(monthOf(today));
@@ -46,45 +46,9 @@ function BillsCalendarScreen({ navigation }: TabbedProps<'BillsCalendar'>) {
     dues.filter(due => stateOf(due, today) === state);
 
   const header = (
-    <Header
-      eyebrow="Bills calendar"
-      titleNode={
-        <Text
-          role="heading"
-          aria-live="polite"
-          variant={isNarrow ? 'row' : 'title'}
-          tone="onHeader"
-        >
-          {monthTitle(month)}
-        </Text>
-      }
-      onBack={() => navigation.popTo('Money')}
-      actions={
-        <>
-          <IconButton
-            variant="header"
-            icon={ChevronLeft}
-            label="Previous month"
-            onPress={() => turn(-1)}
-          />
-          <IconButton
-            variant="header"
-            icon={ChevronRight}
-            label="Next month"
-            onPress={() => turn(1)}
-          />
-        </>
-      }
-    >
+    <Header title="Bills calendar" onBack={() => navigation.popTo('Money')}>
       <Spread>
-        <Text
-          role="heading"
-          aria-label={`${total} in ${monthTitle(month)}`}
-          variant="title"
-          tone="onHeader"
-        >
-          {total}
-        </Text>
+        <Figure sum={total} meaning={`in ${monthTitle(month)}`} />
         <Text tone="onHeaderQuiet">
           {unpaid.length > 0 &&
             `${totalInWords(unpaid, currency)} still to pay`}
@@ -96,6 +60,13 @@ function BillsCalendarScreen({ navigation }: TabbedProps<'BillsCalendar'>) {
   );
   const grid = (
     <View style={styles.stack}>
+      <ArrowStepper
+        noun="month"
+        title={monthTitle(month)}
+        detail={counted(dues.length, 'bill')}
+        onPrevious={() => turn(-1)}
+        onNext={() => turn(1)}
+      />
       <SwipeArea onTurn={turn}>
         <BillsMonth month={month} onPressDay={setOpenDay} />
       </SwipeArea>

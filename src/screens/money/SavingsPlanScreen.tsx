@@ -3,9 +3,9 @@ import { memo } from 'react';
 import EmptyState from '../../components/common/EmptyState';
 import Header from '../../components/common/Header';
 import Screen from '../../components/common/Screen';
-import Text from '../../components/common/Text';
 import ArrowStepper from '../../components/money/ArrowStepper';
 import BillLogo from '../../components/money/BillLogo';
+import NameHeading from '../../components/money/NameHeading';
 import AddContribution from '../../components/savings/AddContribution';
 import PlanBalances from '../../components/savings/PlanBalances';
 import PlanNotices from '../../components/savings/PlanNotices';
@@ -13,7 +13,8 @@ import PlanProgress from '../../components/savings/PlanProgress';
 import RenewalMove from '../../components/savings/RenewalMove';
 import SavingsHistory from '../../components/savings/SavingsHistory';
 import StepList from '../../components/savings/StepList';
-import { distanceInWords, shortDayWithYear } from '../../domain/dayWords';
+import { roughDistance } from '../../domain/bills/billWords';
+import { shortDayWithYear } from '../../domain/dayWords';
 import { useAppSelector } from '../../hooks/store';
 import { selectPlan } from '../../store/selectors/savings';
 import { selectToday } from '../../store/selectors/surroundings';
@@ -46,16 +47,7 @@ function SavingsPlanScreen({ navigation, route }: RootProps<'SavingsPlan'>) {
       header={
         <Header
           eyebrow="Savings plan"
-          titleNode={
-            <Text
-              role="heading"
-              variant="title"
-              tone="onHeader"
-              numberOfLines={2}
-            >
-              {plan.due.bill.name}
-            </Text>
-          }
+          titleNode={<NameHeading name={plan.due.bill.name} />}
           onBack={navigation.goBack}
           actions={<BillLogo bill={plan.due.bill} />}
         >
@@ -67,7 +59,7 @@ function SavingsPlanScreen({ navigation, route }: RootProps<'SavingsPlan'>) {
       <ArrowStepper
         noun="due date"
         title={`Due ${shortDayWithYear(plan.due.date)}`}
-        detail={distanceInWords(plan.due.date, today)}
+        detail={roughDistance(plan.due.date, today)}
         onPrevious={showing(plan.previous)}
         onNext={showing(plan.renewal)}
       />
