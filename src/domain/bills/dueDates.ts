@@ -1,4 +1,4 @@
-import type { Day, DayRange } from '../../types/days';
+import type { Day, DayRange, Month } from '../../types/days';
 import type { BillFrequency, Terms } from '../../types/records/money';
 import {
   addDays,
@@ -31,11 +31,29 @@ interface Turns {
 
 export const ALL_TIME: DayRange = { from: '0001-01-01', to: '9000-12-31' };
 
-const STEPS: Record<BillFrequency, { size: number; inMonths?: boolean }> = {
-  once: { size: 1 },
-  weekly: { size: 7 },
-  fortnightly: { size: 14 },
-  fourWeekly: { size: 28 },
+const EPOCH = '1970-01-01';
+
+// Hundreds of bills ask about the same few days, so each is read or written once.
+const countsByDay: Record<Day, Counts> = {};
+const daysByCount: Record<number, Day> = {};
+const monthsByCount: Record<number, Month> = {};
+
+type Counts = ReturnType<typeof countsOf>;
+
+function countsOf(day: Day) {
+  return {
+    days: daysBetween(EPOCH, day),
+    months: monthsBetween(EPOCH, day),
+    date: dayOfMonth(day),
+    lastDate: monthLength(day),
+  };
+}
+
+const STEPS: Record<BillFrequency, { size: number; inMonths: boolean }> = {
+  once: { size: 1, inMonths: false },
+  weekly: { size: 7, inMonths: false },
+  fortnightly: { size: 14, inMonths: false },
+  fourWeekly: { size: 28, inMonths: false },
   monthly: { size: 1, inMonths: true },
   quarterly: { size: 3, inMonths: true },
   yearly: { size: 12, inMonths: true },
@@ -48,26 +66,31 @@ export function dateAtTurn(
   turn: number,
 ): Day {
   const { size, inMonths } = STEPS[frequency];
+  const { days, months, date } = (countsByDay[start] ??= countsOf(start));
+  const count = (inMonths ? months : days) + turn * size;
   return inMonths
-    ? dayIn(addMonths(monthOf(start), turn * size), dayOfMonth(start))
-    : addDays(start, turn * size);
+    ? dayIn((monthsByCount[count] ??= addMonths(EPOCH, count)), date)
+    : (daysByCount[count] ??= addDays(EPOCH, count));
 }
 
 /** A whole number on a due date, and a fraction between two. */
 export function turnAt(frequency: BillFrequency, start: Day, day: Day): number {
   const { size, inMonths } = STEPS[frequency];
+  const from = (countsByDay[start] ??= countsOf(start));
+  const to = (countsByDay[day] ??= countsOf(day));
   if (!inMonths) {
-    return daysBetween(start, day) / size;
+    return (to.days - from.days) / size;
   }
-  const usual = dayOfMonth(start);
-  const due = usual > 28 ? Math.min(usual, monthLength(day)) : usual;
-  return (monthsBetween(start, day) + (dayOfMonth(day) - due) / 31) / size;
+  const due = Math.min(from.date, to.lastDate);
+  return (to.months - from.months + (to.date - due) / 31) / size;
 }
 
 function turnsIn(terms: Terms, { from, to }: DayRange): Turns {
   const { frequency, firstDue, appliesFrom, lastDue } = terms;
-  const first = turnAt(frequency, firstDue, laterOf(from, appliesFrom ?? from));
-  const last = turnAt(frequency, firstDue, earlierOf(to, lastDue ?? to));
+  const start = appliesFrom ? laterOf(from, appliesFrom) : from;
+  const end = lastDue ? earlierOf(to, lastDue) : to;
+  const first = turnAt(frequency, firstDue, start);
+  const last = turnAt(frequency, firstDue, end);
   return {
     first: Math.max(0, Math.ceil(first)),
     last: Math.min(frequency === 'once' ? 0 : Infinity, Math.floor(last)),
@@ -102,12 +125,11 @@ export function slotsIn(bill: Scheduled, range: DayRange): Slot[] {
 }
 
 export function dueDatesBetween(bill: Scheduled, from: Day, to: Day): Day[] {
-  const dates: Day[] = [];
-  for (const terms of allTermsOf(bill)) {
-    const { first, last } = turnsIn(terms, { from, to });
-    for (let turn = first; turn <= last; turn++) {
-      dates.push(dateAtTurn(terms.frequency, terms.firstDue, turn));
-    }
+  const dates =
+    bill.earlierTerms?.flatMap(terms => dueDatesBetween(terms, from, to)) ?? [];
+  const { first, last } = turnsIn(bill, { from, to });
+  for (let turn = first; turn <= last; turn++) {
+    dates.push(dateAtTurn(bill.frequency, bill.firstDue, turn));
   }
   return dates;
 }
