@@ -20,11 +20,11 @@ import {
 } from './rotas';
 
 const BILLS: SampleBill[] = [
-  { name: 'Rent', amountMinor: 795_00, dueIn: -9 },
+  { name: 'Rent', amountMinor: 795_00, dueIn: -9, autoPaid: true },
   { name: 'Union fees', amountMinor: 16_82, dueIn: -6 },
   { name: 'Water', amountMinor: 38_60, dueIn: -2 },
   { name: 'Electricity', amountMinor: 84_30, dueIn: 1 },
-  { name: 'Council tax', amountMinor: 139_00, dueIn: 4 },
+  { name: 'Council tax', amountMinor: 139_00, dueIn: 4, autoPaid: true },
   { name: 'Phone', amountMinor: 18_50, dueIn: 6, accountId: 'card' },
   { name: 'Broadband', amountMinor: 29_99, dueIn: 9 },
   { name: 'Gym', amountMinor: 26_00, dueIn: 11, accountId: 'card' },
@@ -33,6 +33,7 @@ const BILLS: SampleBill[] = [
     amountMinor: 548_20,
     dueIn: 75,
     frequency: 'yearly',
+    savedMinor: 230_00,
     accountId: 'card',
   },
 ];

@@ -10,7 +10,10 @@ import {
   weekRange,
 } from '../../src/domain/days';
 import { put } from '../../src/domain/records/changes';
+import { contributed } from '../../src/domain/savings/entries';
+import { planToShow } from '../../src/domain/savings/plan';
 import type { Day } from '../../src/types/days';
+import type { Ledger } from '../../src/types/money';
 import type { Change } from '../../src/types/records';
 import { ONLY } from '../../src/types/records/kind';
 import type { BillFrequency } from '../../src/types/records/money';
@@ -22,6 +25,9 @@ export interface SampleBill {
   dueIn: number;
   frequency?: BillFrequency;
   accountId?: 'current' | 'card';
+  autoPaid?: boolean;
+  /** Put aside so far for a yearly bill's next due date. */
+  savedMinor?: number;
 }
 
 export const ACCOUNTS = [
@@ -50,9 +56,25 @@ export function fourWeeklyPay(today: Day): Change {
   });
 }
 
-/** A bill that began some years ago, paid up to three days before today. */
+function putAside(ledger: Ledger, amountMinor: number, today: Day): Change[] {
+  const plan = planToShow({ ledger }, undefined, today)!;
+  const date = addDays(today, -10);
+  const now = instantOf(date, '09:00');
+  return contributed(plan, { amountMinor, date }, { today, now });
+}
+
+/**
+ * A bill that began some years ago, paid up to three days before today.
+ * An automatic one leaves its last month for the app to pay.
+ */
 export function billWithHistory(
-  { dueIn, frequency = 'monthly', accountId = 'current', ...rest }: SampleBill,
+  {
+    dueIn,
+    frequency = 'monthly',
+    accountId = 'current',
+    savedMinor,
+    ...rest
+  }: SampleBill,
   years: number,
   today: Day,
 ): Change[] {
@@ -65,12 +87,18 @@ export function billWithHistory(
     firstDue: dayIn(addMonths(monthOf(due), -12 * years), dayOfMonth(due)),
     accountId,
     logoKey: suggestedLogo(rest.name),
+    helpSave: !!savedMinor,
   };
-  const paid = { from: bill.firstDue, to: addDays(today, -3) };
+  const paid = {
+    from: bill.firstDue,
+    to: addDays(today, bill.autoPaid ? -31 : -3),
+  };
+  const ledger = ledgerOf(bill);
   return [
     put('bills', bill),
-    ...duesIn(ledgerOf(bill), paid).map(each =>
+    ...duesIn(ledger, paid).map(each =>
       markedAs(each, 'paid', instantOf(each.date, '09:00')),
     ),
+    ...(savedMinor ? putAside(ledger, savedMinor, today) : []),
   ];
 }
