@@ -31,6 +31,9 @@ const DUE_TONES = {
   overdue: TONES.overdue,
 };
 
+const PHONE_TYPE = { name: TYPE.cell, sum: TYPE.cellStrong };
+const TABLET_TYPE = { name: TYPE.label, sum: TYPE.row };
+
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: CELL_TEXT_GROWTH };
 
 interface Props {
@@ -41,6 +44,7 @@ interface Props {
 /** A month of due dates and paydays, with its key. */
 function BillsMonth({ month, onPressDay }: Props) {
   const { isTablet } = useLayout();
+  const type = isTablet ? TABLET_TYPE : PHONE_TYPE;
   const today = useAppSelector(selectToday);
   const weekStart = useAppSelector(selectWeekStart);
   const currency = useAppSelector(selectCurrency);
@@ -64,11 +68,17 @@ function BillsMonth({ month, onPressDay }: Props) {
       ...cell,
       words: `${mark.words}, ${spoken}`,
       content: (
-        <View style={[styles.block, { backgroundColor: fill }]}>
-          <Text {...ONE_LINE} style={[TYPE.cell, { color: ink }]}>
+        <View
+          style={[
+            styles.block,
+            isTablet && styles.roomy,
+            { backgroundColor: fill },
+          ]}
+        >
+          <Text {...ONE_LINE} style={[type.name, { color: ink }]}>
             {name}
           </Text>
-          <Text {...ONE_LINE} style={[TYPE.cellStrong, { color: ink }]}>
+          <Text {...ONE_LINE} style={[type.sum, { color: ink }]}>
             {sum}
           </Text>
         </View>
@@ -82,7 +92,7 @@ function BillsMonth({ month, onPressDay }: Props) {
         month={month}
         weekStart={weekStart}
         today={today}
-        rowHeight={isTablet ? 72 : 60}
+        rowHeight={isTablet ? 84 : 60}
         cellFor={cellFor}
         onPressDay={onPressDay}
       />
@@ -102,4 +112,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.xxs + 1,
     borderRadius: RADIUS.cell,
   },
+  roomy: { paddingLeft: SPACE.sm },
 });

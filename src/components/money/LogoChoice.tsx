@@ -2,6 +2,7 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { LOGO_KEYS, logoFor } from '../../constants/billLooks';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
+import { useLayout } from '../../hooks/useLayout';
 import { themedStyles } from '../../hooks/useTheme';
 import Field from '../common/Field';
 import Sheet from '../common/Sheet';
@@ -18,6 +19,7 @@ interface Props {
 
 function LogoChoice({ name, value, onChange }: Props) {
   const styles = useStyles();
+  const { isNarrow } = useLayout();
   const [choosing, setChoosing] = useState(false);
   return (
     <Field label="Logo">
@@ -39,7 +41,11 @@ function LogoChoice({ name, value, onChange }: Props) {
                 setChoosing(false);
                 onChange(logoKey);
               }}
-              style={[styles.tile, logoKey === value && styles.chosen]}
+              style={[
+                styles.tile,
+                isNarrow && styles.third,
+                logoKey === value && styles.chosen,
+              ]}
             >
               <BillLogo bill={{ name, logoKey }} size={SIZE.touch} />
               <Text variant="label" centred maxFontSizeMultiplier={1.3}>
@@ -69,5 +75,6 @@ const useStyles = themedStyles(palette => ({
     paddingVertical: SPACE.md,
     borderRadius: RADIUS.card,
   },
+  third: { width: '33.3%' },
   chosen: { boxShadow: `inset 0 0 0 2px ${palette.link}` },
 }));

@@ -3,7 +3,7 @@ import { useLayout } from '../../hooks/useLayout';
 import Text from '../common/Text';
 
 const PHONE = { longest: 18, smaller: 'heading' } as const;
-const NARROW = { longest: 13, smaller: 'row' } as const;
+const NARROW = { longest: 10, smaller: 'row' } as const;
 
 interface Props {
   name: string;

@@ -1,27 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import { memo } from 'react';
-import { View, type GestureResponderEvent } from 'react-native';
+import { View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
+import { shieldLatestTap } from '../../hooks/tapShield';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import Touchable from '../common/Touchable';
-
-const DOUBLE_TAP_MS = 450;
-
-// Shared by every tick, since the second tap lands on whichever bill has slid
-// into the first one's place.
-let lastTap = { at: -Infinity, y: 0 };
-
-function isSecondTap({ nativeEvent }: GestureResponderEvent): boolean {
-  const tap = { at: Date.now(), y: nativeEvent.pageY };
-  if (
-    Math.abs(tap.at - lastTap.at) < DOUBLE_TAP_MS &&
-    Math.abs(tap.y - lastTap.y) < SIZE.touch
-  ) {
-    return true;
-  }
-  lastTap = tap;
-  return false;
-}
 
 interface Props {
   label: string;
@@ -35,10 +18,10 @@ function PaidTick({ label, paid, onPress }: Props) {
   return (
     <Touchable
       aria-label={label}
-      onPress={event => {
-        if (!isSecondTap(event)) {
-          onPress();
-        }
+      onPress={() => {
+        // A second tap would land on whichever bill slides into this one's place.
+        shieldLatestTap();
+        onPress();
       }}
       style={styles.target}
     >
