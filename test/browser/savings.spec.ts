@@ -1,4 +1,5 @@
 import { fridayPay, insurance } from '../support/savings';
+import { choose, startBill } from './moneySteps';
 import {
   button,
   doubleTap,
@@ -31,11 +32,8 @@ test('acceptance 5: 600.00 due in ten weeks of weekly pay is ten steps of 60.00'
   page,
 }) => {
   await openApp(page, { changes: [fridayPay] });
-  await tap(page, 'Add bill');
-  await field(page, 'Name').fill('Car insurance');
-  await field(page, 'Amount').fill('600');
-  await page.getByRole('radio', { name: 'Yearly' }).click();
-  await field(page, 'First due date').fill('2027-05-19');
+  await startBill(page, 'Car insurance', '600', '2027-05-19');
+  await choose(page, 'Yearly');
   await page.getByRole('switch', { name: 'Help me save' }).click();
   await expect(page.getByText('10 paydays, £60.00 each')).toBeVisible();
   await tap(page, 'Save bill');
@@ -114,4 +112,20 @@ test('savings leave the total whole, and what is left over goes to the renewal',
   await expect(button(page, 'Carry it over')).toHaveCount(0);
   await tap(page, 'Previous due date');
   await expectReached(page, '£600.00');
+});
+
+test('a bill with savings is deleted only after a question, and Undo brings them back', async ({
+  page,
+}) => {
+  await openApp(page, { changes: [fridayPay, insurance()] });
+  await openPlan(page);
+  await setAmount(page, /^Saved so far/, 'Saved amount', '240');
+  await tap(page, 'Back');
+  await tap(page, /^Car insurance Yearly/);
+  await tap(page, 'Edit bill');
+  await tap(page, 'Delete bill');
+  await tap(page, 'Delete with its savings');
+  await expect(page.getByText('No bills yet')).toBeVisible();
+  await tap(page, 'Undo');
+  await expect(button(page, '£240.00 of £600.00')).toBeVisible();
 });

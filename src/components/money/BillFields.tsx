@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import type { billFormSchema } from '../../domain/bills/billForm';
+import { datesMovedTo, type billFormSchema } from '../../domain/bills/billForm';
 import { suggestedLogo } from '../../domain/bills/logos';
 import { currencyOptions, currencySymbol } from '../../domain/money/currencies';
 import type { useForm } from '../../hooks/useForm';
@@ -16,11 +16,13 @@ import RepeatsField from './RepeatsField';
 interface Props {
   form: ReturnType<typeof useForm<typeof billFormSchema>>;
   homeCurrency: string;
+  /** Shown under the last due date. */
+  remaining?: string;
   /** Shown under the due date. */
   children?: ReactNode;
 }
 
-function BillFields({ form, homeCurrency, children }: Props) {
+function BillFields({ form, homeCurrency, remaining, children }: Props) {
   const { name, currency, frequency, logoKey, from } = form.values;
   return (
     <>
@@ -55,6 +57,7 @@ function BillFields({ form, homeCurrency, children }: Props) {
       <DateField
         label={from ? 'Due date' : 'First due date'}
         {...form.field('firstDue')}
+        onChange={day => form.patch(datesMovedTo(form.values, day))}
       />
       {children}
       <AccountField {...form.field('accountId')} />
@@ -62,6 +65,7 @@ function BillFields({ form, homeCurrency, children }: Props) {
         <DateField
           label="Last due date"
           placeholder="No end"
+          hint={remaining}
           onClear={() => form.set('lastDue', undefined)}
           {...form.field('lastDue')}
         />

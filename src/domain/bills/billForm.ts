@@ -11,7 +11,7 @@ import {
 import { figureOf } from '../money/amounts';
 import { parseAmount } from '../money/parseAmount';
 import { UNASSIGNED } from './billWords';
-import { termsOn } from './dueDates';
+import { dateAtTurn, termsOn, turnAt } from './dueDates';
 import { suggestedLogo } from './logos';
 
 const answersSchema = v.object({
@@ -90,6 +90,18 @@ export function answersFor(bill: Draft<Bill>, from?: Day): BillAnswers {
     autoPaid: !!bill.autoPaid,
     from,
   };
+}
+
+/** A last due date moves with the others, or a later day would lose the final payment. */
+export function datesMovedTo(
+  { frequency, firstDue, lastDue }: BillAnswers,
+  day: Day,
+): Pick<BillAnswers, 'firstDue' | 'lastDue'> {
+  const last = lastDue ? turnAt(frequency, firstDue, lastDue) : NaN;
+  const left = last - Math.trunc(turnAt(frequency, firstDue, day));
+  return Number.isInteger(left) && left >= 0
+    ? { firstDue: day, lastDue: dateAtTurn(frequency, day, left) }
+    : { firstDue: day };
 }
 
 /** A form with one amount, which comes out in minor units. */

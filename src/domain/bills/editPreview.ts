@@ -2,10 +2,11 @@ import * as v from 'valibot';
 import type { Day } from '../../types/days';
 import type { Ledger } from '../../types/money';
 import { shortDay } from '../dayWords';
-import { moneyInWords } from '../money/amounts';
+import { moneyInWords, totalInWords } from '../money/amounts';
+import { counted } from '../words';
 import { billFormSchema, type BillAnswers } from './billForm';
 import { billAfter, keepsPast, repriced, startOfChange } from './edits';
-import { ledgerOf, nextUnpaid } from './ledger';
+import { duesIn, ledgerOf, nextUnpaid } from './ledger';
 
 /** The bill that the form describes so far, once it has an amount and dates. */
 export function draftLedger(
@@ -16,6 +17,17 @@ export function draftLedger(
   const parsed = v.safeParse(billFormSchema, { ...answers, name: 'Bill' });
   return parsed.success
     ? ledgerOf(billAfter(ledger, parsed.output, today), ledger?.shelf)
+    : undefined;
+}
+
+/** For a bill that ends: "10 payments to come, £1,680.00 in all". */
+export function remainingInWords(ledger: Ledger, today: Day) {
+  const { lastDue, currency } = ledger.bill;
+  const left = (
+    lastDue ? duesIn(ledger, { from: today, to: lastDue }) : []
+  ).filter(({ status }) => status === 'unpaid');
+  return left.length > 0
+    ? `${counted(left.length, 'payment')} to come, ${totalInWords(left, currency)} in all`
     : undefined;
 }
 

@@ -1,12 +1,9 @@
-import Archive from 'lucide-react-native/icons/archive';
-import Trash from 'lucide-react-native/icons/trash';
 import { memo, useState } from 'react';
 import Banner from '../../components/common/Banner';
-import ChoiceSheet from '../../components/common/ChoiceSheet';
 import FormScreen from '../../components/common/FormScreen';
-import IconButton from '../../components/common/IconButton';
 import BillFields from '../../components/money/BillFields';
 import BillSwitches from '../../components/money/BillSwitches';
+import DeleteBill from '../../components/money/DeleteBill';
 import PastDatesQuestion from '../../components/money/PastDatesQuestion';
 import {
   answersFor,
@@ -14,8 +11,12 @@ import {
   type BillAnswers,
   type BillEntry,
 } from '../../domain/bills/billForm';
-import { draftLedger, editPreview } from '../../domain/bills/editPreview';
-import { hasPayments, newPastDates } from '../../domain/bills/edits';
+import {
+  draftLedger,
+  editPreview,
+  remainingInWords,
+} from '../../domain/bills/editPreview';
+import { newPastDates } from '../../domain/bills/edits';
 import { shortDay } from '../../domain/dayWords';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useForm } from '../../hooks/useForm';
@@ -25,7 +26,7 @@ import {
   selectCurrency,
   selectToday,
 } from '../../store/selectors/surroundings';
-import { removeBill, saveBill } from '../../store/thunks/money';
+import { saveBill } from '../../store/thunks/money';
 import type { Day } from '../../types/days';
 import type { RootProps } from '../../types/navigation';
 
@@ -49,7 +50,7 @@ function BillEditorScreen({ navigation, route }: RootProps<'BillEditor'>) {
   );
   const guard = useLeaveGuard(form.dirty);
   const [pastDates, setPastDates] = useState<Day[]>();
-  const [askingToKeep, setAskingToKeep] = useState(false);
+  const draft = draftLedger(ledger, form.values, today);
   const preview = ledger && editPreview(ledger, form.values, today);
 
   function finish(entry: BillEntry, paidBefore?: Day) {
@@ -66,13 +67,6 @@ function BillEditorScreen({ navigation, route }: RootProps<'BillEditor'>) {
     return false;
   });
 
-  function remove(keepHistory: boolean) {
-    if (ledger) {
-      dispatch(removeBill(ledger, keepHistory));
-      guard.leave(() => navigation.popToTop());
-    }
-  }
-
   return (
     <FormScreen
       title={billId ? 'Edit bill' : 'New bill'}
@@ -82,24 +76,21 @@ function BillEditorScreen({ navigation, route }: RootProps<'BillEditor'>) {
       onSave={save}
       actions={
         ledger && (
-          <IconButton
-            variant="header"
-            icon={Trash}
-            label="Delete bill"
-            onPress={() =>
-              hasPayments(ledger) ? setAskingToKeep(true) : remove(false)
-            }
+          <DeleteBill
+            ledger={ledger}
+            onDeleted={() => guard.leave(() => navigation.popToTop())}
           />
         )
       }
     >
-      <BillFields form={form} homeCurrency={currency}>
+      <BillFields
+        form={form}
+        homeCurrency={currency}
+        remaining={draft && remainingInWords(draft, today)}
+      >
         {preview && <Banner {...preview} />}
       </BillFields>
-      <BillSwitches
-        form={form}
-        draft={draftLedger(ledger, form.values, today)}
-      />
+      <BillSwitches form={form} draft={draft} />
       {pastDates && (
         <PastDatesQuestion
           dates={pastDates}
@@ -110,26 +101,6 @@ function BillEditorScreen({ navigation, route }: RootProps<'BillEditor'>) {
           onClose={() => setPastDates(undefined)}
         />
       )}
-      <ChoiceSheet
-        visible={askingToKeep}
-        title="Keep its paid history?"
-        message="Either way, nothing more will be due."
-        onClose={() => setAskingToKeep(false)}
-        choices={[
-          {
-            label: 'Delete and keep history',
-            detail: 'What you paid stays on the calendar',
-            icon: Archive,
-            onPress: () => remove(true),
-          },
-          {
-            label: 'Delete with its history',
-            icon: Trash,
-            danger: true,
-            onPress: () => remove(false),
-          },
-        ]}
-      />
     </FormScreen>
   );
 }

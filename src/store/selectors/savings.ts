@@ -1,6 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { inDueOrder, ledgerOf, nextUnpaid } from '../../domain/bills/ledger';
 import { daysBetween } from '../../domain/days';
+import { liveOnShelf } from '../../domain/records/tables';
 import { isSavedFor, planToShow, stepDue } from '../../domain/savings/plan';
 import { stageInWords } from '../../domain/savings/savingsWords';
 import type { Ledger } from '../../types/money';
@@ -33,6 +34,10 @@ export function selectPlan(state: RootState, billId: string, period?: string) {
   const ledger = selectLedger(state, billId);
   return ledger && selectPlanOf(state, ledger, period);
 }
+
+export const selectHasSavings = ({ records }: RootState, billId: string) =>
+  liveOnShelf(records.contributions[billId]).length > 0 ||
+  liveOnShelf(records.savingsPlans[billId]).some(plan => plan.amountMinor > 0);
 
 /** What saving for a bill would ask, whether or not the bill is stored yet. */
 export function selectSavingsPreview(state: RootState, ledger: Ledger): string {
