@@ -24,7 +24,7 @@ export const GUIDES: Record<HelpTopic, Guide> = {
       {
         question: 'What about leave?',
         answer:
-          'Choose the type Off. It needs no times, counts as free and never rings an alarm.',
+          'Choose the type Off, and let it replace any shifts on its dates. It needs no times, counts as free and never rings an alarm.',
       },
     ],
   },

@@ -110,3 +110,27 @@ test('deleting a pattern’s shift asks which days', async ({ page }) => {
   await button(page, 'Undo').click();
   await expectDatesWith(page, 'Ward A').toEqual([1, 2, 10, 17]);
 });
+
+test('leave over a pattern’s shifts asks whether it replaces them', async ({
+  page,
+}) => {
+  await openApp(page, { changes: running() });
+  await openCalendar(page);
+  for (const [dates, answer] of [
+    [[16, 17, 18], /^Replace 2 shifts/],
+    [[25], /^Keep both/],
+  ] as const) {
+    await openNewShift(page);
+    await typeDuty(page, 'Leave', 'Off');
+    await button(page, 'Assign to dates').click();
+    for (const date of dates) {
+      await page.getByRole('checkbox', { name: dayName(date) }).check();
+    }
+    await expectAccessible(page);
+    await button(page, 'Done').click();
+    await button(page, 'Save shift').click();
+    await button(page, answer).click();
+  }
+  await expectDatesWith(page, 'Leave').toEqual([16, 17, 18, 25]);
+  await expectDatesWith(page, 'Ward A').toEqual([1, 2, 9, 10, 25, 26]);
+});

@@ -62,8 +62,10 @@ export function foreseenOverlaps(
   return dates.flatMap(date => overlapsAmong(dutiesOn, duty, date));
 }
 
-/** "Overlaps ICU on Sun 14 Mar and 2 other shifts", or undefined for none. */
-export function overlapNote(others: readonly DatedDuty[]): string | undefined {
+/** "ICU on Sun 14 Mar and 2 other shifts", or undefined for none. */
+export function shiftsInWords(
+  others: readonly DatedDuty[],
+): string | undefined {
   const [first, ...rest] = new Map(
     others.map(other => [`${other.date}${dutySignature(other)}`, other]),
   ).values();
@@ -71,5 +73,9 @@ export function overlapNote(others: readonly DatedDuty[]): string | undefined {
     return undefined;
   }
   const more = rest.length ? ` and ${counted(rest.length, 'other shift')}` : '';
-  return `Overlaps ${first.dutyName} on ${shortDay(first.date)}${more}`;
+  return `${first.dutyName} on ${shortDay(first.date)}${more}`;
+}
+
+export function overlapNote(others: readonly DatedDuty[]): string | undefined {
+  return others.length > 0 ? `Overlaps ${shiftsInWords(others)}` : undefined;
 }

@@ -5,7 +5,13 @@ import type { Rota, RotaShift } from '../../types/rota';
 import { weekRange } from '../days';
 import { drop, freshId, put } from '../records/changes';
 import { liveOnShelf } from '../records/tables';
-import { dutyOf, isIdenticalDuty, isSameDuty, missingFrom } from './duty';
+import {
+  dutyOf,
+  isIdenticalDuty,
+  isSameDuty,
+  isWork,
+  missingFrom,
+} from './duty';
 import { gapIn, restDayGaps, shiftsOn, standingShifts } from './rota';
 
 /** Whatever is written this way was entered by hand, so it is never `imported`. */
@@ -109,6 +115,19 @@ export function datesWithout(
   return [...new Set(dates)].filter(
     date => !shiftsOn(rota, date).some(shift => isSameDuty(shift, duty)),
   );
+}
+
+/** The working shifts on the dates that this leave would be added to. */
+export function workUnderLeave(
+  rota: Rota,
+  duty: Duty,
+  dates: readonly Day[],
+): RotaShift[] {
+  return isWork(duty)
+    ? []
+    : datesWithout(rota, duty, dates).flatMap(date =>
+        shiftsOn(rota, date).filter(isWork),
+      );
 }
 
 export function addShifts(

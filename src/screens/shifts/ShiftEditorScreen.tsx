@@ -11,6 +11,7 @@ import RecentDuties from '../../components/shifts/RecentDuties';
 import RotaField from '../../components/shifts/RotaField';
 import { SCOPES } from '../../components/shifts/scopes';
 import ScopeSheet from '../../components/shifts/ScopeSheet';
+import TimeOffQuestion from '../../components/shifts/TimeOffQuestion';
 import WhenFields from '../../components/shifts/WhenFields';
 import { monthOf } from '../../domain/days';
 import { foreseenOverlaps, overlapNote } from '../../domain/shifts/clashes';
@@ -24,6 +25,7 @@ import {
   shiftFormSchema,
 } from '../../domain/shifts/dutyForm';
 import { rotaName, scopeInWords } from '../../domain/shifts/dutyWords';
+import { workUnderLeave } from '../../domain/shifts/edits';
 import { recentDuties } from '../../domain/shifts/recentDuties';
 import { shiftsOn } from '../../domain/shifts/rota';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
@@ -45,7 +47,7 @@ import {
   enterShift,
 } from '../../store/thunks/shifts';
 import type { RootProps } from '../../types/navigation';
-import type { Scope } from '../../types/rota';
+import type { RotaShift, Scope } from '../../types/rota';
 
 function ShiftEditorScreen({
   route: { params },
@@ -70,6 +72,7 @@ function ShiftEditorScreen({
   );
   const [scope, setScope] = useState<Scope>('day');
   const [askingScope, setAskingScope] = useState(false);
+  const [askingTimeOff, setAskingTimeOff] = useState(false);
   const form = useForm(shiftFormSchema, {
     ...(shift ? formOfDuty(shift) : BLANK_DUTY),
     dates: [openedOn],
@@ -85,14 +88,26 @@ function ShiftEditorScreen({
     typed &&
     !hasHiddenTimes(form.values) &&
     overlapNote(foreseenOverlaps(rota, typed, dates, shift));
+  const otherDates = dates.filter(date => date !== shift?.date);
+  const work = workUnderLeave(rota, duty, otherDates);
+
+  function store(replaced?: readonly RotaShift[]) {
+    if (navigation.isFocused()) {
+      dispatch(
+        shift
+          ? changeShift(shift, duty, dates, scope, replaced)
+          : enterShift(personId, duty, dates, replaced),
+      );
+      guard.leave();
+    }
+  }
 
   const save = form.submit(() => {
-    dispatch(
-      shift
-        ? changeShift(shift, duty, dates, scope)
-        : enterShift(personId, duty, dates),
-    );
-    guard.leave();
+    if (work.length > 0) {
+      setAskingTimeOff(true);
+      return false;
+    }
+    store();
   });
 
   function erase(reach: Scope) {
@@ -180,6 +195,13 @@ function ShiftEditorScreen({
         <Banner kind="warning" message={`${note}. You can still save it.`} />
       )}
       <LocationField {...form.field('location')} />
+      {askingTimeOff && (
+        <TimeOffQuestion
+          work={work}
+          onAnswer={store}
+          onClose={() => setAskingTimeOff(false)}
+        />
+      )}
       {askingScope && (
         <ScopeSheet
           purpose="delete"

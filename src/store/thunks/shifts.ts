@@ -1,9 +1,11 @@
 import { shortDay } from '../../domain/dayWords';
 import { foreseenOverlaps, overlapNote } from '../../domain/shifts/clashes';
+import { isWork } from '../../domain/shifts/duty';
 import {
   addShifts,
   datesWithout,
   editShift,
+  removeShifts,
   withdrawShift,
 } from '../../domain/shifts/edits';
 import {
@@ -41,6 +43,7 @@ export function enterShift(
   personId: RotaId,
   duty: Duty,
   dates: readonly Day[],
+  replaced: readonly RotaShift[] = [],
 ): Thunk {
   return (dispatch, getState) => {
     const rota = selectRota(getState(), personId);
@@ -49,12 +52,18 @@ export function enterShift(
       dispatch(toastShown('That shift is already on the rota'));
       return;
     }
+    const [one, several] = isWork(duty)
+      ? ['Shift', 'shifts']
+      : ['Day off', 'days off'];
     const message = others.length
-      ? `${counted(others.length + 1, 'shift')} added`
-      : `Shift added on ${shortDay(first)}`;
+      ? `${others.length + 1} ${several} added`
+      : `${one} added on ${shortDay(first)}`;
     dispatch(
       commit(
-        addShifts(rota, duty, dates, selectWeekStart(getState())),
+        [
+          ...removeShifts(rota, replaced),
+          ...addShifts(rota, duty, dates, selectWeekStart(getState())),
+        ],
         noted(message, overlapNote(foreseenOverlaps(rota, duty, dates))),
       ),
     );
@@ -67,6 +76,7 @@ export function changeShift(
   duty: Duty,
   dates: readonly Day[],
   scope: Scope,
+  replaced: readonly RotaShift[] = [],
 ): Thunk {
   return (dispatch, getState) => {
     const rota = selectRota(getState(), shift.personId);
@@ -81,7 +91,7 @@ export function changeShift(
         : 'Shift changed';
     dispatch(
       commit(
-        changes,
+        [...removeShifts(rota, replaced), ...changes],
         noted(scope === 'day' ? message : 'Pattern changed', note),
       ),
     );
