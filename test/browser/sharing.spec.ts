@@ -197,3 +197,18 @@ test('saying that one blank week is free answers for no earlier one', async ({
   );
   await expectAccessible(page);
 });
+
+test('a first code is offered to the person entered by hand under its name', async ({
+  page,
+}) => {
+  await openApp(page, { changes: [aPerson('sister')] });
+  await copy(page, codeText([lateOn('2027-03-09')]));
+  await pasteRotaCode(page);
+  const whose = button(page, /^Whose rota is this/);
+  await expect(whose).toContainText('sister');
+  await whose.click();
+  await page.getByRole('radio', { name: 'Somebody new' }).click();
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue(
+    'Sister 2',
+  );
+});

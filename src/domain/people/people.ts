@@ -45,6 +45,16 @@ export function unusedName(others: readonly Person[], name: string): string {
   return unused;
 }
 
+/** Somebody entered by hand under this name, who is most likely a new sender. */
+export function namesakeOf(
+  people: readonly Person[],
+  name = '',
+): Person | undefined {
+  return people.find(
+    person => !person.sourceCode && asRead(person.name) === asRead(name.trim()),
+  );
+}
+
 function leastUsedColour(people: readonly Person[]): number {
   const uses = PEOPLE_COLORS.map(
     (_, colour) => people.filter(person => person.colour === colour).length,

@@ -13,7 +13,7 @@ import ImportPreview from '../../components/sharing/ImportPreview';
 import NewSenderFields from '../../components/sharing/NewSenderFields';
 import { TYPE } from '../../constants/typography';
 import { isWithin } from '../../domain/days';
-import { unusedName } from '../../domain/people/people';
+import { namesakeOf, unusedName } from '../../domain/people/people';
 import {
   planImport,
   suggestedName,
@@ -36,13 +36,16 @@ function ImportRotaScreen({ navigation, route }: RootProps<'ImportRota'>) {
   const today = useAppSelector(selectToday);
   const clock = useAppSelector(selectClock);
   const incoming = useIncomingCode(route.params?.paste ?? false);
-  const [choice, setChoice] = useState<NewSenderChoice>({
-    attachTo: route.params?.personId,
-  });
+  const [chosen, setChosen] = useState<NewSenderChoice>();
   const [triedEmpty, setTriedEmpty] = useState(false);
 
   const { reading } = incoming;
   const code = reading?.ok ? reading.value : undefined;
+  const likely = route.params?.personId ?? namesakeOf(people, code?.name)?.id;
+  const choice = useMemo(
+    () => chosen ?? { attachTo: likely },
+    [chosen, likely],
+  );
   const plan = useMemo(
     () => code && planImport(code, records, choice, Date.now()),
     [code, records, choice],
@@ -119,7 +122,7 @@ function ImportRotaScreen({ navigation, route }: RootProps<'ImportRota'>) {
               people={people}
               suggestion={unusedName(people, suggestedName(code))}
               value={choice}
-              onChange={setChoice}
+              onChange={setChosen}
             />
           )}
         </ImportPreview>
