@@ -134,3 +134,22 @@ test('leave over a pattern’s shifts asks whether it replaces them', async ({
   await expectDatesWith(page, 'Leave').toEqual([16, 17, 18, 25]);
   await expectDatesWith(page, 'Ward A').toEqual([1, 2, 9, 10, 25, 26]);
 });
+
+test('the second day of a 48-hour duty never looks free while it is drawn', async ({
+  page,
+}) => {
+  await openApp(page);
+  await openNewShift(page);
+  await button(page, 'Repeat').click();
+  await radio(page, '48/96').click();
+  await expect(button(page, 'Day 2, On duty continues')).toBeVisible();
+  await expect(button(page, 'Day 3, No shift')).toBeVisible();
+  await expect(
+    page.getByRole('img', { name: dayName(11) }),
+  ).toHaveAccessibleName(/continues all day/);
+  await button(page, 'Save pattern').click();
+  await openCalendar(page);
+  await button(page, 'Fill in').click();
+  await expect(button(page, 'New duty')).toBeVisible();
+  await expectDatesWith(page, 'continues').toEqual([11, 17, 23, 29]);
+});

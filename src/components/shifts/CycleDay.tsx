@@ -2,8 +2,7 @@ import { memo } from 'react';
 import { SHIFT_TONES } from '../../constants/colors';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
 import { SHIFT_LETTERS } from '../../constants/shiftLooks';
-import { dayOfDutiesInWords } from '../../domain/shifts/dutyWords';
-import type { PatternDuty } from '../../domain/shifts/patternForm';
+import type { stepOf } from '../../domain/shifts/patternForm';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
@@ -12,20 +11,22 @@ interface Props {
   caption: string;
   /** How its accessible name begins. */
   name: string;
-  duties: readonly PatternDuty[];
+  step: ReturnType<typeof stepOf>;
   onPress(): void;
 }
 
-function CycleDay({ caption, name, duties, onPress }: Props) {
+function CycleDay({ caption, name, step, onPress }: Props) {
   const styles = useStyles();
   const palette = useTheme();
-  const shifts = duties.map(duty => duty.templateShift);
-  const { ink, fill } = shifts[0]
-    ? SHIFT_TONES[shifts[0].type]
+  const { starting, continuing, words } = step;
+  const leading = starting[0] ?? continuing;
+  const letters = starting.map(duty => SHIFT_LETTERS[duty.type]).join('');
+  const { ink, fill } = leading
+    ? SHIFT_TONES[leading.type]
     : { ink: palette.quiet, fill: palette.card };
   return (
     <Touchable
-      aria-label={`${name}, ${dayOfDutiesInWords(shifts)}`}
+      aria-label={`${name}, ${words}`}
       onPress={onPress}
       style={[styles.day, { backgroundColor: fill }]}
     >
@@ -33,7 +34,7 @@ function CycleDay({ caption, name, duties, onPress }: Props) {
         {caption}
       </Text>
       <Text variant="row" color={ink} numberOfLines={1}>
-        {shifts.map(shift => SHIFT_LETTERS[shift.type]).join('') || '–'}
+        {letters || (continuing ? '…' : '–')}
       </Text>
     </Touchable>
   );

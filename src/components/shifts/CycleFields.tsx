@@ -5,6 +5,7 @@ import { addDays, weekdayOf } from '../../domain/days';
 import { shortWeekdayName, weekdayName } from '../../domain/dayWords';
 import {
   dutiesOnStep,
+  stepOf,
   withCycleDays,
   withStep,
   type PatternDuty,
@@ -67,7 +68,7 @@ function CycleFields({ form, error, suggestions, clock, onChange }: Props) {
       <CycleDay
         caption={weekly ? shortWeekdayName(weekday) : `${step + 1}`}
         name={`Day ${step + 1}${weekly ? `, ${weekdayName(weekday)}` : ''}`}
-        duties={dutiesOnStep(form, step)}
+        step={stepOf(form, step)}
         onPress={() => paint(step, duty)}
       />
     );

@@ -2,9 +2,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { shortDay } from '../../domain/dayWords';
-import { dayOfDutiesInWords } from '../../domain/shifts/dutyWords';
 import {
-  dutiesOnStep,
+  stepOf,
   withStartDate,
   yearEndFrom,
   type PatternForm,
@@ -22,13 +21,10 @@ interface Props {
 
 function PatternDates({ form, endError, onChange }: Props) {
   const yearEnd = yearEndFrom(form.startDate);
-  const steps = Array.from({ length: form.cycleDays }, (_, step) => {
-    const duties = dutiesOnStep(form, step).map(duty => duty.templateShift);
-    return {
-      value: step,
-      label: `${ordinal(step + 1)}: ${dayOfDutiesInWords(duties)}`,
-    };
-  });
+  const steps = Array.from({ length: form.cycleDays }, (_, step) => ({
+    value: step,
+    label: `${ordinal(step + 1)}: ${stepOf(form, step).words}`,
+  }));
   return (
     <>
       <DateField

@@ -28,6 +28,13 @@ export interface WeekWording {
 
 function startingBar(shift: SharedShift, clock: ClockStyle): PictureBar {
   const duty = sharedDuty(shift);
+  if (duty.start && duty.start === duty.end) {
+    return {
+      tone: duty.type,
+      title: `${24 * daysToFinish(duty)}-hour shift`,
+      hours: `from ${clockTime(duty.start, clock)}`,
+    };
+  }
   const hours = duty.start ? dutyHours(duty, clock) : '';
   const title = duty.type === 'custom' ? 'At work' : `${duty.dutyName} shift`;
   return { tone: duty.type, title, hours };

@@ -67,7 +67,7 @@ describe('the picture', () => {
       'Finishing a night until 08:00 / Night shift 19:30 – 08:00 next day',
       'Finishing a night until 08:00',
       'Free all day',
-      'Day shift 07:00 – 07:00 two days later',
+      '48-hour shift from 07:00',
       'Working all day',
       'Finishing a shift until 07:00',
       'Free all day',

@@ -13,6 +13,8 @@ import {
   wrap,
 } from '../days';
 import { freshId } from '../records/changes';
+import { daysToFinish } from './duty';
+import { dayOfDutiesInWords } from './dutyWords';
 import { presetDuties, PRESETS, type Preset } from './presets';
 
 const patternFields = v.pick(patternSchema, [
@@ -128,6 +130,22 @@ export function withCycleDays(
 
 export function dutiesOnStep(form: PatternForm, step: number): PatternDuty[] {
   return form.duties.filter(duty => duty.mask[step]);
+}
+
+/** What starts on a day of the cycle, or else the long duty that takes all of it. */
+export function stepOf(form: PatternForm, step: number) {
+  const startingOn = (at: number) =>
+    dutiesOnStep(form, wrap(at, form.cycleDays)).map(
+      duty => duty.templateShift,
+    );
+  const starting = startingOn(step);
+  const continuing = starting.length
+    ? undefined
+    : startingOn(step - 1).find(duty => daysToFinish(duty) > 1);
+  const words = continuing
+    ? `${continuing.dutyName} continues`
+    : dayOfDutiesInWords(starting);
+  return { starting, continuing, words };
 }
 
 export function dutiesOnDate(form: PatternForm, date: Day): Duty[] {

@@ -21,6 +21,7 @@ import { monthTitle, shortMonthName } from '../../domain/dayWords';
 import { rotaName } from '../../domain/shifts/dutyWords';
 import { saveWording, type Brush } from '../../domain/shifts/fillIn';
 import { shiftsOn } from '../../domain/shifts/rota';
+import { unsavedDay } from '../../domain/shifts/unsavedDay';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useCellFormat } from '../../hooks/useCellFormat';
 import { useFillIn } from '../../hooks/useFillIn';
@@ -62,6 +63,7 @@ function FillInScreen({ route: { params } }: RootProps<'FillIn'>) {
   const [newDutyDates, setNewDutyDates] = useState<Day[]>();
   const fill = useFillIn(rota, month);
   const guard = useLeaveGuard(fill.draft.size > 0);
+  const drawnOn = (day: Day) => fill.draft.get(day) ?? shiftsOn(rota, day);
 
   // An earlier toast would cover the palette, with a second Undo.
   useEffect(() => {
@@ -110,10 +112,7 @@ function FillInScreen({ route: { params } }: RootProps<'FillIn'>) {
           today={today}
           rowHeight={format.rowHeight}
           cellFor={day => ({
-            ...rotaCell(
-              { shifts: fill.draft.get(day) ?? shiftsOn(rota, day) },
-              format,
-            ),
+            ...rotaCell(unsavedDay(params.personId, drawnOn, day), format),
             selected: fill.draft.has(day),
           })}
           onHover={fill.hover}

@@ -24,6 +24,7 @@ import {
   withPreset,
 } from '../../domain/shifts/patternForm';
 import { recentDuties } from '../../domain/shifts/recentDuties';
+import { unsavedDay } from '../../domain/shifts/unsavedDay';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useCellFormat } from '../../hooks/useCellFormat';
 import { useForm } from '../../hooks/useForm';
@@ -64,6 +65,7 @@ function PatternEditorScreen({
   const [askingScope, setAskingScope] = useState(false);
 
   const { values } = form;
+  const drawnOn = (day: Day) => dutiesOnDate(values, day);
   const ownDuty = params.duty ?? saved?.duties[0]?.templateShift;
   const firstChanged = saved
     ? laterOf(openedOn, values.startDate)
@@ -140,9 +142,7 @@ function PatternEditorScreen({
           weekStart={weekStart}
           today={today}
           rowHeight={format.rowHeight}
-          cellFor={day =>
-            rotaCell({ shifts: dutiesOnDate(values, day) }, format)
-          }
+          cellFor={day => rotaCell(unsavedDay(personId, drawnOn, day), format)}
         />
       </Field>
       {askingScope && (
