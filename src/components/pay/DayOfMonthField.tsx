@@ -15,7 +15,10 @@ interface Props extends FieldWords {
   onChange(day: number): void;
 }
 
-const DAYS = Array.from({ length: 31 }, (_, index) => index + 1);
+const LAST = 31;
+const DAYS = Array.from({ length: LAST }, (_, index) => index + 1);
+
+const aside = (day: number) => (day === LAST ? ' or last day' : '');
 
 function DayOfMonthField({ value, onChange, ...words }: Props) {
   const styles = useStyles();
@@ -45,16 +48,20 @@ function DayOfMonthField({ value, onChange, ...words }: Props) {
             <Touchable
               key={day}
               role="radio"
-              aria-label={ordinal(day)}
+              aria-label={`${ordinal(day)}${aside(day)}`}
               aria-checked={day === value}
-              style={[styles.day, day === value && styles.chosen]}
+              style={[
+                styles.day,
+                day === LAST && styles.last,
+                day === value && styles.chosen,
+              ]}
               onPress={() => {
                 setChoosing(false);
                 onChange(day);
               }}
             >
               <Text variant="row" tone={day === value ? 'onPrimary' : 'text'}>
-                {day}
+                {`${day}${aside(day)}`}
               </Text>
             </Touchable>
           ))}
@@ -85,5 +92,6 @@ const useStyles = themedStyles(palette => ({
     justifyContent: 'center',
     borderRadius: RADIUS.field,
   },
+  last: { width: 'auto', paddingHorizontal: SPACE.lg },
   chosen: { backgroundColor: palette.primary },
 }));

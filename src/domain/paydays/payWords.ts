@@ -28,7 +28,7 @@ function usualDayInWords(schedule: PayRule): string {
   }
   if (frequency === 'twiceMonthly' && secondDay) {
     const days = [dayOfMonth(anchorDate), secondDay].sort((a, b) => a - b);
-    return `the ${listed(days.map(ordinal))}`;
+    return `the ${listed(days.map(day => (day === 31 ? 'last day' : ordinal(day))))}`;
   }
   if (lastWeekday !== undefined) {
     return `the last ${weekdayName(lastWeekday)}`;
