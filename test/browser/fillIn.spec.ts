@@ -114,3 +114,16 @@ test('on a small phone, Fill in replaces, keeps both, clears and undoes', async 
   await expectDatesWith(page, 'Ward A').toEqual([1, 2, 31]);
   await expectDatesWith(page, 'Twilight').toEqual([]);
 });
+
+test('a phone on its side opens days in a sheet, and has the palette beside the month', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await openApp(page, { changes: [aShift('2027-03-10')] });
+  await openCalendar(page);
+  await cell(page, 10).click();
+  await button(page.getByRole('dialog'), 'Close').click();
+  await button(page, 'Fill in').click();
+  await expect(button(page, 'New duty')).toBeInViewport({ ratio: 1 });
+  await expect(cell(page, 15)).toBeInViewport({ ratio: 0.9 });
+});

@@ -30,7 +30,7 @@ interface Props {
 
 function SetupFrame({ place, question, purpose, footer, children }: Props) {
   const styles = useStyles();
-  const { isNarrow } = useLayout();
+  const { isNarrow, isShort } = useLayout();
   const { position, length, onBack, onSkipAll } = place;
   const progress = `Step ${position} of ${length}`;
   const header = (
@@ -45,6 +45,7 @@ function SetupFrame({ place, question, purpose, footer, children }: Props) {
             tone="onHeader"
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.1}
             style={styles.brand}
           >
             Rotapenny
@@ -59,7 +60,7 @@ function SetupFrame({ place, question, purpose, footer, children }: Props) {
         </Touchable>
       }
     >
-      {!isNarrow && (
+      {!isNarrow && !isShort && (
         <Text tone="onHeaderQuiet" numberOfLines={3}>
           Know when you work, when you’re free together and what’s due before
           payday.

@@ -31,9 +31,10 @@ interface Props {
 
 function DutyPalette({ duties, brush, clock, onPick, onNewDuty }: Props) {
   const { width, height, fontScale } = useWindowDimensions();
-  const { isWide } = useLayout();
+  const { isShort, isWide } = useLayout();
+  const besideMonth = isWide || isShort;
   const oneRow =
-    !isWide &&
+    !besideMonth &&
     (width / fontScale < TWO_ROWS.width ||
       height / fontScale < TWO_ROWS.height);
   const swatches = duties.map(duty => (
@@ -76,7 +77,7 @@ function DutyPalette({ duties, brush, clock, onPick, onNewDuty }: Props) {
   ) : (
     <ScrollView
       key={duties.length}
-      style={!isWide && styles.capped}
+      style={!besideMonth && styles.capped}
       contentContainerStyle={styles.wrapped}
     >
       {swatches.slice(0, DUTIES_IN_VIEW)}

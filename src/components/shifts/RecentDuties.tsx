@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { SPACE } from '../../constants/layout';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { SIZE, SPACE } from '../../constants/layout';
 import { dutySignature, isSameDuty } from '../../domain/shifts/duty';
 import type { ClockStyle } from '../../types/conventions';
 import type { Duty } from '../../types/records/rota';
@@ -15,6 +15,7 @@ interface Props {
 }
 
 function RecentDuties({ duties, current, clock, onPick }: Props) {
+  const reachesEdges = useWindowDimensions().width <= SIZE.content;
   return (
     <Field label="Used before">
       <ScrollView
@@ -23,8 +24,8 @@ function RecentDuties({ duties, current, clock, onPick }: Props) {
         aria-label="Used before"
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
-        style={styles.bleed}
-        contentContainerStyle={styles.inset}
+        style={reachesEdges && styles.bleed}
+        contentContainerStyle={reachesEdges && styles.inset}
       >
         {duties.map(duty => (
           <DutySwatch

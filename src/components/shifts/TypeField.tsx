@@ -10,6 +10,9 @@ import Field from '../common/Field';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 
+/** The least screen, in unscaled text, for six in a row. A narrower one has two rows of three. */
+const ONE_ROW = 320;
+
 interface Props {
   value: ShiftType;
   onChange(type: ShiftType): void;
@@ -18,7 +21,8 @@ interface Props {
 function TypeField({ value, onChange }: Props) {
   const styles = useStyles();
   const palette = useTheme();
-  const flexBasis = SIZE.touch * useWindowDimensions().fontScale;
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale < ONE_ROW ? '30%' : SIZE.touch;
   return (
     <Field label="Type">
       <View role="radiogroup" aria-label="Type" style={styles.types}>

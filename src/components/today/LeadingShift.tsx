@@ -51,7 +51,11 @@ function LeadingShift({ entry, today, clock, onOpen }: OutlookProps) {
         <Text tone="onHeaderQuiet" numberOfLines={2}>
           {dutyTitle(shift)}
         </Text>
-        <Text variant={roomy ? 'figure' : 'title'} tone="onHeader">
+        <Text
+          variant={roomy ? 'figure' : 'title'}
+          tone="onHeader"
+          maxFontSizeMultiplier={1.15}
+        >
           {isWork(shift) ? bareHours : 'Day off'}
         </Text>
         {!!shift.location && (

@@ -12,6 +12,7 @@ import IconTile from '../../components/common/IconTile';
 import ListRow from '../../components/common/ListRow';
 import Screen from '../../components/common/Screen';
 import Section from '../../components/common/Section';
+import Text from '../../components/common/Text';
 import ColourChoice from '../../components/people/ColourChoice';
 import PersonRow from '../../components/people/PersonRow';
 import RenameSheet from '../../components/people/RenameSheet';
@@ -53,7 +54,16 @@ function PersonDetailScreen({ navigation, route }: RootProps<'PersonDetail'>) {
     <Screen
       header={
         <Header
-          title={person.name}
+          titleNode={
+            <Text
+              role="heading"
+              variant="title"
+              tone="onHeader"
+              numberOfLines={1}
+            >
+              {person.name}
+            </Text>
+          }
           onBack={navigation.goBack}
           actions={
             <IconButton

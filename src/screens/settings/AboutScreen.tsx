@@ -6,6 +6,8 @@ import Screen from '../../components/common/Screen';
 import Section from '../../components/common/Section';
 import Text from '../../components/common/Text';
 import Answers from '../../components/help/Answers';
+import AppMark from '../../components/setup/AppMark';
+import { SIZE } from '../../constants/layout';
 import type { RootProps } from '../../types/navigation';
 
 const YOUR_DATA = [
@@ -41,6 +43,7 @@ function AboutScreen({ navigation }: RootProps<'About'>) {
           eyebrow={`Version ${version}`}
           title="Rotapenny"
           onBack={navigation.goBack}
+          actions={<AppMark size={SIZE.touch} />}
         >
           <Text tone="onHeaderQuiet">
             When you work, when you are free together, and what must be paid

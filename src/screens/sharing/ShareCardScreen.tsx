@@ -26,7 +26,8 @@ import type { RootProps } from '../../types/navigation';
 
 function ShareCardScreen({ route }: RootProps<'ShareCard'>) {
   const clock = useAppSelector(selectClock);
-  const { isTablet } = useLayout();
+  const { isShort, isTablet } = useLayout();
+  const sideBySide = isTablet || isShort;
   const { close } = useLeaveGuard(false);
   const { choices, choose, shared, send, ...outgoing } = useOutgoingRota(
     route.params.date,
@@ -83,8 +84,8 @@ function ShareCardScreen({ route }: RootProps<'ShareCard'>) {
   );
 
   return (
-    <Screen header={header} footer={footer} wide={isTablet}>
-      {isTablet ? (
+    <Screen header={header} footer={footer} wide={sideBySide}>
+      {sideBySide ? (
         <Columns>
           {picture}
           {options}

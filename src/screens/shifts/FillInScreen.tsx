@@ -53,7 +53,8 @@ function FillInScreen({ route: { params } }: RootProps<'FillIn'>) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { bottom } = useSafeAreaInsets();
-  const { isNarrow, isWide } = useLayout();
+  const { isNarrow, isShort, isWide } = useLayout();
+  const trayBeside = isWide || isShort;
   const format = useCellFormat();
   const today = useAppSelector(selectToday);
   const weekStart = useAppSelector(selectWeekStart);
@@ -105,7 +106,7 @@ function FillInScreen({ route: { params } }: RootProps<'FillIn'>) {
 
   return (
     <Screen header={header} scroll={false}>
-      <View style={[styles.body, isWide && styles.sideBySide]}>
+      <View style={[styles.body, trayBeside && styles.sideBySide]}>
         <PaintableMonth
           month={month}
           weekStart={weekStart}
@@ -121,7 +122,7 @@ function FillInScreen({ route: { params } }: RootProps<'FillIn'>) {
         />
         <View
           style={[
-            isWide ? styles.sideTray : styles.tray,
+            trayBeside ? styles.sideTray : styles.tray,
             { paddingBottom: bottom + SPACE.md },
           ]}
         >
@@ -188,6 +189,7 @@ const useStyles = themedStyles(palette => {
     sideTray: {
       ...tray,
       width: 390,
+      maxWidth: '48%',
       margin: SPACE.sm,
       borderRadius: RADIUS.card,
     },

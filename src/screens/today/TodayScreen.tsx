@@ -1,6 +1,6 @@
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
 import NextAlarmStrip from '../../components/alarms/NextAlarmStrip';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
@@ -30,7 +30,7 @@ import type { TabbedProps } from '../../types/navigation';
 
 function TodayScreen({ navigation }: TabbedProps<'Today'>) {
   const show = useShowInCalendar();
-  const { isNarrow } = useLayout();
+  const { isNarrow, isShort } = useLayout();
   const today = useAppSelector(selectToday);
   const clock = useAppSelector(selectClock);
   const [leading, ...further] = useAppSelector(selectOutlook);
@@ -45,7 +45,7 @@ function TodayScreen({ navigation }: TabbedProps<'Today'>) {
   const onOpen = (date: Day) => show({ date, openDay: true, personId: null });
 
   // The header does not scroll, so it holds two shifts at most.
-  const inHeader = isNarrow ? 0 : 1;
+  const inHeader = isNarrow || isShort ? 0 : 1;
   const shared = { today, clock, onOpen };
   const furtherRows = further.map((entry, place) => (
     <FurtherShift
@@ -60,14 +60,19 @@ function TodayScreen({ navigation }: TabbedProps<'Today'>) {
     ...freeRows.map(row => <NextFreeRow key={row.person.id} row={row} />),
     ...stepsDue.map(row => <PutAsideRow key={row.due.id} row={row} />),
   ];
+  const Headline = isShort ? Columns : Fragment;
   const header = (
     <Header eyebrow={longDay(today)} title="Today" actions={<NoticesBell />}>
-      {leading && <LeadingShift entry={leading} {...shared} />}
+      {leading && (
+        <Headline>
+          <LeadingShift entry={leading} {...shared} />
+          {furtherRows.slice(0, inHeader)}
+          <NextAlarmStrip />
+        </Headline>
+      )}
       {!leading && started && (
         <Text tone="onHeaderQuiet">No shifts coming up</Text>
       )}
-      {furtherRows.slice(0, inHeader)}
-      <NextAlarmStrip />
     </Header>
   );
 
