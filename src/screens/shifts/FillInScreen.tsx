@@ -144,6 +144,7 @@ function FillInScreen({ route: { params } }: RootProps<'FillIn'>) {
                 variant="outline"
                 icon={Undo2}
                 label="Undo"
+                repeats
                 compact={isNarrow}
                 disabled={!fill.canUndo}
                 onPress={fill.undo}
