@@ -28,7 +28,8 @@ export async function openNewShift(page: Page) {
 
 export async function openShift(page: Page, date: number, title: RegExp) {
   await cell(page, date).click();
-  await button(page.getByRole('dialog'), title).click();
+  // The shift's alarm times follow it, under the same name.
+  await button(page.getByRole('dialog'), title).first().click();
 }
 
 export async function typeDuty(

@@ -132,10 +132,10 @@ test('a night shared without its times is renamed and moved without them', async
     changes: [aPerson('Sister'), aShift('2027-03-11', hidden, 'Sister')],
   });
   await openCalendar(page);
-  await button(page, 'Sister').click();
   await openShift(page, 11, /Night/);
   await field(page, 'Duty name').fill('Hospice');
   await field(page, 'Date').fill('2027-03-13');
   await button(page, 'Save shift').click();
+  await button(page, 'Sister').click();
   await expectDatesWith(page, 'Hospice, Night').toEqual([13]);
 });
