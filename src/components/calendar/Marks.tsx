@@ -19,7 +19,13 @@ interface Props {
 function Marks({ mark: { coin, bill }, inCell }: Props) {
   const styles = useStyles();
   return (
-    <View style={[styles.line, inCell && styles.besideDate]}>
+    <View
+      style={[
+        styles.line,
+        inCell && styles.besideDate,
+        inCell && !!coin && bill && styles.pair,
+      ]}
+    >
       {!!coin && <Coin symbol={coin} size={bill ? 12 : MARK} />}
       {bill === 'overdue' ? (
         <Text allowFontScaling={false} style={styles.overdue}>
@@ -43,6 +49,8 @@ const useStyles = themedStyles(palette => ({
     right: 0,
     height: DATE_LINE,
   },
+  // Two marks that outgrow a narrow cell move towards its date, never over its edge.
+  pair: { maxWidth: 2 * MARK, justifyContent: 'flex-end' },
   due: {
     width: 7,
     height: 7,

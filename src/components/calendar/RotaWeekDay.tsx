@@ -4,6 +4,8 @@ import { RADIUS, SIZE, SPACE } from '../../constants/layout';
 import { runningWords, spokenDuty } from '../../domain/calendar/cellWords';
 import { dayOfMonth, weekdayOf } from '../../domain/days';
 import { longDayWithYear, shortWeekdayName } from '../../domain/dayWords';
+import { fillsDay } from '../../domain/overlap/stints';
+import { dutyHours } from '../../domain/shifts/dutyWords';
 import { themedStyles } from '../../hooks/useTheme';
 import type { DayMark, RotaDay } from '../../types/calendar';
 import type { ClockStyle } from '../../types/conventions';
@@ -39,6 +41,7 @@ function RotaWeekDay({
     : running.map(
         stint => `${stint.shift.dutyName} ${runningWords(stint, clock)}`,
       );
+  const filling = running.find(fillsDay);
   const sentence = [
     longDayWithYear(day),
     ...notes,
@@ -75,13 +78,20 @@ function RotaWeekDay({
         </Text>
       </View>
       <View style={styles.plans}>
-        {notes.length > 0 && (
+        {filling && (
+          <ShiftBlock duty={filling.shift} hours="Continues all day" />
+        )}
+        {!filling && notes.length > 0 && (
           <Text variant="detail" tone="quiet" style={styles.inset}>
             {notes.join(', ')}
           </Text>
         )}
         {shifts.map((shift, place) => (
-          <ShiftBlock key={place} duty={shift} clock={clock} />
+          <ShiftBlock
+            key={place}
+            duty={shift}
+            hours={dutyHours(shift, clock)}
+          />
         ))}
         {!known && (
           <View style={styles.unknown}>

@@ -3,17 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { SHIFT_TONES } from '../../constants/colors';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
 import { SHIFT_ICONS } from '../../constants/shiftLooks';
-import { dutyHours, dutyTitle } from '../../domain/shifts/dutyWords';
-import type { ClockStyle } from '../../types/conventions';
+import { dutyTitle } from '../../domain/shifts/dutyWords';
 import type { Duty } from '../../types/records/rota';
 import Text from '../common/Text';
 
 interface Props {
   duty: Duty;
-  clock: ClockStyle;
+  hours: string;
 }
 
-function ShiftBlock({ duty, clock }: Props) {
+function ShiftBlock({ duty, hours }: Props) {
   const { ink, fill } = SHIFT_TONES[duty.type];
   const Icon = SHIFT_ICONS[duty.type];
   return (
@@ -23,7 +22,7 @@ function ShiftBlock({ duty, clock }: Props) {
           {dutyTitle(duty)}
         </Text>
         <Text variant="detail" color={ink}>
-          {[dutyHours(duty, clock), duty.location].filter(Boolean).join(' · ')}
+          {[hours, duty.location].filter(Boolean).join(' · ')}
         </Text>
       </View>
       <Icon size={SIZE.icon} color={ink} />

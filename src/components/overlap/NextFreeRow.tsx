@@ -14,12 +14,14 @@ interface Props {
 
 function NextFreeRow({ row: { person, comparison } }: Props) {
   const showInCalendar = useShowInCalendar();
-  const [date = comparison.today] = nextFreeTogether(comparison).days;
+  const [free] = nextFreeTogether(comparison).days;
+  const date = free ?? comparison.today;
+  const tone = free ? TONES.free : TONES.slate;
   return (
     <ListRow
       title={`Free with ${person.name}`}
       detail={nextFreeInWords(comparison)}
-      leading={<IconTile icon={VERDICT_ICONS.free} tone={TONES.free} />}
+      leading={<IconTile icon={VERDICT_ICONS.free} tone={tone} />}
       onPress={() =>
         showInCalendar({ date, overlap: true, comparedIds: [person.id] })
       }

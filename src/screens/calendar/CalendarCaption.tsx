@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  totals: { flex: 1, paddingLeft: SPACE.md },
+  totals: { flex: 1, paddingLeft: SPACE.md, paddingVertical: SPACE.sm },
   link: {
     minHeight: SIZE.touch,
     justifyContent: 'center',
