@@ -17,7 +17,7 @@ import type { BackupContents } from '../../domain/backup/backup';
 import { restoreWarning } from '../../domain/backup/backupWords';
 import type { Envelope } from '../../domain/backup/envelope';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { selectUser } from '../../store/selectors/account';
+import { selectSyncedUid } from '../../store/sync/selectors';
 import { chooseBackup, restoreBackup } from '../../store/thunks/backup';
 import type { RootProps } from '../../types/navigation';
 
@@ -34,7 +34,7 @@ const UNREADABLE = {
 
 function BackupScreen({ navigation }: RootProps<'Backup'>) {
   const dispatch = useAppDispatch();
-  const isSignedIn = useAppSelector(state => !!selectUser(state));
+  const isSignedIn = useAppSelector(state => !!selectSyncedUid(state));
   const [stage, setStage] = useState<Stage>({ at: 'rest' });
   const rest = () => setStage({ at: 'rest' });
 
