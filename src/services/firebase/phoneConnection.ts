@@ -8,8 +8,8 @@ import {
 } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
-import { FUNCTIONS_REGION } from '../../types/callables';
 import { connectionTo } from './connection';
+import { functionsAddress } from './functionsAddress';
 
 // Firebase's React Native build exports this, and its typings leave it out.
 declare module 'firebase/auth' {
@@ -25,7 +25,7 @@ export function phoneConnection(options: FirebaseOptions) {
   );
   return connectionTo({
     auth: initializeAuth(app, { persistence }),
-    functions: getFunctions(app, FUNCTIONS_REGION),
+    functions: getFunctions(app, functionsAddress(options)),
     openFirestore: () => getFirestore(app),
   });
 }
