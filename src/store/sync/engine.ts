@@ -62,7 +62,7 @@ export function startEngine(kit: ListenerKit, cloud: CloudRecords) {
     }
     if (watching.anyEnded()) {
       retryLater();
-    } else {
+    } else if (connection === 'online') {
       retryMs = FIRST_RETRY_MS;
     }
   }

@@ -1,0 +1,34 @@
+import { launchStore } from '../../../test/support/services';
+import { CloudRefusal } from '../../services/cloudRecords';
+import { selectSyncStatus } from './selectors';
+import { startSync, stopSync } from './thunks';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('a refused listener is tried less and less often, until it is let in', async () => {
+  let refusing = true;
+  let tries = 0;
+  const cloud = {
+    uid: 'uid',
+    serverTime: async () => Date.now(),
+    count: async () => 0,
+    watch(collection, _, { onCurrent, onEnded }) {
+      tries += collection === 'shifts' ? 1 : 0;
+      const answer = () =>
+        refusing ? onEnded(new CloudRefusal()) : onCurrent([]);
+      const answering = setTimeout(answer, 50);
+      return () => clearTimeout(answering);
+    },
+  };
+  const store = await launchStore();
+  store.dispatch(startSync(cloud));
+  await jest.advanceTimersByTimeAsync(120_000);
+  expect(tries).toBe(8);
+  expect(selectSyncStatus(store.getState())).toBe('notSynced');
+
+  refusing = false;
+  await jest.advanceTimersByTimeAsync(30_000);
+  expect(selectSyncStatus(store.getState())).toBe('synced');
+  store.dispatch(stopSync());
+});
