@@ -37,6 +37,9 @@ const REFUSALS = [
 /** A listener also falls behind for a moment in ordinary use. */
 const OUTAGE_MS = 2000;
 
+/** A new one starts behind, with whatever Firestore has in memory. */
+const SLOWEST_START_MS = 20_000;
+
 const WITH_METADATA = { includeMetadataChanges: true };
 
 function explained(cause: unknown): unknown {
@@ -77,6 +80,7 @@ function watchAll(queries: Query[], watcher: CollectionWatcher): () => void {
   const behind = new Set(queries);
   const docs: ArrivedDoc[] = [];
   let outage: ReturnType<typeof setTimeout> | undefined;
+  let patienceMs = SLOWEST_START_MS;
   const stops = queries.map(part =>
     onSnapshot(
       part,
@@ -92,13 +96,14 @@ function watchAll(queries: Query[], watcher: CollectionWatcher): () => void {
         }
         if (snapshot.metadata.fromCache) {
           behind.add(part);
-          outage ??= setTimeout(watcher.onOffline, OUTAGE_MS);
+          outage ??= setTimeout(watcher.onOffline, patienceMs);
           return;
         }
         behind.delete(part);
         if (behind.size === 0) {
           clearTimeout(outage);
           outage = undefined;
+          patienceMs = OUTAGE_MS;
           watcher.onCurrent(docs.splice(0));
         }
       },
