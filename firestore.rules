@@ -7,7 +7,8 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == uid;
     }
 
-    // A deleted user's token lasts up to an hour on their other devices.
+    // A deleted user's token lasts up to an hour on their other devices, which
+    // must neither upload again nor take the emptied account for a synced one.
     function isOpen(uid) {
       return !exists(/databases/$(database)/documents/closedAccounts/$(uid));
     }
@@ -49,7 +50,8 @@ service cloud.firestore {
           && isRecord(request.resource.data) && isOpen(uid);
       }
 
-      allow read: if isOwner(uid) && (isSynced(collection) || collection == 'entitlement');
+      allow read: if isOwner(uid) && (isSynced(collection) || collection == 'entitlement')
+        && isOpen(uid);
       allow create: if mayWrite();
       allow update: if mayWrite() && supersedes(request.resource.data, resource.data);
     }

@@ -1,9 +1,5 @@
 import { reversalOf } from '../domain/records/changes';
-import {
-  automaticEntries,
-  restoreEntries,
-  userEntries,
-} from '../domain/sync/writes';
+import { automaticEntries, restored, userEntries } from '../domain/sync/writes';
 import type { Change } from '../types/records';
 import { recordsCommitted } from './slices/records';
 import type { Thunk } from './state';
@@ -48,8 +44,8 @@ export function commitAutomatic(changes: readonly Change[]): Thunk {
 /** For a backup that replaces everything. Each record that is put keeps the file's `updatedAt`. */
 export function commitRestore(changes: readonly Change[]): Thunk {
   return (dispatch, getState) => {
-    const entries = restoreEntries(getState().records, changes, Date.now());
-    dispatch(recordsCommitted({ entries }));
+    const update = restored(getState().records, changes, Date.now());
+    dispatch(recordsCommitted(update));
   };
 }
 

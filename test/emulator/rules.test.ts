@@ -130,7 +130,7 @@ test('no query spans users', async () => {
   expect(await isAllowed(getDocsFromServer(everybodys))).toBe(false);
 });
 
-test('a deleted account takes no more writes, and cannot reopen itself', async () => {
+test('a deleted account takes no more reads or writes, and cannot reopen itself', async () => {
   const gone = randomUUID();
   const db = environment.authenticatedContext(gone).firestore();
   const shift = doc(db, `users/${gone}/shifts/one`);
@@ -138,6 +138,7 @@ test('a deleted account takes no more writes, and cannot reopen itself', async (
   expect(await allowedIn('closedAccounts', gone)).toEqual(onlyOwner());
   await assertFails(deleteDoc(doc(db, 'closedAccounts', gone)));
   await assertFails(setDoc(shift, aRecord()));
+  await assertFails(getDocFromServer(shift));
 });
 
 test.each([

@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { drop, put } from '../../src/domain/records/changes';
+import { restoreChanges } from '../../src/domain/backup/backup';
+import { entriesOf } from '../../src/domain/records/tables';
+import { commitRestore } from '../../src/store/commit';
 import {
   selectSyncedUid,
   selectSyncQuestion,
@@ -12,7 +15,9 @@ import {
 import { ONLY } from '../../src/types/records/kind';
 import { aBill, easterPay } from '../support/money';
 import { aPerson } from '../support/records';
+import { call } from './support/callables';
 import { aDevice, closeDevices, inStep, twoDevices } from './support/devices';
+import { signedInApp } from './support/users';
 
 const idsInCloud = async device =>
   (await device.cloud.list('people', 100)).map(({ id }) => id).sort();
@@ -89,6 +94,33 @@ test('edits made while signed out wait for their own account', async () => {
   expect(phone.select(selectSyncedUid)).toBe(tablet.cloud.uid);
 });
 
+test('a restore while signed out takes nothing from the account', async () => {
+  const { user, phone, tablet } = await twoDevices([aPerson('p')]);
+  const records = () => phone.store.getState().records;
+  const backup = entriesOf(records(), ['people']);
+  phone.edit(aPerson('p', { name: 'Partner' }), aPerson('Sister'));
+  await inStep(phone, tablet);
+  await phone.run(leaveAccount('keep'));
+  phone.run(commitRestore(restoreChanges(records(), backup)));
+  expect(phone.names()).toEqual(['p']);
+
+  await phone.signIn(user);
+  await inStep(phone, tablet);
+  expect(tablet.names()).toEqual(['Partner', 'Sister']);
+});
+
+test('a pay schedule set while a question waits is asked about too', async () => {
+  const user = randomUUID();
+  const old = await aDevice([easterPay, aBill('Rent', '2040-03-01')]);
+  await old.signIn(user);
+  const fresh = await aDevice([aBill('copy', '2040-03-01', { name: 'Rent' })]);
+  await fresh.signIn(user, 'asking');
+  fresh.edit(put('paySchedule', { ...easterPay.record, frequency: 'weekly' }));
+  fresh.run(answerSyncQuestion('account'));
+  await fresh.reaches('asking');
+  expect(fresh.select(selectSyncQuestion).about).toBe('paySchedule');
+});
+
 test('clearing the device erases its text and deletes nothing from the cloud', async () => {
   const user = randomUUID();
   const phone = await aDevice([aPerson('p', { name: 'Partner' })]);
@@ -110,4 +142,11 @@ test('after an account is deleted, the next one gets what was kept, unasked', as
   expect(phone.storedText()).not.toContain(phone.cloud.uid);
   await phone.signIn(randomUUID());
   expect(await idsInCloud(phone)).toEqual(['Partner']);
+});
+
+test('an account deleted on another device is no longer called synced', async () => {
+  const { user, tablet } = await twoDevices([aPerson('Partner')]);
+  await call(await signedInApp('google.com', user), 'deleteAccount', {});
+  await tablet.reaches('notSynced');
+  expect(tablet.names()).toEqual(['Partner']);
 });

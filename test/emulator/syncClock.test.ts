@@ -60,6 +60,19 @@ describe.each([
     }
   });
 
+  test('a record edited offline before and after the clock is put right is sent', async () => {
+    const { user, phone, tablet } = await twoDevices([aPerson('a')]);
+    await phone.kill();
+    setClock(error);
+    phone.edit(named('a', 'First'));
+    setClock(0);
+    phone.edit(named('a', 'Second'));
+    phone.edit(named('a', 'Third'));
+    await phone.signIn(user);
+    await inStep(phone, tablet);
+    expect(tablet.names()).toEqual(['Third']);
+  });
+
   test('a change of clock while syncing, and back, loses no edit', async () => {
     const { phone, tablet } = await twoDevices([aPerson('a')]);
     setClock(error);

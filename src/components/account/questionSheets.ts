@@ -76,7 +76,7 @@ export function sheetFor(question: SyncQuestion): QuestionSheet {
             detail:
               question.unsynced > 0
                 ? `${unsyncedInWords(question.unsynced)} and will be lost`
-                : 'The other account keeps its copy',
+                : 'The other account keeps its copy, unless it has been deleted',
             icon: Trash,
             danger: true,
           },

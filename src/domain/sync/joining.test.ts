@@ -5,7 +5,7 @@ import { liveInTable, NO_RECORDS, withEntries } from '../records/tables';
 import { rotaIn, shiftsOn } from '../shifts/rota';
 import { joined, questionsOf } from './joining';
 import { outboxSize } from './outbox';
-import { automaticEntries, restoreEntries } from './writes';
+import { automaticEntries, restored } from './writes';
 
 const NOW = Date.UTC(2027, 2, 10, 12);
 const today = '2027-03-10';
@@ -142,7 +142,7 @@ test('an old backup on a new phone undoes nothing in the account', () => {
       [],
       [marked('Rent', '2027-03'), drop('people', aPerson('p').record)],
     ),
-    device: withEntries(NO_RECORDS, restoreEntries(NO_RECORDS, inFile, NOW)),
+    device: withEntries(NO_RECORDS, restored(NO_RECORDS, inFile, NOW).entries),
   });
   expect(liveInTable(records.occurrences)).toMatchObject([{ status: 'paid' }]);
   expect(liveInTable(records.people)).toEqual([]);

@@ -1,10 +1,12 @@
 import type { Change, Entry, Records } from '../../types/records';
 import type { Stamped } from '../../types/records/kind';
 import type { SyncLink } from '../../types/records/sync';
+import type { SyncUpdate } from '../../types/sync';
 import { stamped } from '../records/changes';
-import { liveById, storedVersion } from '../records/tables';
+import { liveById, NO_RECORDS, storedVersion } from '../records/tables';
 import { isTrusted, serverNow } from './clock';
-import { COLLECTIONS } from './documents';
+import { COLLECTIONS, restamped } from './documents';
+import { tiesToAccount } from './leaving';
 import { queuedFor, queuing } from './outbox';
 
 // What each sort of change saves: its records and, on a device that is linked
@@ -31,19 +33,18 @@ function written(
   if (!link) {
     return entries;
   }
-  const outbox = entries
-    .filter(({ kind }) => COLLECTIONS.has(kind))
+  return entries.flatMap(entry => {
     // A user's unsent edit stays theirs when the app adds to it.
-    .filter(entry => !automatic || !queuedFor(records, entry))
-    .map(entry =>
-      queuing(entry, {
-        updatedAt: now,
-        basedOn: floorOf(records, link, entry),
-        checkedAt: link.checkedAt,
-        ...(automatic && { automatic }),
-      }),
-    );
-  return [...entries, ...outbox];
+    const staysQueued = automatic && queuedFor(records, entry);
+    if (!COLLECTIONS.has(entry.kind) || staysQueued) {
+      return entry;
+    }
+    const basedOn = floorOf(records, link, entry);
+    const facts = { updatedAt: now, basedOn, checkedAt: link.checkedAt };
+    return automatic
+      ? [entry, queuing(entry, { ...facts, automatic })]
+      : [restamped(entry, Math.max(now, basedOn + 1)), queuing(entry, facts)];
+  });
 }
 
 export function userEntries(
@@ -63,25 +64,32 @@ export function automaticEntries(
 }
 
 /**
- * Before any sign-in, records keep the file's stamps, so that an old backup
- * cannot outrank the account. Signed in, the time is noted, so that older
- * records which reach the device later are replaced too.
+ * Signed in, the time is noted, so that older records which reach the device
+ * later are replaced too. Signed out, only this device changes: it forgets its
+ * account, and records keep the file's stamps, so that an old backup cannot
+ * outrank the account at the next sign-in.
  */
-export function restoreEntries(
+export function restored(
   records: Records,
   changes: readonly Change[],
   deviceNow: number,
-): Entry[] {
+): SyncUpdate {
   const link = liveById(records.syncLink);
-  if (!link) {
-    return changes.flatMap(change => {
-      const { updatedAt = deviceNow } = change.record as Partial<Stamped>;
-      return stamped(records, [change], updatedAt);
-    });
+  if (link?.signedIn) {
+    const { checkedAt } = link;
+    const restore = { at: serverNow(link, deviceNow), checkedAt };
+    return {
+      entries: [
+        ...userEntries(records, changes, deviceNow),
+        { kind: 'syncLink', record: { ...link, restore } },
+      ],
+    };
   }
-  const entries = userEntries(records, changes, deviceNow);
-  const restore = { at: serverNow(link, deviceNow), checkedAt: link.checkedAt };
-  return link.signedIn
-    ? [...entries, { kind: 'syncLink', record: { ...link, restore } }]
-    : entries;
+  return {
+    removed: tiesToAccount(records),
+    entries: changes.flatMap(change => {
+      const { updatedAt = deviceNow } = change.record as Partial<Stamped>;
+      return stamped(NO_RECORDS, [change], updatedAt);
+    }),
+  };
 }

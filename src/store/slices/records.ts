@@ -15,10 +15,9 @@ export const recordsOpened = createAction<{ entries: Entry[] }>(
 );
 
 /** One user action, saved whole or not at all. */
-export const recordsCommitted = createAction<{
-  entries: Entry[];
-  undo?: UndoOffer;
-}>('records/committed');
+export const recordsCommitted = createAction<SyncUpdate & { undo?: UndoOffer }>(
+  'records/committed',
+);
 
 /** Records from the cloud, and sync's own notes. None of it is queued for sending. */
 export const recordsSynced = createAction<SyncUpdate>('records/synced');
@@ -28,20 +27,20 @@ export const recordsErased = createAction<{ onSaved(ok: boolean): void }>(
   'records/erased',
 );
 
-const carriesEntries = isAnyOf(recordsOpened, recordsCommitted);
+const isUpdate = isAnyOf(recordsCommitted, recordsSynced);
 
 /** Not a `createSlice`: Immer would walk and freeze years of records. */
 export function recordsReducer(
   records: Records = NO_RECORDS,
   action: UnknownAction,
 ): Records {
-  if (recordsSynced.match(action)) {
+  if (isUpdate(action)) {
     return withEntries(records, action.payload.entries, action.payload.removed);
   }
   if (recordsErased.match(action)) {
     return erased(records);
   }
-  return carriesEntries(action)
+  return recordsOpened.match(action)
     ? withEntries(records, action.payload.entries)
     : records;
 }

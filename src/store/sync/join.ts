@@ -90,8 +90,11 @@ export async function join(kit: ListenerKit, run: Run): Promise<void> {
     account,
     today: selectToday(getState()),
   });
-  for (const question of questionsOf(meeting())) {
-    run.answers[question.about] ??= await ask(kit, run, question);
+  // The user can go on planning while a question waits, and so raise another.
+  const unanswered = () =>
+    questionsOf(meeting()).find(({ about }) => !run.answers[about]);
+  for (let question = unanswered(); question; question = unanswered()) {
+    run.answers[question.about] = await ask(kit, run, question);
   }
   const reading = await run.readClock();
   run.save(joined(meeting(), run.answers, run.cloud.uid, reading));
