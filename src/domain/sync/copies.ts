@@ -8,7 +8,7 @@ import { billAfter } from '../bills/edits';
 import { duesIn, ledgerOf, markedAs } from '../bills/ledger';
 import { addDays, laterOf } from '../days';
 import { shortDay } from '../dayWords';
-import { put } from '../records/changes';
+import { drop, put } from '../records/changes';
 import { liveInTable, liveOnShelf, storedVersion } from '../records/tables';
 import { savingsFolded } from '../savings/entries';
 import { removeShifts } from '../shifts/edits';
@@ -167,12 +167,34 @@ function billCopies(device: Records, account: Records, today: Day): Copy[] {
   });
 }
 
+/** The account's goes on, and takes over the bills of the device's. */
+function bankAccountCopies(device: Records, account: Records): Copy[] {
+  const onlyIn = (side: Records, other: Records) =>
+    liveInTable(side.accounts).filter(lacks(other, 'accounts'));
+  return onlyIn(device, account).flatMap(copy => {
+    const { name, kind } = copy;
+    const kept = onlyIn(account, device).find(it => isSameName(it.name, name));
+    if (!kept) {
+      return [];
+    }
+    const folded = [
+      drop('accounts', copy),
+      ...liveInTable(device.bills)
+        .filter(({ accountId }) => accountId === copy.id)
+        .filter(lacks(account, 'bills'))
+        .map(bill => put('bills', { ...bill, accountId: kept.id })),
+    ];
+    const renamed = put('accounts', { ...kept, name, kind });
+    return { name, keeping: { account: folded, device: [...folded, renamed] } };
+  });
+}
+
 export function copiesIn(
   device: Records,
   account: Records,
   today: Day,
 ): Copy[] {
-  return [billCopies, patternCopies, shiftCopies].flatMap(find =>
-    find(device, account, today),
-  );
+  // Bank accounts go first: a bill that moves may then be removed as a copy.
+  const finders = [bankAccountCopies, billCopies, patternCopies, shiftCopies];
+  return finders.flatMap(find => find(device, account, today));
 }

@@ -1,4 +1,4 @@
-import { aBill, easterPay } from '../../../test/support/money';
+import { aBill, anAccount, easterPay } from '../../../test/support/money';
 import { aPerson, aShift, early, night } from '../../../test/support/records';
 import { drop, put, stamped } from '../records/changes';
 import { liveInTable, NO_RECORDS, withEntries } from '../records/tables';
@@ -132,6 +132,26 @@ test.each([
     expect(ids('contributions')).toEqual(['Rent_2027-04_x']);
   },
 );
+
+test.each([
+  ['device', 'credit'],
+  ['account', 'bank'],
+])('keeping the %s’s bank account keeps the bills of both', (copies, kind) => {
+  const meeting = meet(
+    [
+      anAccount('copy', { name: 'joint', kind: 'credit' }),
+      aBill('Gym', today, { accountId: 'copy' }),
+      aBill('again', today, { name: 'Rent', accountId: 'copy' }),
+    ],
+    [anAccount('Joint'), aBill('Rent', today, { accountId: 'Joint' })],
+  );
+  expect(questionsOf(meeting)).toMatchObject([{ names: ['joint', 'Rent'] }]);
+  const { accounts, bills } = merge(meeting, { copies });
+  expect(liveInTable(accounts)).toMatchObject([{ id: 'Joint', kind }]);
+  expect(
+    Object.fromEntries(liveInTable(bills).map(it => [it.id, it.accountId])),
+  ).toEqual({ Gym: 'Joint', Rent: 'Joint' });
+});
 
 test('an old backup on a new phone undoes nothing in the account', () => {
   const inFile = [marked('Rent', '2027-03', 'unpaid'), aPerson('p')].map(
