@@ -4,9 +4,6 @@ import { expect, test } from '../browser/support';
 import { setStandIns } from '../browser/support/standIns';
 import { openCloudApp, signIn, someone } from './steps';
 
-// A cold emulator can be slow to answer. Firestore says so, and carries on.
-test.use({ expectedErrors: /Backend didn't respond within 10 seconds/ });
-
 test('Premium bought signed out reaches a device with no store, until it is refunded', async ({
   page,
   otherPhone,

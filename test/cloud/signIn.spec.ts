@@ -14,8 +14,6 @@ import {
 
 const AUTH = `${emulator('auth')}/**`;
 
-test.use({ expectedErrors: /Failed to load resource/ });
-
 test.beforeEach(({ page }) =>
   openCloudApp(page, { changes: [aShift('2027-03-11')] }),
 );

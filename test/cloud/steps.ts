@@ -89,9 +89,13 @@ export async function countInCloud(uid: string, collection: string) {
   return documents.length;
 }
 
-/** The rules refuse every write to an account that is being closed. Returns the way to undo it. */
-export async function refuseWrites(uid: string) {
-  const mark = `${DOCUMENTS}/closedAccounts/${uid}`;
-  await asServer('PATCH', mark, {});
-  return () => asServer('DELETE', mark);
+/** Puts a later format in a record's place, too old for a listener to hear. Returns the way to undo it. */
+export async function refuseWritesTo(uid: string, path: string) {
+  const record = `${DOCUMENTS}/users/${uid}/${path}`;
+  const fields = {
+    format: { integerValue: 2 },
+    syncedAt: { timestampValue: new Date(0) },
+  };
+  await asServer('PATCH', record, { fields });
+  return () => asServer('DELETE', record);
 }
