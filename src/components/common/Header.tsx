@@ -12,6 +12,9 @@ import Text from './Text';
 /** The screen's body is a centred column, which the header lines up with. */
 export const CentredColumnContext = createContext(false);
 
+/** A title shares its line with buttons, and would break inside a word if it grew more. */
+export const TITLE_GROWTH = 1.15;
+
 interface Props {
   title?: string;
   /** Takes the title's place. */
@@ -72,7 +75,12 @@ function Header({
               </Text>
             )}
             {titleNode ?? (
-              <Text role="heading" variant="title" tone="onHeader">
+              <Text
+                role="heading"
+                variant="title"
+                tone="onHeader"
+                maxFontSizeMultiplier={TITLE_GROWTH}
+              >
                 {title}
               </Text>
             )}

@@ -1,10 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SIZE, SPACE } from '../../constants/layout';
 import { useTheme } from '../../hooks/useTheme';
 import Text from './Text';
 import Touchable from './Touchable';
+
+const WORD_WIDTH = 96;
 
 interface Props {
   title: string;
@@ -40,11 +42,12 @@ function ListRow({
   children,
 }: Props) {
   const palette = useTheme();
+  const { fontScale } = useWindowDimensions();
   const face = (
     <>
       {leading}
       <View style={styles.middle}>
-        <View style={styles.words}>
+        <View style={[styles.words, { flexBasis: WORD_WIDTH * fontScale }]}>
           <Text variant="row" tone={danger ? 'danger' : 'text'}>
             {title}
           </Text>
@@ -113,6 +116,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACE.md,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  words: { flexGrow: 1, flexShrink: 1 },
   under: { gap: SPACE.sm, paddingBottom: SPACE.md },
 });

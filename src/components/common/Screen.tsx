@@ -1,11 +1,14 @@
 import { memo, useLayoutEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACE } from '../../constants/layout';
 import { shieldLatestTap } from '../../hooks/tapShield';
 import { themedStyles } from '../../hooks/useTheme';
 import FieldScroller from './FieldScroller';
 import { CentredColumnContext } from './Header';
+
+/** In less height than this, at normal text size, a fixed header would crowd out the body. */
+const ROOM_FOR_FIXED_HEADER = 560;
 
 interface Props {
   header?: ReactNode;
@@ -20,7 +23,15 @@ interface Props {
 
 function Screen({ header, children, footer, scroll = true, wide }: Props) {
   const styles = useStyles();
-  const { bottom, left, right } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const headerScrolls = scroll && height / fontScale < ROOM_FOR_FIXED_HEADER;
+  const band = (
+    <CentredColumnContext value={scroll && !wide}>
+      {header}
+    </CentredColumnContext>
+  );
+  const sides = { marginLeft: left, marginRight: right };
   const column = [styles.column, !wide && styles.capped];
   useLayoutEffect(shieldLatestTap, []);
   return (
@@ -31,29 +42,31 @@ function Screen({ header, children, footer, scroll = true, wide }: Props) {
       keyboardVerticalOffset={footer ? -bottom : 0}
       style={styles.page}
     >
-      <CentredColumnContext value={scroll && !wide}>
-        {header}
-      </CentredColumnContext>
-      <View style={[styles.rest, { marginLeft: left, marginRight: right }]}>
-        {scroll ? (
-          <FieldScroller
-            contentContainerStyle={[
-              column,
-              styles.grown,
-              !footer && { paddingBottom: bottom + SIZE.touch },
-            ]}
-          >
-            {children}
-          </FieldScroller>
-        ) : (
-          <View style={styles.rest}>{children}</View>
-        )}
-        {!!footer && (
-          <View style={[column, styles.foot, { marginBottom: bottom }]}>
-            {footer}
+      {!headerScrolls && band}
+      {scroll ? (
+        <FieldScroller contentContainerStyle={styles.grown}>
+          {headerScrolls && band}
+          <View style={[styles.grown, sides]}>
+            <View
+              style={[
+                column,
+                styles.grown,
+                !footer && { paddingBottom: bottom + SIZE.touch },
+              ]}
+            >
+              {children}
+            </View>
           </View>
-        )}
-      </View>
+        </FieldScroller>
+      ) : (
+        <View style={[styles.rest, sides]}>{children}</View>
+      )}
+      {!!footer && (
+        <View style={[sides, { marginBottom: bottom }]}>
+          <View style={[column, styles.foot]}>{footer}</View>
+        </View>
+      )}
+      {headerScrolls && <View style={[styles.statusBar, { height: top }]} />}
     </KeyboardAvoidingView>
   );
 }
@@ -62,6 +75,12 @@ export default memo(Screen);
 
 const useStyles = themedStyles(palette => ({
   page: { flex: 1, backgroundColor: palette.page },
+  statusBar: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    backgroundColor: palette.header,
+  },
   rest: { flex: 1 },
   column: {
     width: '100%',

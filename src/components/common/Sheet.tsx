@@ -21,6 +21,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useSheetMotion } from '../../hooks/useSheetMotion';
 import { themedStyles } from '../../hooks/useTheme';
 import FieldScroller from './FieldScroller';
+import { TITLE_GROWTH } from './Header';
 import IconButton from './IconButton';
 import TapShield from './TapShield';
 import Text from './Text';
@@ -73,7 +74,12 @@ function OpenSheet({ title, onClose, children, footer }: Props) {
           <View {...panHandlers} style={styles.head}>
             {!isTablet && <View style={styles.grip} />}
             <View style={styles.line}>
-              <Text role="heading" variant="title" style={styles.words}>
+              <Text
+                role="heading"
+                variant="title"
+                maxFontSizeMultiplier={TITLE_GROWTH}
+                style={styles.words}
+              >
                 {title}
               </Text>
               <IconButton icon={X} label="Close" onPress={onClose} />
@@ -85,7 +91,9 @@ function OpenSheet({ title, onClose, children, footer }: Props) {
           >
             {children}
           </FieldScroller>
-          {!!footer && <View style={styles.block}>{footer}</View>}
+          {!!footer && (
+            <View style={[styles.block, styles.foot]}>{footer}</View>
+          )}
         </Animated.View>
         <Pressable
           accessible={false}
@@ -122,6 +130,7 @@ const useStyles = themedStyles(palette => ({
     zIndex: 1,
     flexShrink: 1,
     width: '100%',
+    maxWidth: SIZE.content,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: palette.page,
@@ -148,6 +157,7 @@ const useStyles = themedStyles(palette => ({
     paddingRight: SPACE.xs,
   },
   words: { flex: 1 },
+  foot: { paddingTop: SPACE.sm },
   scroller: { flexGrow: 0 },
   block: {
     gap: SPACE.md,
