@@ -9,6 +9,7 @@ import { keepSaved } from './saving/keepSaved';
 import { readSurroundings, surroundingsRead } from './slices/surroundings';
 import { rootReducer, type ListenerKit } from './state';
 import { keepSynced } from './sync/keepSynced';
+import { syncOnce } from './syncOnce';
 
 export function createStore(services: Services) {
   const listeners = createListenerMiddleware();
@@ -33,15 +34,23 @@ export function createStore(services: Services) {
   const payBills = keepBillsPaid(kit);
   const setAlarms = keepAlarmsSet(kit);
   keepSynced(kit);
-  keepSignedIn(kit);
+  const followSession = keepSignedIn(kit);
+
+  async function actOnRecords() {
+    await payBills();
+    await setAlarms();
+    await save();
+  }
 
   /** What opening the app sets off, as one job that a background refresh can wait for. */
   async function catchUp() {
     store.dispatch(surroundingsRead(readSurroundings(services.locale)));
     await Promise.all([open(), readEntitlement()]);
-    await payBills();
-    await setAlarms();
-    await save();
+    // The system may end the refresh before the network answers.
+    await actOnRecords();
+    if (await syncOnce(kit, followSession)) {
+      await actOnRecords();
+    }
   }
 
   return { ...store, catchUp };

@@ -8,16 +8,17 @@ import { startSync, stopSync } from '../sync/thunks';
 
 const AFTER_FIRST_SCREEN_MS = 250;
 
-/** Follows the cloud's session, and runs sync for as long as there is one. */
+/**
+ * Follows the cloud's session, and runs sync for as long as there is one.
+ * Returns the way to begin without waiting for the first screen.
+ */
 export function keepSignedIn({
   listen,
   dispatch,
   getState,
   services: { cloud },
 }: ListenerKit) {
-  if (!cloud) {
-    return;
-  }
+  let begun = false;
 
   function follow(session: Session | null) {
     dispatch(session ? startSync(session.records) : stopSync());
@@ -27,11 +28,21 @@ export function keepSignedIn({
     }
   }
 
-  listen({
-    actionCreator: opened,
-    effect: async (_, { delay }) => {
-      await delay(AFTER_FIRST_SCREEN_MS);
-      cloud.watchSession(follow);
-    },
-  });
+  function begin() {
+    if (!begun) {
+      begun = true;
+      cloud?.watchSession(follow);
+    }
+  }
+
+  if (cloud) {
+    listen({
+      actionCreator: opened,
+      effect: async (_, { delay }) => {
+        await delay(AFTER_FIRST_SCREEN_MS);
+        begin();
+      },
+    });
+  }
+  return begin;
 }

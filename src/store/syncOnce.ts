@@ -1,0 +1,43 @@
+import { selectAccountTask, selectUser } from './selectors/account';
+import type { ListenerKit, RootState } from './state';
+import { selectSyncedUid, selectSyncStatus } from './sync/selectors';
+import { startSync } from './sync/thunks';
+
+const isAtRest = (state: RootState) =>
+  selectUser(state) !== undefined && selectSyncStatus(state) !== 'waiting';
+
+/**
+ * Waits until sync has caught up, or has found that it cannot.
+ * Gives false at once on a device that does not sync.
+ */
+export async function syncOnce(
+  { listen, dispatch, getState, services: { cloud } }: ListenerKit,
+  followSession: () => void,
+): Promise<boolean> {
+  const uid = selectSyncedUid(getState());
+  if (!cloud || !uid) {
+    return false;
+  }
+  const session = cloud.session();
+  if (
+    session &&
+    getState().sync.uid === uid &&
+    !selectAccountTask(getState())
+  ) {
+    // A suspended app wakes with its old status, and listeners that have heard nothing since.
+    dispatch(startSync(session.records));
+  }
+  followSession();
+  if (!isAtRest(getState())) {
+    await new Promise<void>(resolve => {
+      listen({
+        predicate: (_, state) => isAtRest(state),
+        effect: (_, { unsubscribe }) => {
+          unsubscribe();
+          resolve();
+        },
+      });
+    });
+  }
+  return true;
+}
