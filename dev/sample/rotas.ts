@@ -11,7 +11,7 @@ import {
 import type { Chance } from './chance';
 
 /** The runs of days that a job is rostered in. */
-export type Job = readonly (readonly Duty[])[];
+type Job = readonly (readonly Duty[])[];
 
 function duty(dutyName: string, type: ShiftType, start: Time, end: Time): Duty {
   return { dutyName, type, start, end, midnights: end < start ? 1 : 0 };

@@ -1,6 +1,7 @@
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import { memo, useState } from 'react';
 import { TONES } from '../../constants/colors';
+import { balanceFormSchema } from '../../domain/savings/savingsForms';
 import { amountFor } from '../../domain/savings/savingsWords';
 import { useAppDispatch } from '../../hooks/store';
 import { setEarlierSavings, setSavedAmount } from '../../store/thunks/savings';
@@ -8,7 +9,7 @@ import type { Plan } from '../../types/savings';
 import Card from '../common/Card';
 import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
-import BalanceSheet from './BalanceSheet';
+import AmountSheet from '../money/AmountSheet';
 import PiggyTile from './PiggyTile';
 
 interface Props {
@@ -21,7 +22,11 @@ function PlanBalances({ plan }: Props) {
   const [open, setOpen] = useState<'saved' | 'held'>();
   const { due, savedMinor, heldMinor, carriedMinor } = plan;
   const arrived = amountFor(due, carriedMinor - heldMinor);
-  const shared = { currency: due.currency, onClose: () => setOpen(undefined) };
+  const shared = {
+    currency: due.currency,
+    schema: balanceFormSchema(due.currency),
+    onClose: () => setOpen(undefined),
+  };
   return (
     <>
       <Card divided>
@@ -39,7 +44,7 @@ function PlanBalances({ plan }: Props) {
         />
       </Card>
       {open === 'saved' && (
-        <BalanceSheet
+        <AmountSheet
           title="Saved so far"
           label="Saved amount"
           hint="All you have put aside for this due date, apart from carry-over."
@@ -49,7 +54,7 @@ function PlanBalances({ plan }: Props) {
         />
       )}
       {open === 'held' && (
-        <BalanceSheet
+        <AmountSheet
           title="Carry-over"
           label="Earlier savings"
           hint={

@@ -3,6 +3,7 @@ import { memo, useState } from 'react';
 import { TONES } from '../../constants/colors';
 import { shortDayWithYear } from '../../domain/dayWords';
 import { movableFrom, spareIn } from '../../domain/savings/plan';
+import { balanceFormSchema } from '../../domain/savings/savingsForms';
 import { amountFor } from '../../domain/savings/savingsWords';
 import { useAppDispatch } from '../../hooks/store';
 import { moveToRenewal } from '../../store/thunks/savings';
@@ -10,7 +11,7 @@ import type { Plan } from '../../types/savings';
 import Card from '../common/Card';
 import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
-import BalanceSheet from './BalanceSheet';
+import AmountSheet from '../money/AmountSheet';
 
 interface Props {
   plan: Plan;
@@ -38,13 +39,13 @@ function RenewalMove({ plan }: Props) {
         />
       </Card>
       {open && (
-        <BalanceSheet
+        <AmountSheet
           title="Move to renewal"
           label="Amount to carry over"
           hint={`Up to ${most} in all. It stops counting for this due date.`}
           currency={due.currency}
           amountMinor={movedOnMinor || spareIn(plan)}
-          mostMinor={movable}
+          schema={balanceFormSchema(due.currency, movable)}
           onSave={amount => dispatch(moveToRenewal(plan, amount))}
           onClose={() => setOpen(false)}
         />

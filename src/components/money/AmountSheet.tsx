@@ -1,10 +1,10 @@
 import { memo } from 'react';
+import type { GenericSchema } from 'valibot';
 import { figureOf } from '../../domain/money/amounts';
 import { currencySymbol } from '../../domain/money/currencies';
-import { balanceFormSchema } from '../../domain/savings/savingsForms';
 import { useForm } from '../../hooks/useForm';
 import TextField from '../common/TextField';
-import FormSheet from '../money/FormSheet';
+import FormSheet from './FormSheet';
 
 interface Props {
   title: string;
@@ -12,22 +12,22 @@ interface Props {
   hint: string;
   currency: string;
   amountMinor: number;
-  mostMinor?: number;
+  schema: GenericSchema<{ amount: string }, { amount: number }>;
   onSave(amountMinor: number): void;
   onClose(): void;
 }
 
-function BalanceSheet({
+function AmountSheet({
   title,
   label,
   hint,
   currency,
   amountMinor,
-  mostMinor,
+  schema,
   onSave,
   onClose,
 }: Props) {
-  const form = useForm(balanceFormSchema(currency, mostMinor), {
+  const form = useForm(schema, {
     amount: amountMinor > 0 ? figureOf({ amountMinor, currency }) : '',
   });
   const save = form.submit(({ amount }) => {
@@ -56,4 +56,4 @@ function BalanceSheet({
   );
 }
 
-export default memo(BalanceSheet);
+export default memo(AmountSheet);
