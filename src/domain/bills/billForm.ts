@@ -8,11 +8,13 @@ import {
   type Account,
   type Bill,
 } from '../../types/records/money';
+import { dayOfMonth, monthLength } from '../days';
 import { figureOf } from '../money/amounts';
 import { parseAmount } from '../money/parseAmount';
 import { UNASSIGNED } from './billWords';
 import { dateAtTurn, termsOn, turnAt } from './dueDates';
 import { suggestedLogo } from './logos';
+import { lastDueUnder } from './terms';
 
 const answersSchema = v.object({
   ...v.pick(billSchema, [
@@ -74,7 +76,7 @@ export type BillEntry = v.InferOutput<typeof billFormSchema>;
 
 /** With `from`, the form shows that due date and its terms. */
 export function answersFor(bill: Draft<Bill>, from?: Day): BillAnswers {
-  const { name, lastDue, accountId } = bill;
+  const { name, accountId } = bill;
   const terms = termsOn(bill, from);
   return {
     name,
@@ -82,7 +84,7 @@ export function answersFor(bill: Draft<Bill>, from?: Day): BillAnswers {
     currency: terms.currency,
     frequency: terms.frequency,
     firstDue: from ?? bill.firstDue,
-    lastDue,
+    lastDue: lastDueUnder(terms, bill),
     accountId,
     logoKey: bill.logoKey === suggestedLogo(name) ? undefined : bill.logoKey,
     helpSave: !!bill.helpSave,
@@ -98,8 +100,11 @@ export function datesMovedTo(
   day: Day,
 ): Pick<BillAnswers, 'firstDue' | 'lastDue'> {
   const last = lastDue ? turnAt(frequency, firstDue, lastDue) : NaN;
-  const left = last - Math.trunc(turnAt(frequency, firstDue, day));
-  return Number.isInteger(left) && left >= 0
+  // 30 June may stand for the 31st.
+  const endsOnPayment =
+    Number.isInteger(last) || dayOfMonth(firstDue) === monthLength(firstDue);
+  const left = Math.floor(last) - Math.trunc(turnAt(frequency, firstDue, day));
+  return endsOnPayment && left >= 0
     ? { firstDue: day, lastDue: dateAtTurn(frequency, day, left) }
     : { firstDue: day };
 }

@@ -16,7 +16,13 @@ import {
   termsOn,
 } from './dueDates';
 import { duesIn, withoutOwnAmount } from './ledger';
-import { termsFrom, termsIn, unmovedStart, withoutBlanks } from './terms';
+import {
+  lastDueUnder,
+  termsFrom,
+  termsIn,
+  unmovedStart,
+  withoutBlanks,
+} from './terms';
 
 const ENTERED_TERMS = [
   'amountMinor',
@@ -104,7 +110,7 @@ function amendedTerms(
   const next = termsIn(
     isUnmoved ? { ...entry, firstDue: old.firstDue } : entry,
   );
-  const shown = { ...old, lastDue: bill.lastDue };
+  const shown = { ...old, lastDue: lastDueUnder(old, bill) };
   if (ENTERED_TERMS.every(field => shown[field] === next[field])) {
     return {};
   }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { line, rentFrom } from '../../../test/support/rent';
 import { addDays } from '../days';
+import { answersFor, datesMovedTo } from './billForm';
 import { markedAs, withOwnAmount } from './ledger';
 
 const brief = (rent, to) =>
@@ -118,6 +119,40 @@ test('no change from a chosen due date alters a payment or charges a period twic
         expect(having('paid').map(line)).toEqual(history);
         const ids = rent.until('2027-10-01').map(({ id }) => id);
         expect([...new Set(ids)]).toEqual(ids);
+      }
+    }),
+    { seed: 1 },
+  );
+});
+
+test('a bill of ten payments still has ten after moves of a few days', () => {
+  const steps = fc.record({
+    wait: fc.nat(20),
+    paid: fc.nat(9),
+    chosen: fc.nat(),
+    moved: fc.integer({ min: -5, max: 5 }),
+  });
+  const bills = fc.constantFrom(
+    { frequency: 'monthly', lastDue: '2028-01-01' },
+    { frequency: 'fourWeekly', lastDue: '2027-12-09' },
+    { frequency: 'quarterly', lastDue: '2029-07-01' },
+  );
+  fc.assert(
+    fc.property(bills, fc.array(steps, { maxLength: 5 }), (fields, run) => {
+      const rent = rentFrom('2027-04-01', fields);
+      const all = () => rent.until('2030-01-01');
+      let today = '2027-03-10';
+      for (const { wait, paid, chosen, moved } of run) {
+        today = addDays(today, wait);
+        rent.apply([markedAs(all()[paid], 'paid', 1)]);
+        const unpaid = all().filter(({ status }) => status === 'unpaid');
+        const from = unpaid[chosen % unpaid.length].date;
+        const shown = answersFor(rent.ledger().bill, from);
+        rent.edit(today, {
+          from,
+          ...datesMovedTo(shown, addDays(from, moved)),
+        });
+        expect(all().map(line)).toHaveLength(10);
       }
     }),
     { seed: 1 },

@@ -69,6 +69,20 @@ export function unmovedStart(
   return isNear && start !== firstDue ? start : undefined;
 }
 
+/** Where the bill's final payment would fall under terms that a planned change replaces. */
+export function lastDueUnder(terms: Terms, bill: Terms): Day | undefined {
+  const { frequency, firstDue, movedFrom = firstDue, lastDue } = bill;
+  const final = lastDue ? turnAt(frequency, firstDue, lastDue) : NaN;
+  if (terms.frequency !== frequency || !Number.isInteger(final)) {
+    return lastDue;
+  }
+  const turn = pairedTurn(
+    { ...terms, firstDue: terms.movedFrom ?? terms.firstDue },
+    dateAtTurn(frequency, movedFrom, final),
+  );
+  return dateAtTurn(frequency, terms.firstDue, turn);
+}
+
 /** The terms so far, ended before `start`, or at a new last due date if nothing after it was paid. */
 function closedTerms(bill: Draft<Bill>, next: Terms, start: Day): Terms[] {
   return allTermsOf(bill)
