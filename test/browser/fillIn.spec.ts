@@ -90,6 +90,7 @@ test('on a small phone, Fill in replaces, keeps both, clears and undoes', async 
     '17:00',
     '21:00',
   );
+  await expectAccessible(page);
   await button(page, 'Use this duty').click();
 
   await cell(page, 1).tap();

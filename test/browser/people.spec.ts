@@ -48,6 +48,7 @@ test('a new name and colour survive a restart, and no two people share a name', 
 }) => {
   await openApp(page, { changes: [...sister, aPerson('Partner')] });
   await openPeople(page);
+  await expectAccessible(page);
   await button(page, /Sister Known up to Sun 14 Mar/).click();
   await page.getByRole('radio', { name: 'Blue' }).click();
   await expectAccessible(page);

@@ -16,7 +16,9 @@ test('acceptance 1: a shift added during setup is on Today for tomorrow', async 
   await page.getByLabel('Date', { exact: true }).fill('2027-03-11');
   await button(page, 'Save shift').click();
   await expect(page.getByText('Thu 11 Mar · 07:00 – 15:00')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Continue').click();
+  await expectAccessible(page);
   await button(page, 'Finish setup').click();
 
   await expect(button(page, /\d to \d/)).toHaveAccessibleName(

@@ -67,6 +67,7 @@ test('a refused shift keeps what was typed, and an overlapping one is saved with
     /Enter a duty name/,
     /same as start/,
   ]);
+  await expectAccessible(page);
 
   await button(page, 'Close').click();
   await button(page, 'Keep editing').click();

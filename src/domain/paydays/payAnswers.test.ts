@@ -33,6 +33,11 @@ describe.each([
     { frequency: 'twiceMonthly', firstDay: 30, secondDay: 15 },
     '02-15 02-28',
   ],
+  [
+    'Twice a month on the 15th and last day',
+    { frequency: 'twiceMonthly', firstDay: 15, secondDay: 31 },
+    '02-15 02-28',
+  ],
   ['Monthly on the 31st', { firstDay: 31, secondDay: 15 }, '02-28 03-31'],
   [
     'Monthly on the last working day',
