@@ -190,3 +190,14 @@ test('a tablet shows the day beside the month', async ({ page }) => {
   ).toContainText('19:30 – 08:00 next day');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
+
+test('a month gone by stays on screen only until the next day', async ({
+  page,
+}) => {
+  await openCalendar(page);
+  await button(page, 'Previous month').click();
+  await page.clock.fastForward('05:00');
+  await expect(button(page, 'February 2027')).toBeVisible();
+  await page.clock.fastForward('24:00:00');
+  await expect(button(page, 'March 2027')).toBeVisible();
+});
