@@ -55,7 +55,8 @@ function CalendarHeader({ onBeginTurn, onTurn }: Props) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const view = useAppSelector(selectView);
-  const { isTablet } = useLayout();
+  const { isShort, isTablet } = useLayout();
+  const oneLine = isTablet || isShort;
   const share = () =>
     navigation.navigate('ShareCard', { date: dispatch(leaveCalendar()).date });
   return (
@@ -63,7 +64,7 @@ function CalendarHeader({ onBeginTurn, onTurn }: Props) {
       titleNode={
         <View style={styles.line}>
           <CalendarTitle />
-          {isTablet && <Rotas />}
+          {oneLine && <Rotas />}
         </View>
       }
       actions={
@@ -91,7 +92,7 @@ function CalendarHeader({ onBeginTurn, onTurn }: Props) {
         </>
       }
     >
-      {!isTablet && <Rotas />}
+      {!oneLine && <Rotas />}
     </Header>
   );
 }

@@ -27,7 +27,7 @@ const Arrow = memo(ChevronDown);
 function CalendarTitle() {
   const dispatch = useAppDispatch();
   const palette = useTheme();
-  const { isNarrow, isTablet } = useLayout();
+  const { isNarrow, isShort, isTablet } = useLayout();
   const period = useAppSelector(selectPeriod);
   const view = useAppSelector(selectView);
   const month = useAppSelector(selectFocusedMonth);
@@ -39,13 +39,13 @@ function CalendarTitle() {
       <Touchable
         accessibilityHint="Chooses a month"
         onPress={() => setPicking(true)}
-        style={[styles.line, isTablet && styles.steady]}
+        style={[styles.line, (isTablet || isShort) && styles.steady]}
       >
         <Text
           aria-live="polite"
           variant={isNarrow ? narrowVariant : 'title'}
           tone="onHeader"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.15}
           style={styles.words}
         >
           {title}

@@ -41,25 +41,29 @@ function CalendarTools() {
           onChange={chosen => dispatch(showInCalendar({ view: chosen }))}
         />
       </View>
-      <Chip
-        label="Overlap"
-        icon={isNarrow ? undefined : Blend}
-        selected={overlap}
-        selectedTone={TONES.freeStrong}
-        onPressIn={() =>
-          dispatch(expectPage({ overlap: !overlap && !isAlone }))
-        }
-        onPress={() =>
-          isAlone
-            ? navigation.navigate('AddPerson')
-            : dispatch(showInCalendar({ overlap: !overlap }))
-        }
-      />
-      <Chip
-        label="Fill in"
-        icon={isNarrow ? undefined : Paintbrush}
-        onPress={() => navigation.navigate('FillIn', dispatch(leaveCalendar()))}
-      />
+      <View style={styles.modes}>
+        <Chip
+          label="Overlap"
+          icon={isNarrow ? undefined : Blend}
+          selected={overlap}
+          selectedTone={TONES.freeStrong}
+          onPressIn={() =>
+            dispatch(expectPage({ overlap: !overlap && !isAlone }))
+          }
+          onPress={() =>
+            isAlone
+              ? navigation.navigate('AddPerson')
+              : dispatch(showInCalendar({ overlap: !overlap }))
+          }
+        />
+        <Chip
+          label="Fill in"
+          icon={isNarrow ? undefined : Paintbrush}
+          onPress={() =>
+            navigation.navigate('FillIn', dispatch(leaveCalendar()))
+          }
+        />
+      </View>
     </View>
   );
 }
@@ -68,5 +72,6 @@ export default memo(CalendarTools);
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  modes: { flexDirection: 'row', gap: SPACE.sm },
   views: { flexGrow: 1 },
 });
