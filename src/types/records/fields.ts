@@ -13,23 +13,38 @@ function isRealDay(text: string): boolean {
   return dayOfMonth <= 28 || new Date(text).getUTCDate() === dayOfMonth;
 }
 
-export const dayField = v.pipe(
-  v.string('Choose a date'),
-  v.check(isRealDay, 'That date does not exist'),
+const TIME_SHAPE = /^([01]\d|2[0-3]):[0-5]\d$/;
+
+/** Ids become parts of storage keys and cloud paths, so they hold no slash. */
+const ID_SHAPE = /^[\w-]{1,120}$/;
+
+function missingOr(missing: string, wrong: string) {
+  return ({ input }: v.CustomIssue) =>
+    typeof input === 'string' ? wrong : missing;
+}
+
+// Start-up runs these on every record, so each is one step, which costs less than a pipe.
+
+export const dayField = v.custom<string>(
+  input => typeof input === 'string' && isRealDay(input),
+  missingOr('Choose a date', 'That date does not exist'),
 );
 
-export const timeField = v.pipe(
-  v.string('Choose a time'),
-  v.regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'That time does not exist'),
+export const timeField = v.custom<string>(
+  input => typeof input === 'string' && TIME_SHAPE.test(input),
+  missingOr('Choose a time', 'That time does not exist'),
 );
 
-export const wholeField = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+export const wholeField = v.custom<number>(
+  input => Number.isSafeInteger(input) && (input as number) >= 0,
+);
 
 /** Milliseconds since 1970, UTC. */
 export const instantField = wholeField;
 
-/** Ids become parts of storage keys and cloud paths, so they hold no slash. */
-export const idField = v.pipe(v.string(), v.regex(/^[\w-]{1,120}$/));
+export const idField = v.custom<string>(
+  input => typeof input === 'string' && ID_SHAPE.test(input),
+);
 
 export function nameField(missing: string) {
   return v.pipe(
