@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { duesIn, ledgerOf } from '../../domain/bills/ledger';
 import {
   byAccount,
@@ -10,7 +10,7 @@ import {
 import { monthOf, monthRange } from '../../domain/days';
 import { liveById, liveInTable } from '../../domain/records/tables';
 import type { Day, Month } from '../../types/days';
-import type { BillMarks, Due } from '../../types/money';
+import type { BillMarks, Due, Ledger } from '../../types/money';
 import type { RootState } from '../state';
 import { selectPaySchedule } from './pay';
 import { selectToday } from './surroundings';
@@ -75,13 +75,16 @@ export const selectAccountStanding = (
     ({ account }) => !account || account.id === accountId,
   )!;
 
+/** A payment changes one ledger, so the other bills' months are kept. */
+const duesInMonth = weakMapMemoize((ledger: Ledger, month: Month) =>
+  duesIn(ledger, monthRange(month)),
+);
+
 export const selectMonthDues = createSelector(
   selectLedgers,
   (_: RootState, month: Month) => month,
-  (ledgers, month) => {
-    const range = monthRange(month);
-    return byDay(ledgers.flatMap(ledger => duesIn(ledger, range)));
-  },
+  (ledgers, month) =>
+    byDay(ledgers.flatMap(ledger => duesInMonth(ledger, month))),
 );
 
 export const selectDuesOn = (state: RootState, day: Day) =>
