@@ -2,9 +2,10 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { TabRoutes } from '../types/navigation';
 import { CalendarArea, MoneyArea, SettingsArea, TodayArea } from './areas';
+import RestingTab from './RestingTab';
 import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -13,9 +14,17 @@ function drawTabBar({ state, navigation }: BottomTabBarProps) {
   return <TabBar state={state} navigation={navigation} />;
 }
 
+function drawTab(tab: { route: { key: string }; children: ReactNode }) {
+  return <RestingTab routeKey={tab.route.key}>{tab.children}</RestingTab>;
+}
+
 function Tabs() {
   return (
-    <Tab.Navigator tabBar={drawTabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={drawTabBar}
+      screenLayout={drawTab}
+      screenOptions={{ headerShown: false }}
+    >
       <Tab.Screen name="TodayArea" component={TodayArea} />
       <Tab.Screen name="CalendarArea" component={CalendarArea} />
       <Tab.Screen name="MoneyArea" component={MoneyArea} />

@@ -1,0 +1,25 @@
+import { useNavigationState } from '@react-navigation/native';
+import { memo, useLayoutEffect, useMemo, type ReactNode } from 'react';
+import { Provider, useStore } from 'react-redux';
+import { pausable } from '../store/pausable';
+
+interface Props {
+  routeKey: string;
+  children: ReactNode;
+}
+
+/** While another tab is chosen, this one works nothing out. It catches up before it is seen. */
+function RestingTab({ routeKey, children }: Props) {
+  const store = useStore();
+  const view = useMemo(() => pausable(store), [store]);
+  const isChosen = useNavigationState(
+    ({ routes, index }) => routes[index]?.key === routeKey,
+  );
+  useLayoutEffect(
+    () => (isChosen ? undefined : view.pause()),
+    [isChosen, view],
+  );
+  return <Provider store={view}>{children}</Provider>;
+}
+
+export default memo(RestingTab);
