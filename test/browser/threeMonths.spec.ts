@@ -108,5 +108,4 @@ test('three months of four-weekly pay, with bills that change, end and are misse
   await expectText(page, 'All paid');
   await openTab(page, 'Calendar');
   await expect(button(page, /^Wednesday 2 June 2027.*Night/)).toBeVisible();
-  montage('life', 7);
 });
