@@ -13,6 +13,7 @@ import {
   expectAccessible,
   field,
   openApp,
+  openTab,
   tap,
   test,
 } from './support';
@@ -188,6 +189,11 @@ test('one due date is changed or skipped, or it and the later ones', async ({
   await expect(
     page.getByRole('heading', { name: '£440.00 due 25 Mar – 22 Apr' }),
   ).toBeVisible();
+  await tap(page, 'Back');
+  await expect(page.getByText('Next pay period')).toBeVisible();
+  await openTab(page, 'Today');
+  await openMoney(page);
+  await expect(page.getByText('This pay period')).toBeVisible();
 });
 
 test('the bills calendar marks each day and totals the month', async ({
@@ -220,7 +226,7 @@ test('a bill pays itself at midnight and after weeks away, unless it was unticke
   await startBill(page, 'Broadband', '29', '2027-03-11');
   await page.getByRole('switch', { name: 'Paid automatically' }).click();
   await tap(page, 'Save bill');
-  await page.getByRole('tab', { name: 'Today' }).click();
+  await openTab(page, 'Today');
   await expectTotal(page, '£29.00');
   await page.clock.fastForward('15:01:00');
   await expectTotal(page, '£0.00');

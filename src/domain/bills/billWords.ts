@@ -136,7 +136,7 @@ export function laterInWords({ bill, next }: LaterBill, today: Day): string {
     : 'Nothing more to pay';
 }
 
-/** "2 bills · £42.00 overdue" */
+/** "2 bills · plus £42.00 overdue" */
 export function countInWords(
   { due, overdue }: Standing,
   currency: string,
@@ -161,5 +161,5 @@ export function withOverdue(
 ): string {
   return overdue.length === 0
     ? words
-    : `${words} · ${overdueInWords(overdue, currency)}`;
+    : `${words} · plus ${overdueInWords(overdue, currency)}`;
 }

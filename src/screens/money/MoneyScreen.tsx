@@ -1,7 +1,7 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { memo, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
 import Header from '../../components/common/Header';
@@ -35,6 +35,17 @@ function MoneyScreen({ navigation }: TabbedProps<'Money'>) {
   const cards = useAppSelector(state =>
     selectAccountStandings(state, periodsAhead),
   ).filter(card => card.account || hasBills(card));
+
+  // Other tabs link here from this period's total, so leaving the tab steps back.
+  useEffect(() => {
+    const tabs = navigation.getParent();
+    return tabs?.addListener('blur', () => {
+      const { routes, index } = tabs.getState();
+      if (routes[index]?.name !== 'MoneyArea') {
+        setStepped(0);
+      }
+    });
+  }, [navigation]);
 
   const newBill = {
     icon: Plus,
