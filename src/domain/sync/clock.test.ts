@@ -1,4 +1,5 @@
-import { measured, trueTime } from './clock';
+import { NO_RECORDS } from '../records/tables';
+import { afterClockCheck, measured, trueTime } from './clock';
 
 const HOUR = 3_600_000;
 const YEAR = 8760 * HOUR;
@@ -20,4 +21,17 @@ test('a slow answer does not disturb a clock that is right', () => {
   const reading = { server: NOW, askedAt: NOW - 100, answeredAt: NOW + 9000 };
   expect(measured(reading, 0).clockOffset).toBe(0);
   expect(measured(reading, YEAR).clockOffset).toBe(-9000);
+});
+
+test.each([
+  ['went slow before it', EDIT - YEAR, YEAR],
+  ['went fast before it', EDIT + YEAR, -YEAR],
+  ['lost a few minutes after it', EDIT, HOUR / 4],
+])('a restore replaces no later edit if the clock %s', (_, at, error) => {
+  const since = { checkedAt: LAST_CHECK };
+  const link = { ...since, clockOffset: 0, restore: { ...since, at } };
+  const shown = NOW - error;
+  const reading = { server: NOW, askedAt: shown, answeredAt: shown };
+  const [{ record }] = afterClockCheck(NO_RECORDS, link, reading);
+  expect(record.restore.at).toBe(EDIT);
 });

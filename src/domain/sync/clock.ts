@@ -62,7 +62,10 @@ export function afterClockCheck(
     trueTime(time, error, link.checkedAt, next.checkedAt);
 
   if (link.restore?.checkedAt === link.checkedAt) {
-    next.restore = { ...link.restore, at: corrected(link.restore.at) };
+    // Of two possible times the earlier is taken, since it deletes less.
+    const { at } = link.restore;
+    const latest = at >= link.checkedAt ? at : Infinity;
+    next.restore = { ...link.restore, at: Math.min(corrected(at), latest) };
   }
   const mistimed = unsentIn(
     records,
