@@ -16,6 +16,13 @@ interface DeviceContents {
   damaged: Map<string, string>;
 }
 
+async function readPages(storage: DeviceStorage, keys: string[]) {
+  return Object.entries(await storage.getMany(keys)).map(([key, stored]) => {
+    const text = stored ?? '';
+    return { key, text, ...readPage(key, text) };
+  });
+}
+
 export async function readDevice(
   storage: DeviceStorage,
 ): Promise<DeviceContents | 'newerFormat'> {
@@ -27,15 +34,16 @@ export async function readDevice(
     return 'newerFormat';
   }
   const keys = allKeys.filter(isPageKey);
-  const contents: DeviceContents = { entries: [], damaged: new Map() };
+  // All are asked for at once, so storage fetches the next while one is checked.
+  const reads: ReturnType<typeof readPages>[] = [];
   while (keys.length > 0) {
-    const texts = await storage.getMany(keys.splice(0, KEYS_PER_READ));
-    for (const [key, text] of Object.entries(texts)) {
-      const page = readPage(key, text ?? '');
-      contents.entries.push(...page.entries);
-      if (!page.whole) {
-        contents.damaged.set(key, text ?? '');
-      }
+    reads.push(readPages(storage, keys.splice(0, KEYS_PER_READ)));
+  }
+  const contents: DeviceContents = { entries: [], damaged: new Map() };
+  for (const page of (await Promise.all(reads)).flat()) {
+    contents.entries.push(...page.entries);
+    if (!page.whole) {
+      contents.damaged.set(page.key, page.text);
     }
   }
   return contents;
