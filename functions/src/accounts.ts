@@ -43,11 +43,19 @@ export async function eraseAccountData(
   database: Firestore,
   uid: string,
 ): Promise<void> {
-  await closedMark(database, uid).set({
-    expiresAt: new Date(Date.now() + MARK_KEPT_MS),
-  });
+  await closedMark(database, uid).set({});
   // Throttled, 20,000 records would keep the user waiting for 40 seconds.
   const writer = database.bulkWriter({ throttling: false });
   await database.recursiveDelete(database.collection('users').doc(uid), writer);
   await writer.close();
+}
+
+/** Only once the user is gone: a half-deleted account that reopened would pass for a synced one. */
+export async function letMarkExpire(
+  database: Firestore,
+  uid: string,
+): Promise<void> {
+  await closedMark(database, uid).set({
+    expiresAt: new Date(Date.now() + MARK_KEPT_MS),
+  });
 }

@@ -7,7 +7,7 @@ import {
 } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { FUNCTIONS_REGION, type Callables } from '../../src/types/callables';
-import { changeEntitlement, eraseAccountData } from './accounts';
+import { changeEntitlement, eraseAccountData, letMarkExpire } from './accounts';
 import { revokeAppleSignIn, type AppleId } from './appleId';
 import {
   answerFor,
@@ -120,6 +120,7 @@ export function buildCallables(vendors: Vendors, secrets: Secrets = {}) {
     }
     await eraseAccountData(getFirestore(), uid);
     await getAuth().deleteUser(uid).catch(unlessAlreadyDeleted);
+    await letMarkExpire(getFirestore(), uid);
     return null;
   });
 

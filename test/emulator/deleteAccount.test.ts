@@ -32,6 +32,8 @@ test("deleting removes the user and their data, and nobody else's", async () => 
   await call(user, 'deleteAccount', { apple: undefined, uid: neighbour.uid });
   expect(await user.remains()).toEqual(NOTHING);
   expect(await neighbour.remains()).toEqual(EVERYTHING);
+  const { expiresAt } = await stored(`closedAccounts/${user.uid}`);
+  expect(expiresAt.toMillis()).toBeGreaterThan(Date.now() + 3_600_000);
 });
 
 test('a device that has not heard can delete again, but brings nothing back', async () => {
