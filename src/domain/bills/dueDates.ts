@@ -186,3 +186,9 @@ export function slotsOfYear(bill: Scheduled, year: number): Slot[] {
     };
   });
 }
+
+export function givesPeriod(terms: Terms, period: string): boolean {
+  return slotsOfYear(terms, yearOf(period)).some(
+    slot => slot.terms === terms && slot.period === period,
+  );
+}

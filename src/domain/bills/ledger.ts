@@ -10,6 +10,7 @@ import { rememberBy } from '../remember';
 import {
   ALL_TIME,
   before,
+  givesPeriod,
   periodYears,
   slotFrom,
   slotsIn,
@@ -45,11 +46,9 @@ export function recordFor(
 function openDue(ledger: Ledger, { terms, date, period }: Slot): Due[] {
   const { bill, shelf } = ledger;
   const record = recordFor(ledger, period);
-  // A date paid in advance under another frequency has another period.
-  if (
-    record?.status === 'paid' ||
-    paymentsOn(shelf[yearOf(period)] ?? BLANK).dates.has(date)
-  ) {
+  // Paid in advance under another schedule, a payment stands for its date.
+  const paidAs = paymentsOn(shelf[yearOf(period)] ?? BLANK).periods.get(date);
+  if (record?.status === 'paid' || (paidAs && !givesPeriod(terms, paidAs))) {
     return [];
   }
   const id = `${bill.id}_${period}`;
@@ -67,7 +66,7 @@ const paymentsOn = rememberBy((page: YearPage) => {
   const dates = payments.map(({ dueDate }) => dueDate);
   return {
     payments,
-    dates: new Set(dates),
+    periods: new Map(payments.map(paid => [paid.dueDate, paid.period])),
     from: dates.reduce(earlierOf, ALL_TIME.to),
     to: dates.reduce(laterOf, ALL_TIME.from),
     lastPaidAt: Math.max(...payments.map(({ paidAt = 0 }) => paidAt)),
