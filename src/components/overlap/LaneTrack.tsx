@@ -6,6 +6,7 @@ import { SHIFT_LETTERS } from '../../constants/shiftLooks';
 import { clockTime } from '../../domain/dayWords';
 import { stintHours, VERDICT_NAMES } from '../../domain/overlap/overlapWords';
 import { spanOf } from '../../domain/overlap/stints';
+import { inTiers } from '../../domain/overlap/tiers';
 import { themedStyles } from '../../hooks/useTheme';
 import type { ClockStyle } from '../../types/conventions';
 import type { Lane, Stint } from '../../types/overlap';
@@ -48,7 +49,8 @@ function LaneTrack({ lane, clock }: Props) {
   const remarks = lane.known ? untimed : [...untimed, VERDICT_NAMES.notShared];
   return (
     <View style={styles.lane}>
-      {(bars.length > 0 || remarks.length === 0) && <TimeTrack bars={bars} />}
+      {(bars.length > 0 || remarks.length === 0) &&
+        inTiers(bars).map((tier, line) => <TimeTrack key={line} bars={tier} />)}
       {remarks.length > 0 && (
         <View style={[styles.remarks, !lane.known && styles.hatched]}>
           <Text
