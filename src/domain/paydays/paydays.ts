@@ -105,12 +105,7 @@ export function paydaysFrom(
   return found.slice(0, count);
 }
 
-/** Strictly after `today`. */
+/** Strictly after `today`: on payday, that pay has to cover the bills until the next. */
 export function paydayAfter(schedule: PayRule, today: Day): Payday {
   return paydaysFrom(schedule, addDays(today, 1), 1)[0]!;
-}
-
-/** On payday this is the period that has just begun, which that pay has to cover. */
-export function payPeriod(schedule: PayRule, today: Day): DayRange {
-  return { from: today, to: addDays(paydayAfter(schedule, today).date, -1) };
 }

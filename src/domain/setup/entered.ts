@@ -5,7 +5,7 @@ import { shortDay } from '../dayWords';
 import { liveOnShelf } from '../records/tables';
 import { dutySignature } from '../shifts/duty';
 
-export interface EnteredDuty {
+interface EnteredDuty {
   key: string;
   duty: Duty;
   /** "Thu 11 Mar", "5 dates from Thu 11 Mar", "Repeats from Thu 11 Mar". */

@@ -3,7 +3,6 @@ import { monthOf, monthRange } from '../../domain/days';
 import {
   paydayAfter,
   paydaysIn,
-  payPeriod,
   type Payday,
 } from '../../domain/paydays/paydays';
 import { liveById } from '../../domain/records/tables';
@@ -20,12 +19,6 @@ export const selectNextPayday = createSelector(
   selectPaySchedule,
   selectToday,
   (schedule, today) => schedule && paydayAfter(schedule, today),
-);
-
-export const selectPayPeriod = createSelector(
-  selectPaySchedule,
-  selectToday,
-  (schedule, today) => schedule && payPeriod(schedule, today),
 );
 
 export const selectMonthPaydays = createSelector(

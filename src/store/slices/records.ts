@@ -4,7 +4,7 @@ import { erased } from '../../domain/sync/leaving';
 import type { Change, Entry, Records } from '../../types/records';
 import type { SyncUpdate } from '../../types/sync';
 
-export interface UndoOffer {
+interface UndoOffer {
   message: string;
   reversal: Change[];
 }

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { recordsCommitted } from './records';
 
-export type OpenFault = 'unreadable' | 'newerFormat';
+type OpenFault = 'unreadable' | 'newerFormat';
 
 interface Saving {
   stage: 'opening' | 'open' | OpenFault;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { ALARM_KINDS } from '../alarms';
 import { instantField, recordFields, wholeField } from './fields';
-import { defineKind, placeById } from './kind';
+import { defineKind, onDevice, placeById } from './kind';
 
 /** The shift types that can ring. */
 export const WORK_TYPES = ['early', 'day', 'late', 'night', 'custom'] as const;
@@ -58,8 +58,6 @@ export type AlarmPlan = v.InferOutput<typeof alarmPlanSchema>;
 export type ScheduledAlarm = v.InferOutput<typeof scheduledAlarmSchema>;
 export type AlarmReport = v.InferOutput<typeof alarmReportSchema>;
 
-const thisDevice = { collection: null, backedUp: false, placeOf: placeById };
-
 export const alarmKinds = {
   alarmPlans: defineKind<AlarmPlan>({
     schema: alarmPlanSchema,
@@ -68,11 +66,11 @@ export const alarmKinds = {
     placeOf: placeById,
   }),
   alarmSwitch: defineKind<v.InferOutput<typeof alarmSwitchSchema>>({
-    ...thisDevice,
+    ...onDevice,
     schema: alarmSwitchSchema,
   }),
   scheduledAlarms: defineKind<AlarmReport>({
-    ...thisDevice,
+    ...onDevice,
     schema: alarmReportSchema,
   }),
 };

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { idField, recordFields } from './fields';
-import { defineKind, placeById } from './kind';
+import { defineKind, onDevice } from './kind';
 
 /** What the user chose in Settings. An absent field follows the device. */
 const preferencesSchema = v.object({
@@ -26,8 +26,6 @@ const calendarChoiceSchema = v.object({
 
 export type Preferences = v.InferOutput<typeof preferencesSchema>;
 export type CalendarChoice = v.InferOutput<typeof calendarChoiceSchema>;
-
-const onDevice = { collection: null, backedUp: false, placeOf: placeById };
 
 export const deviceKinds = {
   preferences: defineKind<Preferences>({

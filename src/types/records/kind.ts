@@ -36,3 +36,10 @@ export const ONLY = 'only';
 export function placeById({ id }: { id: string }): Place {
   return ['all', id.slice(0, 1)];
 }
+
+/** The row of a small kind that never leaves the device. */
+export const onDevice = {
+  collection: null,
+  backedUp: false,
+  placeOf: placeById,
+};

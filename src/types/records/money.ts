@@ -7,7 +7,7 @@ import {
   recordFields,
   wholeField,
 } from './fields';
-import { defineKind, placeById } from './kind';
+import { defineKind, onDevice, placeById } from './kind';
 
 const sumFields = {
   amountMinor: v.pipe(wholeField, v.minValue(1)),
@@ -117,9 +117,7 @@ export const moneyKinds = {
     placeOf: ({ billId, period }) => [billId, period.slice(0, 4)],
   }),
   unreadNotices: defineKind<UnreadNotices>({
+    ...onDevice,
     schema: unreadNoticesSchema,
-    collection: null,
-    backedUp: false,
-    placeOf: placeById,
   }),
 };

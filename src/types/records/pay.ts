@@ -27,7 +27,6 @@ export const payScheduleSchema = v.object({
 });
 
 export type PayFrequency = (typeof PAY_FREQUENCIES)[number];
-export type WeekendRule = (typeof WEEKEND_RULES)[number];
 export type Region = (typeof REGIONS)[number];
 export type PaySchedule = v.InferOutput<typeof payScheduleSchema>;
 

@@ -47,7 +47,7 @@ export const dutySchema = v.object({
 });
 
 /** `personId` and `date` never change: a shift moves by being deleted and added. */
-export const shiftSchema = v.object({
+const shiftSchema = v.object({
   ...recordFields,
   ...dutySchema.entries,
   personId: v.nullable(idField),
@@ -80,7 +80,7 @@ export const patternSchema = v.object({
  * A day that was changed by hand, on which a series gives nothing however it
  * is edited later. A swap is a gap and a shift.
  */
-export const patternGapSchema = v.object({
+const patternGapSchema = v.object({
   ...recordFields,
   personId: v.nullable(idField),
   date: dayField,
@@ -99,7 +99,7 @@ export const personSchema = v.object({
 });
 
 /** Days of a person's rota that are known: a code's range, or a week entered by hand. */
-export const knownRangeSchema = v.object({
+const knownRangeSchema = v.object({
   ...recordFields,
   personId: idField,
   from: dayField,

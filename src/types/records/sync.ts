@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { idField, instantField, recordFields, wholeField } from './fields';
-import { defineKind, placeById } from './kind';
+import { defineKind, onDevice } from './kind';
 
 /** Binds the device's records, outbox and cursors to one account. */
 const linkSchema = v.object({
@@ -40,8 +40,6 @@ const cursorSchema = v.object({
 export type SyncLink = v.InferOutput<typeof linkSchema>;
 export type Queued = v.InferOutput<typeof queuedSchema>;
 type Cursor = v.InferOutput<typeof cursorSchema>;
-
-const onDevice = { collection: null, backedUp: false, placeOf: placeById };
 
 export const syncKinds = {
   syncLink: defineKind<SyncLink>({ ...onDevice, schema: linkSchema }),
