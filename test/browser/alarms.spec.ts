@@ -1,9 +1,8 @@
 import { aPlan, startingAt } from '../support/alarms';
 import { aShift, night } from '../support/records';
-import { expect, expectAccessible, openApp, test } from './support';
+import { button, expect, expectAccessible, openApp, test } from './support';
 import { setStandIns } from './support/standIns';
 
-const button = (page, name) => page.getByRole('button', { name });
 const toggle = page => page.getByRole('switch', { name: 'Automatic alarms' });
 
 async function openAlarms(page) {

@@ -1,6 +1,7 @@
 import { put } from '../../src/domain/records/changes';
 import { aBill } from '../support/money';
 import { aPerson, aShift, early, night } from '../support/records';
+import { button } from './shiftSteps';
 import {
   countTaps,
   expect,
@@ -24,7 +25,6 @@ const household = [
   aShift('2027-03-09', { ...early, dutyName: 'Depot' }, 'Sister'),
 ];
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const day = (page, date) => button(page, new RegExp(`^\\w+day ${date} 202\\d`));
 const view = (page, name) => page.getByRole('radio', { name, exact: true });
 const calendarTab = page => page.getByRole('tab', { name: 'Calendar' });

@@ -1,5 +1,6 @@
 import { aCycle, aKnownRange } from '../support/overlap';
 import { aPerson, aShift, early, night } from '../support/records';
+import { button } from './shiftSteps';
 import { countTaps, expect, expectAccessible, openApp, test } from './support';
 
 const office = { ...early, dutyName: 'Office', start: '09:00', end: '17:00' };
@@ -16,7 +17,6 @@ const household = [
   aShift('2027-03-14', early, 'Sister'),
 ];
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const day = (page, date) => button(page, new RegExp(`day ${date} March 2027`));
 const nextFree = page =>
   page.getByRole('group', { name: 'Next free together' }).getByRole('button');

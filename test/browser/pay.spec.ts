@@ -1,14 +1,13 @@
 import { put } from '../../src/domain/records/changes';
 import { ONLY } from '../../src/types/records/kind';
-import { expect, expectAccessible, openApp, test } from './support';
+import { expect, expectAccessible, openApp, tap, test } from './support';
 
-const press = (page, name) => page.getByRole('button', { name }).click();
 const choose = (page, name) => page.getByRole('radio', { name }).click();
 const paydays = page => page.getByRole('button', { name: /\. Move$/ });
 
 async function openPaySchedule(page) {
   await page.getByRole('tab', { name: 'Settings' }).click();
-  await press(page, 'Pay schedule');
+  await tap(page, 'Pay schedule');
 }
 
 test('acceptance 2: pay on the 31st comes on the last day of February', async ({
@@ -17,10 +16,10 @@ test('acceptance 2: pay on the 31st comes on the last day of February', async ({
   await openApp(page, { now: '2027-01-10T09:00' });
   await openPaySchedule(page);
   await choose(page, 'Monthly');
-  await press(page, 'Day of the month');
+  await tap(page, 'Day of the month');
   await choose(page, '31st');
-  await press(page, 'Save payday');
-  await press(page, 'Monthly on the 31st');
+  await tap(page, 'Save payday');
+  await tap(page, 'Monthly on the 31st');
   await expect(paydays(page)).toContainText([
     'Sunday 31 January',
     'Sunday 28 February',
@@ -35,7 +34,7 @@ test('the preview says why a payday moves', async ({ page }) => {
   await choose(page, 'Every four weeks');
   await choose(page, '26 Mar');
   await choose(page, 'Paid before');
-  await press(page, 'Bank holidays');
+  await tap(page, 'Bank holidays');
   await choose(page, 'England and Wales');
   await expect(paydays(page)).toContainText([
     /Thursday 25 March.*early for Good Friday/,
@@ -44,7 +43,7 @@ test('the preview says why a payday moves', async ({ page }) => {
   await expectAccessible(page);
 
   await choose(page, 'Fortnightly');
-  await press(page, 'Save payday');
+  await tap(page, 'Save payday');
   await expect(page.getByRole('alert')).toHaveText('Choose your next payday');
 });
 
@@ -57,10 +56,10 @@ test('one payday can be moved by hand, and put back', async ({ page }) => {
   });
   await openApp(page, { now: '2027-12-01T09:00', changes: [monthly] });
   await openPaySchedule(page);
-  await press(page, 'Tuesday 28 December');
+  await tap(page, 'Tuesday 28 December');
   await page.getByLabel('Pay arrives on').fill('2027-12-17');
-  await press(page, 'Move payday');
-  await press(page, 'Save payday');
+  await tap(page, 'Move payday');
+  await tap(page, 'Save payday');
   await expect(page.getByText('Monthly on the 28th')).toBeVisible();
 
   await page.reload();
@@ -69,7 +68,7 @@ test('one payday can be moved by hand, and put back', async ({ page }) => {
     /Friday 17 December.*moved from Tue 28 Dec/,
     'Friday 28 January 2028',
   ]);
-  await press(page, 'Friday 17 December');
-  await press(page, 'Put back to Tue 28 Dec');
+  await tap(page, 'Friday 17 December');
+  await tap(page, 'Put back to Tue 28 Dec');
   await expect(paydays(page).first()).toContainText('Tuesday 28 December');
 });

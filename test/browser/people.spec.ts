@@ -1,5 +1,6 @@
 import { aCycle, aKnownRange } from '../support/overlap';
 import { aPerson, aShift, night } from '../support/records';
+import { button } from './shiftSteps';
 import { expect, expectAccessible, openApp, test } from './support';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
@@ -11,7 +12,6 @@ const sister = [
   aCycle('Sister', 'x-', '2027-03-01', { endDate: '2027-03-04' }),
 ];
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const nameField = page => page.getByRole('textbox', { name: 'Name' });
 
 async function openPeople(page) {

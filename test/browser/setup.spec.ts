@@ -1,6 +1,4 @@
-import { expect, expectAccessible, openApp, test } from './support';
-
-const button = (page, name) => page.getByRole('button', { name });
+import { button, expect, expectAccessible, openApp, test } from './support';
 
 test('acceptance 1: a shift added during setup is on Today for tomorrow', async ({
   page,

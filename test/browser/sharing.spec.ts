@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { aPerson, aShift, early, night } from '../support/records';
 import { codeText, lateOn } from '../support/rotaCodes';
+import { button } from './shiftSteps';
 import { countTaps, expect, expectAccessible, openApp, test } from './support';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const march = (page, date) =>
   page.getByRole('button', { name: new RegExp(`day ${date} March 2027`) });
 const copy = (page, text) =>
