@@ -13,6 +13,9 @@ const COMPILER_FOLDERS: Record<string, string> = {
   'linux-x64': 'linux64-bin',
 };
 
+/** Gradle's defaults, and what Xcode passes given the source map in ios/.xcode.env. */
+const RELEASE_FLAGS = ['-O', '-output-source-map'];
+
 function sizeOf(file: string): string {
   return `${(statSync(file).size / 1e6).toFixed(2)} MB`;
 }
@@ -47,7 +50,14 @@ function bytecodeSizeOf(bundle: string): string {
   }
   const compiler = require.resolve(`hermes-compiler/hermesc/${folder}/hermesc`);
   const bytecode = `${bundle}.hbc`;
-  runTool(compiler, ['-O', '-w', '-emit-binary', '-out', bytecode, bundle]);
+  runTool(compiler, [
+    ...RELEASE_FLAGS,
+    '-w',
+    '-emit-binary',
+    '-out',
+    bytecode,
+    bundle,
+  ]);
   return sizeOf(bytecode);
 }
 
