@@ -24,6 +24,7 @@ async function exported(page) {
   await tap(page, 'Export backup');
   await field(page, 'Passphrase').fill(PASSPHRASE);
   await field(page, 'Repeat passphrase').fill(PASSPHRASE);
+  await expectAccessible(page);
   const download = page.waitForEvent('download');
   expect(await doubleTap(button(page, 'Save backup'))).toHaveLength(1);
   return readFile(await (await download).path());
