@@ -32,12 +32,8 @@ async function tapEach(page, run) {
   }
 }
 
-/** Chromium spends a tap that comes this soon after a flick on stopping it. */
-const FLING_MS = 500;
-
 async function dragAcross(page, run) {
   await touchDrag(page, cell(page, run[0]), cell(page, run.at(-1)));
-  await page.waitForTimeout(FLING_MS);
 }
 
 for (const [way, fillRun, most] of [

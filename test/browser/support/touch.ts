@@ -2,6 +2,9 @@ import type { Locator, Page } from '@playwright/test';
 
 const MOVES_PER_STOP = 6;
 
+/** Lifting in motion starts a fling, and Chromium spends the next tap on stopping it. */
+const REST_MS = 200;
+
 /** How often a finger came down during the job. A drag is one; typing with `fill` is none. */
 export async function countTaps(page: Page, job: () => Promise<unknown>) {
   const counter = await page.evaluateHandle(() => {
@@ -69,6 +72,7 @@ export async function touchDrag(page: Page, ...stops: Locator[]) {
     }
     from = to;
   }
+  await page.waitForTimeout(REST_MS);
   await touch('touchEnd');
   await session.detach();
 }
