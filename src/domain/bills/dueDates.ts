@@ -187,8 +187,6 @@ export function slotsOfYear(bill: Scheduled, year: number): Slot[] {
   });
 }
 
-export function givesPeriod(terms: Terms, period: string): boolean {
-  return slotsOfYear(terms, yearOf(period)).some(
-    slot => slot.terms === terms && slot.period === period,
-  );
+export function hasPeriod(bill: Scheduled, period: string): boolean {
+  return slotsOfYear(bill, yearOf(period)).some(slot => slot.period === period);
 }

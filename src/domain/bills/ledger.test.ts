@@ -1,23 +1,23 @@
-import { aBill } from '../../../test/support/money';
-import { applied } from '../../../test/support/records';
-import { duesIn, ledgerOf, markedAs } from './ledger';
+import { rentFrom } from '../../../test/support/rent';
 
-const day = { from: '2027-03-19', to: '2027-03-19' };
-const weekly = aBill('rent', '2027-03-12', { frequency: 'weekly' }).record;
-const [inAdvance] = duesIn(ledgerOf(weekly), day);
-const shelf = applied([markedAs(inAdvance, 'paid', 1)]).occurrences.rent;
+function withSecondWeekPaid() {
+  const rent = rentFrom('2027-03-12', { frequency: 'weekly' });
+  rent.mark('paid', '2027-03-19');
+  return rent;
+}
 
-const statusesUnder = terms =>
-  duesIn(ledgerOf({ ...weekly, ...terms }, shelf), day).map(due => due.status);
-
-test('a payment moved onto a day paid for another week is still owed', () => {
-  expect(
-    statusesUnder({ firstDue: '2027-03-19', movedFrom: '2027-03-12' }),
-  ).toEqual(['unpaid', 'paid']);
+test('a payment moved onto a day paid for another week is still owed, through later edits too', () => {
+  const rent = withSecondWeekPaid();
+  const both = ['2027-03-19 GBP 100 unpaid', '2027-03-19 GBP 100 paid'];
+  rent.edit('2027-03-10', { from: '2027-03-12', firstDue: '2027-03-16' });
+  rent.edit('2027-03-10', { from: '2027-03-16', firstDue: '2027-03-19' });
+  expect(rent.lines('2027-03-31')).toEqual(both);
+  rent.edit('2027-03-21', { amount: '120' });
+  expect(rent.lines('2027-03-31')).toEqual(both);
 });
 
 test('a day paid in advance is not owed again under a new frequency', () => {
-  expect(
-    statusesUnder({ firstDue: '2027-03-19', frequency: 'monthly' }),
-  ).toEqual(['paid']);
+  const rent = withSecondWeekPaid();
+  rent.edit('2027-03-10', { firstDue: '2027-03-19', frequency: 'monthly' });
+  expect(rent.lines('2027-03-31')).toEqual(['2027-03-19 GBP 100 paid']);
 });

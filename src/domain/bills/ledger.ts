@@ -10,7 +10,7 @@ import { rememberBy } from '../remember';
 import {
   ALL_TIME,
   before,
-  givesPeriod,
+  hasPeriod,
   periodYears,
   slotFrom,
   slotsIn,
@@ -42,13 +42,18 @@ export function recordFor(
   return record && isLive(record) ? record : undefined;
 }
 
-/** Nothing where a payment's record stands in the slot's place. */
-function openDue(ledger: Ledger, { terms, date, period }: Slot): Due[] {
-  const { bill, shelf } = ledger;
-  const record = recordFor(ledger, period);
-  // Paid in advance under another schedule, a payment stands for its date.
+/** Paid in advance, for a period that the bill no longer has, a payment stands for its date. */
+function isPaidByDate({ bill, shelf }: Ledger, { date, period }: Slot) {
   const paidAs = paymentsOn(shelf[yearOf(period)] ?? BLANK).periods.get(date);
-  if (record?.status === 'paid' || (paidAs && !givesPeriod(terms, paidAs))) {
+  return !!paidAs && !hasPeriod(bill, paidAs);
+}
+
+/** Nothing where a payment's record stands in the slot's place. */
+function openDue(ledger: Ledger, slot: Slot): Due[] {
+  const { bill } = ledger;
+  const { terms, date, period } = slot;
+  const record = recordFor(ledger, period);
+  if (record?.status === 'paid' || isPaidByDate(ledger, slot)) {
     return [];
   }
   const id = `${bill.id}_${period}`;
@@ -83,7 +88,10 @@ export function inDueOrder(a: Due, b: Due): number {
   if (a.date !== b.date) {
     return a.date < b.date ? -1 : 1;
   }
-  return `${a.bill.name} ${a.id}` < `${b.bill.name} ${b.id}` ? -1 : 1;
+  if (a.bill.name !== b.bill.name) {
+    return a.bill.name < b.bill.name ? -1 : 1;
+  }
+  return a.id < b.id ? -1 : 1;
 }
 
 /** Payments come from their records alone, so no edit of the bill can alter them. */
