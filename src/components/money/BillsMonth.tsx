@@ -9,8 +9,8 @@ import { currencySymbol } from '../../domain/money/currencies';
 import { useAppSelector } from '../../hooks/store';
 import { useLayout } from '../../hooks/useLayout';
 import {
+  selectDuesByDay,
   selectMonthBillMarks,
-  selectMonthDues,
 } from '../../store/selectors/money';
 import { selectMonthPaydays } from '../../store/selectors/pay';
 import {
@@ -48,7 +48,7 @@ function BillsMonth({ month, onPressDay }: Props) {
   const today = useAppSelector(selectToday);
   const weekStart = useAppSelector(selectWeekStart);
   const currency = useAppSelector(selectCurrency);
-  const dues = useAppSelector(state => selectMonthDues(state, month));
+  const dues = useAppSelector(state => selectDuesByDay(state, month));
   const paydays = useAppSelector(state => selectMonthPaydays(state, month));
   const bills = useAppSelector(state => selectMonthBillMarks(state, month));
   const marks = dayMarks(paydays, bills, currency);

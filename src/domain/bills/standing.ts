@@ -132,8 +132,13 @@ export function byAccount(
 
 export function byDay(dues: readonly Due[]): ReadonlyMap<Day, readonly Due[]> {
   const days = new Map<Day, Due[]>();
-  for (const due of [...dues].sort(inDueOrder)) {
-    days.set(due.date, [...(days.get(due.date) ?? []), due]);
+  for (const due of dues) {
+    const sameDay = days.get(due.date);
+    if (sameDay) {
+      sameDay.push(due);
+    } else {
+      days.set(due.date, [due]);
+    }
   }
   return days;
 }

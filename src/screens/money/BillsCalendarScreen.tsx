@@ -37,8 +37,7 @@ function BillsCalendarScreen({ navigation }: TabbedProps<'BillsCalendar'>) {
   const currency = useAppSelector(selectCurrency);
   const [month, setMonth] = useState(monthOf(today));
   const [openDay, setOpenDay] = useState<Day>();
-  const days = useAppSelector(state => selectMonthDues(state, month));
-  const dues = [...days.values()].flat();
+  const dues = useAppSelector(state => selectMonthDues(state, month));
   const unpaid = dues.filter(({ status }) => status === 'unpaid');
   const total = totalInWords(dues, currency);
   const turn = (count: number) => setMonth(shown => addMonths(shown, count));

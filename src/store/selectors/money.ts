@@ -1,5 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { duesIn, ledgerOf } from '../../domain/bills/ledger';
+import { duesIn, inDueOrder, ledgerOf } from '../../domain/bills/ledger';
 import {
   byAccount,
   byDay,
@@ -9,13 +9,12 @@ import {
 } from '../../domain/bills/standing';
 import { monthOf, monthRange } from '../../domain/days';
 import { liveById, liveInTable } from '../../domain/records/tables';
+import { rememberBy } from '../../domain/remember';
 import type { Day, Month } from '../../types/days';
-import type { BillMarks, Due, Ledger } from '../../types/money';
+import type { BillMarks, Ledger } from '../../types/money';
 import type { RootState } from '../state';
 import { selectPaySchedule } from './pay';
 import { selectToday } from './surroundings';
-
-const NO_DUES: readonly Due[] = [];
 
 export const selectStoredBills = (state: RootState) =>
   liveInTable(state.records.bills);
@@ -76,22 +75,29 @@ export const selectAccountStanding = (
   )!;
 
 /** A payment changes one ledger, so the other bills' months are kept. */
-const duesInMonth = weakMapMemoize((ledger: Ledger, month: Month) =>
-  duesIn(ledger, monthRange(month)),
-);
+const duesInMonth = weakMapMemoize((month: Month) => {
+  const range = monthRange(month);
+  return rememberBy((ledger: Ledger) => duesIn(ledger, range));
+});
 
-export const selectMonthDues = createSelector(
+/** In no order: a month's cells only count and add them. */
+export const selectDuesByDay = createSelector(
   selectLedgers,
   (_: RootState, month: Month) => month,
-  (ledgers, month) =>
-    byDay(ledgers.flatMap(ledger => duesInMonth(ledger, month))),
+  (ledgers, month) => byDay(ledgers.flatMap(duesInMonth(month))),
 );
 
-export const selectDuesOn = (state: RootState, day: Day) =>
-  selectMonthDues(state, monthOf(day)).get(day) ?? NO_DUES;
+export const selectMonthDues = createSelector(selectDuesByDay, days =>
+  [...days.values()].flat().sort(inDueOrder),
+);
+
+export const selectDuesOn = createSelector(
+  (state: RootState, day: Day) => selectDuesByDay(state, monthOf(day)).get(day),
+  (dues = []) => [...dues].sort(inDueOrder),
+);
 
 export const selectMonthBillMarks = createSelector(
-  selectMonthDues,
+  selectDuesByDay,
   selectToday,
   (days, today): ReadonlyMap<Day, BillMarks> =>
     new Map([...days].map(([day, dues]) => [day, marksOf(dues, today)])),
