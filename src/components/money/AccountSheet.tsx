@@ -10,9 +10,9 @@ import { useForm } from '../../hooks/useForm';
 import { selectAccounts } from '../../store/selectors/money';
 import { addAccount, changeAccount } from '../../store/thunks/money';
 import type { Account } from '../../types/records/money';
+import FormSheet from '../common/FormSheet';
 import Segmented from '../common/Segmented';
 import TextField from '../common/TextField';
-import FormSheet from './FormSheet';
 
 const BLANK: AccountEntry = { name: '', kind: 'bank' };
 

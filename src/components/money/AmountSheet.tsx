@@ -3,8 +3,8 @@ import type { GenericSchema } from 'valibot';
 import { figureOf } from '../../domain/money/amounts';
 import { currencySymbol } from '../../domain/money/currencies';
 import { useForm } from '../../hooks/useForm';
+import FormSheet from '../common/FormSheet';
 import TextField from '../common/TextField';
-import FormSheet from './FormSheet';
 
 interface Props {
   title: string;

@@ -13,14 +13,14 @@ import {
   selectCurrency,
   selectToday,
 } from '../../store/selectors/surroundings';
+import DueRow from '../bills/DueRow';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import Coin from '../common/Coin';
 import Pill from '../common/Pill';
+import Spread from '../common/Spread';
 import Text from '../common/Text';
-import DueRow from './DueRow';
 import DueTotal from './DueTotal';
-import Spread from './Spread';
 
 const ROWS = 3;
 

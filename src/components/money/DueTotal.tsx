@@ -5,10 +5,10 @@ import { useAppSelector } from '../../hooks/store';
 import { selectPayWindow } from '../../store/selectors/money';
 import { selectCurrency } from '../../store/selectors/surroundings';
 import type { Standing } from '../../types/money';
+import Spread from '../common/Spread';
 import Figure from './Figure';
 import OverduePill from './OverduePill';
 import SetPayday from './SetPayday';
-import Spread from './Spread';
 
 interface Props {
   standing: Standing;

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { periodInWords, periodName } from '../../domain/bills/billWords';
 import { useAppSelector } from '../../hooks/store';
 import { selectPayWindow } from '../../store/selectors/money';
-import ArrowStepper from './ArrowStepper';
+import ArrowStepper from '../common/ArrowStepper';
 
 interface Props {
   periodsAhead: number;

@@ -1,12 +1,10 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
 import { ordinal } from '../../domain/words';
 import { themedStyles } from '../../hooks/useTheme';
-import Field, { type FieldWords } from '../common/Field';
-import FieldFace from '../common/FieldFace';
-import Sheet from '../common/Sheet';
+import type { FieldWords } from '../common/Field';
+import SheetField from '../common/SheetField';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 
@@ -22,56 +20,40 @@ const aside = (day: number) => (day === LAST ? ' or last day' : '');
 
 function DayOfMonthField({ value, onChange, ...words }: Props) {
   const styles = useStyles();
-  const [choosing, setChoosing] = useState(false);
-  const wording = value ? ordinal(value) : 'Choose';
   return (
-    <Field {...words}>
-      <Touchable
-        aria-label={`${words.label}, ${wording}`}
-        aria-expanded={choosing}
-        onPress={() => setChoosing(true)}
-      >
-        <FieldFace
-          wording={wording}
-          blank={!value}
-          invalid={!!words.error}
-          icon={ChevronDown}
-        />
-      </Touchable>
-      <Sheet
-        visible={choosing}
-        title={words.label}
-        onClose={() => setChoosing(false)}
-      >
-        <View role="radiogroup" aria-label={words.label} style={styles.days}>
-          {DAYS.map(day => (
-            <Touchable
-              key={day}
-              role="radio"
-              aria-label={`${ordinal(day)}${aside(day)}`}
-              aria-checked={day === value}
-              style={[
-                styles.day,
-                day === LAST && styles.last,
-                day === value && styles.chosen,
-              ]}
-              onPress={() => {
-                setChoosing(false);
-                onChange(day);
-              }}
-            >
-              <Text variant="row" tone={day === value ? 'onPrimary' : 'text'}>
-                {`${day}${aside(day)}`}
-              </Text>
-            </Touchable>
-          ))}
-        </View>
-        <Text variant="detail" tone="quiet">
-          Choose the usual day, even if your last pay came early or late. A
-          month too short for it pays on its last day.
-        </Text>
-      </Sheet>
-    </Field>
+    <SheetField {...words} chosen={value ? ordinal(value) : undefined}>
+      {close => (
+        <>
+          <View role="radiogroup" aria-label={words.label} style={styles.days}>
+            {DAYS.map(day => (
+              <Touchable
+                key={day}
+                role="radio"
+                aria-label={`${ordinal(day)}${aside(day)}`}
+                aria-checked={day === value}
+                style={[
+                  styles.day,
+                  day === LAST && styles.last,
+                  day === value && styles.chosen,
+                ]}
+                onPress={() => {
+                  close();
+                  onChange(day);
+                }}
+              >
+                <Text variant="row" tone={day === value ? 'onPrimary' : 'text'}>
+                  {`${day}${aside(day)}`}
+                </Text>
+              </Touchable>
+            ))}
+          </View>
+          <Text variant="detail" tone="quiet">
+            Choose the usual day, even if your last pay came early or late. A
+            month too short for it pays on its last day.
+          </Text>
+        </>
+      )}
+    </SheetField>
   );
 }
 

@@ -7,8 +7,8 @@ import { addContribution } from '../../store/thunks/savings';
 import type { Day } from '../../types/days';
 import type { Plan } from '../../types/savings';
 import DateField from '../common/DateField';
+import FormSheet from '../common/FormSheet';
 import TextField from '../common/TextField';
-import FormSheet from '../money/FormSheet';
 
 interface Props {
   plan: Plan;

@@ -5,9 +5,9 @@ import { moneyInWords } from '../../domain/money/amounts';
 import { amountFor } from '../../domain/savings/savingsWords';
 import { themedStyles } from '../../hooks/useTheme';
 import type { Plan } from '../../types/savings';
+import Spread from '../common/Spread';
 import Text from '../common/Text';
 import Figure from '../money/Figure';
-import Spread from '../money/Spread';
 
 interface Props {
   plan: Plan;

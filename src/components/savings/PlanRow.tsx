@@ -4,9 +4,9 @@ import { progressInWords } from '../../domain/savings/savingsWords';
 import { useAppSelector } from '../../hooks/store';
 import { selectToday } from '../../store/selectors/surroundings';
 import type { Plan } from '../../types/savings';
+import BillLogo from '../bills/BillLogo';
 import ListRow from '../common/ListRow';
 import ProgressBar from '../common/ProgressBar';
-import BillLogo from '../money/BillLogo';
 import PiggyTile from './PiggyTile';
 
 interface Props {

@@ -14,7 +14,7 @@ import type { HistoryLine, Plan } from '../../types/savings';
 import ConfirmDialog from '../common/ConfirmDialog';
 import IconButton from '../common/IconButton';
 import ListRow from '../common/ListRow';
-import ShortList from '../money/ShortList';
+import ShortList from '../common/ShortList';
 
 interface Props {
   plan: Plan;

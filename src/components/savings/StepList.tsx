@@ -9,8 +9,8 @@ import { toggleStep } from '../../store/thunks/savings';
 import type { Day } from '../../types/days';
 import type { Plan, SavingsStep } from '../../types/savings';
 import ListRow from '../common/ListRow';
+import ShortList from '../common/ShortList';
 import PaidTick from '../money/PaidTick';
-import ShortList from '../money/ShortList';
 
 interface Props {
   plan: Plan;

@@ -12,13 +12,13 @@ import { useTheme } from '../../hooks/useTheme';
 import { selectBills } from '../../store/selectors/money';
 import { selectClock } from '../../store/selectors/surroundings';
 import { selectEnteredDuties } from '../../store/selectors/today';
+import BillLogo from '../bills/BillLogo';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
 import Section from '../common/Section';
 import ShiftTile from '../common/ShiftTile';
-import BillLogo from '../money/BillLogo';
 import SetupFrame, { type SetupPlace } from './SetupFrame';
 
 interface Props {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import DayAlarms from '../../components/alarms/DayAlarms';
+import DayBills from '../../components/bills/DayBills';
 import DayEntryList from '../../components/calendar/DayEntryList';
 import Card from '../../components/common/Card';
 import Coin from '../../components/common/Coin';
 import ListRow from '../../components/common/ListRow';
-import DayBills from '../../components/money/DayBills';
 import OverlapNote from '../../components/overlap/OverlapNote';
 import { currencySymbol } from '../../domain/money/currencies';
 import { rotaName } from '../../domain/shifts/dutyWords';

@@ -1,13 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { memo } from 'react';
+import BillLists from '../../components/bills/BillLists';
 import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
 import Header from '../../components/common/Header';
 import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/common/Screen';
 import AccountActions from '../../components/money/AccountActions';
-import BillLists from '../../components/money/BillLists';
 import HeaderTotal from '../../components/money/HeaderTotal';
 import NameHeading from '../../components/money/NameHeading';
 import { ACCOUNT_KIND_NAMES, UNASSIGNED } from '../../domain/bills/billWords';

@@ -1,10 +1,10 @@
 import { memo, useState } from 'react';
+import BillFields from '../../components/billEditor/BillFields';
+import BillSwitches from '../../components/billEditor/BillSwitches';
+import DeleteBill from '../../components/billEditor/DeleteBill';
+import PastDatesQuestion from '../../components/billEditor/PastDatesQuestion';
 import Banner from '../../components/common/Banner';
 import FormScreen from '../../components/common/FormScreen';
-import BillFields from '../../components/money/BillFields';
-import BillSwitches from '../../components/money/BillSwitches';
-import DeleteBill from '../../components/money/DeleteBill';
-import PastDatesQuestion from '../../components/money/PastDatesQuestion';
 import {
   answersFor,
   billFormSchema,

@@ -1,5 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { memo, useEffect, useState } from 'react';
+import DueRow from '../../components/bills/DueRow';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import EmptyState from '../../components/common/EmptyState';
@@ -7,9 +8,8 @@ import Header from '../../components/common/Header';
 import Screen from '../../components/common/Screen';
 import Section from '../../components/common/Section';
 import Text from '../../components/common/Text';
-import DueRow from '../../components/money/DueRow';
-import { monthTitle } from '../../domain/dayWords';
 import { monthOf } from '../../domain/days';
+import { monthTitle } from '../../domain/dayWords';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { selectNotices, selectUnreadIds } from '../../store/selectors/autoPaid';

@@ -1,10 +1,10 @@
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import { memo } from 'react';
+import BillLogo from '../../components/bills/BillLogo';
+import ArrowStepper from '../../components/common/ArrowStepper';
 import EmptyState from '../../components/common/EmptyState';
 import Header from '../../components/common/Header';
 import Screen from '../../components/common/Screen';
-import ArrowStepper from '../../components/money/ArrowStepper';
-import BillLogo from '../../components/money/BillLogo';
 import NameHeading from '../../components/money/NameHeading';
 import AddContribution from '../../components/savings/AddContribution';
 import PlanBalances from '../../components/savings/PlanBalances';

@@ -3,8 +3,8 @@ import { totalInWords } from '../../domain/money/amounts';
 import { useAppSelector } from '../../hooks/store';
 import { selectCurrency } from '../../store/selectors/surroundings';
 import type { Due } from '../../types/money';
+import ShortList from '../common/ShortList';
 import DueRow from './DueRow';
-import ShortList from './ShortList';
 
 function dueRow(due: Due) {
   return <DueRow key={due.id} due={due} />;

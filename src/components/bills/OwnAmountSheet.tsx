@@ -4,7 +4,7 @@ import { shortDayWithYear } from '../../domain/dayWords';
 import { useAppDispatch } from '../../hooks/store';
 import { setOwnAmount } from '../../store/thunks/money';
 import type { Due } from '../../types/money';
-import AmountSheet from './AmountSheet';
+import AmountSheet from '../money/AmountSheet';
 
 interface Props {
   due: Due;

@@ -4,11 +4,11 @@ import { LOGO_KEYS, logoFor } from '../../constants/billLooks';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
 import { useLayout } from '../../hooks/useLayout';
 import { themedStyles } from '../../hooks/useTheme';
+import BillLogo from '../bills/BillLogo';
 import Field from '../common/Field';
 import Sheet from '../common/Sheet';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
-import BillLogo from './BillLogo';
 
 interface Props {
   /** The bill's name, for its initial. */

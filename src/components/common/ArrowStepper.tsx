@@ -2,8 +2,8 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import IconButton from '../common/IconButton';
-import Text from '../common/Text';
+import IconButton from './IconButton';
+import Text from './Text';
 
 interface Props {
   /** What is stepped through, such as "due date". */

@@ -8,9 +8,9 @@ import { selectNextPayday } from '../../store/selectors/pay';
 import { selectToday } from '../../store/selectors/surroundings';
 import type { LaterBill, Standing } from '../../types/money';
 import ListRow from '../common/ListRow';
+import ShortList from '../common/ShortList';
 import BillLogo from './BillLogo';
 import DueList from './DueList';
-import ShortList from './ShortList';
 
 interface Props {
   standing: Standing;

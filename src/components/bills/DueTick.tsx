@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useAppDispatch } from '../../hooks/store';
 import { markDue } from '../../store/thunks/money';
 import type { Due } from '../../types/money';
-import PaidTick from './PaidTick';
+import PaidTick from '../money/PaidTick';
 
 interface Props {
   due: Due;

@@ -7,7 +7,7 @@ import { useAppSelector } from '../../hooks/store';
 import { selectAccounts } from '../../store/selectors/money';
 import IconButton from '../common/IconButton';
 import SelectField from '../common/SelectField';
-import AccountSheet from './AccountSheet';
+import AccountSheet from '../money/AccountSheet';
 
 interface Props {
   value: string | null;

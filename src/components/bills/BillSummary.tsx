@@ -10,8 +10,8 @@ import type { Day } from '../../types/days';
 import type { Draft } from '../../types/records/kind';
 import type { Bill } from '../../types/records/money';
 import Text from '../common/Text';
+import Figure from '../money/Figure';
 import BillLogo from './BillLogo';
-import Figure from './Figure';
 
 interface Props {
   bill: Draft<Bill>;

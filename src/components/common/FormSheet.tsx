@@ -1,7 +1,7 @@
 import { memo, useState, type ReactNode } from 'react';
-import Button from '../common/Button';
-import LeaveDialog from '../common/LeaveDialog';
-import Sheet from '../common/Sheet';
+import Button from './Button';
+import LeaveDialog from './LeaveDialog';
+import Sheet from './Sheet';
 
 interface Props {
   title: string;

@@ -1,9 +1,9 @@
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Button from '../common/Button';
-import Card from '../common/Card';
-import Section from '../common/Section';
-import Text from '../common/Text';
+import Button from './Button';
+import Card from './Card';
+import Section from './Section';
+import Text from './Text';
 
 const FIRST_ROWS = 8;
 const MORE_ROWS = 30;
