@@ -1,15 +1,15 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { rememberBy } from '../domain/remember';
 import type { Services } from '../services';
-import { keepSignedIn } from './account/keepSignedIn';
 import { keepAlarmsSet } from './alarms/keepAlarmsSet';
 import { keepBillsPaid } from './bills/keepBillsPaid';
 import { keepEntitled } from './premium/keepEntitled';
 import { keepSaved } from './saving/keepSaved';
 import { readSurroundings, surroundingsRead } from './slices/surroundings';
 import { rootReducer, type ListenerKit } from './state';
+import { keepSignedIn } from './sync/keepSignedIn';
 import { keepSynced } from './sync/keepSynced';
-import { syncOnce } from './syncOnce';
+import { syncOnce } from './sync/syncOnce';
 
 export function createStore(services: Services) {
   const listeners = createListenerMiddleware();

@@ -6,8 +6,8 @@ import {
   selectNeedsUpdate,
   selectSyncProgress,
   selectUnsyncedCount,
-} from '../../src/store/sync/selectors';
-import { retrySync } from '../../src/store/sync/thunks';
+} from '../../src/store/selectors/sync';
+import { syncRetried } from '../../src/store/slices/sync';
 import { aBill } from '../support/money';
 import { aPerson, aShift } from '../support/records';
 import {
@@ -95,7 +95,7 @@ test('a denied write stays on the device and holds up nothing else', async () =>
   await phone.reaches('notSynced');
   await eventually(() => expect(tablet.names()).toEqual(['Friend', 'Sister']));
 
-  phone.run(retrySync());
+  phone.run(syncRetried());
   await phone.reaches('waiting');
   await phone.reaches('notSynced');
   await phone.kill();

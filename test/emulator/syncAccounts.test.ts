@@ -6,12 +6,9 @@ import { commitRestore } from '../../src/store/commit';
 import {
   selectSyncedUid,
   selectSyncQuestion,
-} from '../../src/store/sync/selectors';
-import {
-  answerSyncQuestion,
-  forgetAccount,
-  leaveAccount,
-} from '../../src/store/sync/thunks';
+} from '../../src/store/selectors/sync';
+import { syncAnswered } from '../../src/store/slices/sync';
+import { forgetAccount, leaveAccount } from '../../src/store/thunks/sync';
 import { ONLY } from '../../src/types/records/kind';
 import { aBill, easterPay } from '../support/money';
 import { aPerson } from '../support/records';
@@ -42,11 +39,11 @@ test('a new phone asks about its pay schedule and copies, then merges', async ()
 
   await fresh.signIn(user, 'asking');
   expect(fresh.select(selectSyncQuestion).about).toBe('paySchedule');
-  fresh.run(answerSyncQuestion('device'));
+  fresh.run(syncAnswered('device'));
   await fresh.reaches('asking');
   expect(fresh.select(selectSyncQuestion).names).toEqual(['rent']);
   expect(await idsInCloud(fresh)).toEqual(['Partner']);
-  fresh.run(answerSyncQuestion('account'));
+  fresh.run(syncAnswered('account'));
 
   await inStep(old, fresh);
   expect(old.names()).toEqual(['Partner', 'Sister']);
@@ -73,7 +70,7 @@ test.each([
   });
   expect(await idsInCloud(phone)).toEqual([]);
 
-  phone.run(answerSyncQuestion(answer));
+  phone.run(syncAnswered(answer));
   await phone.reaches('synced');
   expect(phone.names()).toEqual(kept);
   expect(await idsInCloud(phone)).toEqual(kept);
@@ -116,7 +113,7 @@ test('a pay schedule set while a question waits is asked about too', async () =>
   const fresh = await aDevice([aBill('copy', '2040-03-01', { name: 'Rent' })]);
   await fresh.signIn(user, 'asking');
   fresh.edit(put('paySchedule', { ...easterPay.record, frequency: 'weekly' }));
-  fresh.run(answerSyncQuestion('account'));
+  fresh.run(syncAnswered('account'));
   await fresh.reaches('asking');
   expect(fresh.select(selectSyncQuestion).about).toBe('paySchedule');
 });

@@ -7,7 +7,7 @@ import { STATUS_TITLES } from '../../domain/account/syncWords';
 import { useAppSelector } from '../../hooks/store';
 import { useProviders } from '../../hooks/useProviders';
 import { selectAccountTask, selectUser } from '../../store/selectors/account';
-import { selectSyncStatus } from '../../store/sync/selectors';
+import { selectSyncStatus } from '../../store/selectors/sync';
 import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
 

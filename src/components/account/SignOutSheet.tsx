@@ -5,7 +5,7 @@ import { TONES } from '../../constants/colors';
 import { unsyncedInWords } from '../../domain/account/syncWords';
 import { counted } from '../../domain/words';
 import { useAppSelector } from '../../hooks/store';
-import { selectUnsyncedCount } from '../../store/sync/selectors';
+import { selectUnsyncedCount } from '../../store/selectors/sync';
 import type { Parting } from '../../types/account';
 import Banner from '../common/Banner';
 import Card from '../common/Card';

@@ -8,14 +8,13 @@ import {
 } from '../../domain/account/syncWords';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useTheme } from '../../hooks/useTheme';
-import { questionTakenUp } from '../../store/slices/account';
 import {
   selectNeedsUpdate,
   selectSyncProgress,
   selectSyncStatus,
   selectUnsyncedCount,
-} from '../../store/sync/selectors';
-import { retrySync } from '../../store/sync/thunks';
+} from '../../store/selectors/sync';
+import { questionTakenUp, syncRetried } from '../../store/slices/sync';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import IconTile from '../common/IconTile';
@@ -36,7 +35,7 @@ function SyncCard() {
       compact
       variant="outline"
       label="Retry"
-      onPress={() => dispatch(retrySync())}
+      onPress={() => dispatch(syncRetried())}
     />
   );
   const below = {

@@ -1,10 +1,8 @@
 import { memo } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { useSyncOnReturn } from '../../hooks/useSyncOnReturn';
-import { questionPutOff, questionTakenUp } from '../../store/slices/account';
+import { selectSyncQuestion } from '../../store/selectors/sync';
+import { questionPutOff, syncAnswered } from '../../store/slices/sync';
 import { toastShown } from '../../store/slices/toast';
-import { selectSyncQuestion } from '../../store/sync/selectors';
-import { answerSyncQuestion } from '../../store/sync/thunks';
 import { signOut } from '../../store/thunks/account';
 import type { SyncAnswer } from '../../types/sync';
 import ChoiceSheet from '../common/ChoiceSheet';
@@ -14,13 +12,10 @@ import { sheetFor } from './questionSheets';
 function SyncQuestions() {
   const dispatch = useAppDispatch();
   const question = useAppSelector(selectSyncQuestion);
-  const isPutOff = useAppSelector(state => state.account.questionPutOff);
-  useSyncOnReturn();
 
   async function reply(answer: SyncAnswer | 'signOut') {
-    dispatch(questionTakenUp());
     if (answer !== 'signOut') {
-      dispatch(answerSyncQuestion(answer));
+      dispatch(syncAnswered(answer));
       return;
     }
     const trouble = await dispatch(signOut('keep'));
@@ -29,7 +24,7 @@ function SyncQuestions() {
     }
   }
 
-  if (!question || isPutOff) {
+  if (!question) {
     return null;
   }
   const { options, ...words } = sheetFor(question);

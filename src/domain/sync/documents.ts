@@ -1,7 +1,15 @@
-import { KIND_NAMES, KINDS, type Entry, type Kind } from '../../types/records';
+import {
+  KIND_NAMES,
+  KINDS,
+  type Entry,
+  type Kind,
+  type Records,
+} from '../../types/records';
+import type { Stamped } from '../../types/records/kind';
 import type { CloudDoc } from '../../types/sync';
 import { parsedJson } from '../json';
 import { decodeEntry, FORMAT_VERSION } from '../records/decode';
+import { liveInTable } from '../records/tables';
 
 /** Each kind that syncs, with its cloud collection. */
 export const COLLECTIONS: ReadonlyMap<Kind, string> = new Map(
@@ -12,6 +20,13 @@ export const COLLECTIONS: ReadonlyMap<Kind, string> = new Map(
 );
 
 export const SYNCED_KINDS = [...COLLECTIONS.keys()];
+
+export function syncableCount(records: Records): number {
+  return SYNCED_KINDS.reduce(
+    (sum, kind) => sum + liveInTable<Stamped>(records[kind]).length,
+    0,
+  );
+}
 
 /** Nothing for a document that this version of the app cannot read. */
 export function entryIn(kind: Kind, doc: CloudDoc): Entry | undefined {

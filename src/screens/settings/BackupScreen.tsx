@@ -17,7 +17,7 @@ import type { BackupContents } from '../../domain/backup/backup';
 import { restoreWarning } from '../../domain/backup/backupWords';
 import type { Envelope } from '../../domain/backup/envelope';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { selectSyncedUid } from '../../store/sync/selectors';
+import { selectSyncedUid } from '../../store/selectors/sync';
 import { chooseBackup, restoreBackup } from '../../store/thunks/backup';
 import type { RootProps } from '../../types/navigation';
 

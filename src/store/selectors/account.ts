@@ -1,5 +1,5 @@
 import type { RootState } from '../state';
-import { selectSyncedUid } from '../sync/selectors';
+import { selectSyncedUid } from './sync';
 
 /** Null when signed out, and undefined until that is known. */
 export const selectUser = (state: RootState) => state.account.user;

@@ -11,6 +11,8 @@ export interface SyncState {
   needsUpdate: boolean;
   progress: SyncProgress | null;
   question: SyncQuestion | null;
+  /** The user closed the question without answering it. */
+  isPutOff: boolean;
 }
 
 const initialState: SyncState = {
@@ -20,6 +22,7 @@ const initialState: SyncState = {
   needsUpdate: false,
   progress: null,
   question: null,
+  isPutOff: false,
 };
 
 export const syncSlice = createSlice({
@@ -42,6 +45,13 @@ export const syncSlice = createSlice({
     },
     syncAnswered(sync, _: PayloadAction<SyncAnswer>) {
       sync.question = null;
+      sync.isPutOff = false;
+    },
+    questionPutOff(sync) {
+      sync.isPutOff = true;
+    },
+    questionTakenUp(sync) {
+      sync.isPutOff = false;
     },
   },
 });
@@ -52,4 +62,6 @@ export const {
   syncRetried,
   syncReported,
   syncAnswered,
+  questionPutOff,
+  questionTakenUp,
 } = syncSlice.actions;

@@ -1,7 +1,7 @@
 import { launchStore } from '../../../test/support/services';
 import { CloudRefusal } from '../../services/cloudRecords';
-import { selectSyncStatus } from './selectors';
-import { startSync, stopSync } from './thunks';
+import { selectSyncStatus } from '../selectors/sync';
+import { syncStarted, syncStopped } from '../slices/sync';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -22,7 +22,7 @@ test('a refused listener is tried less and less often, until it is let in', asyn
     },
   };
   const store = await launchStore();
-  store.dispatch(startSync(cloud));
+  store.dispatch(syncStarted(cloud));
   await jest.advanceTimersByTimeAsync(120_000);
   expect(tries).toBe(8);
   expect(selectSyncStatus(store.getState())).toBe('notSynced');
@@ -30,5 +30,5 @@ test('a refused listener is tried less and less often, until it is let in', asyn
   refusing = false;
   await jest.advanceTimersByTimeAsync(30_000);
   expect(selectSyncStatus(store.getState())).toBe('synced');
-  store.dispatch(stopSync());
+  store.dispatch(syncStopped());
 });

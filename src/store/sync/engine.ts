@@ -1,11 +1,11 @@
 import { afterClockCheck, isTrusted, serverNow } from '../../domain/sync/clock';
 import { CloudRefusal, type CloudRecords } from '../../services/cloudRecords';
 import { oneAtATime } from '../oneAtATime';
+import { selectSyncLink } from '../selectors/sync';
 import type { ListenerKit } from '../state';
+import { noteSignedIn } from '../thunks/sync';
 import { join } from './join';
 import { newRun } from './run';
-import { selectSyncLink } from './selectors';
-import { noteSignedIn } from './thunks';
 import { uploader } from './upload';
 import { watchers } from './watch';
 

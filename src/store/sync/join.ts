@@ -1,16 +1,20 @@
 import { NO_RECORDS, withEntries } from '../../domain/records/tables';
 import { cursorAfter } from '../../domain/sync/cursors';
-import { COLLECTIONS, entryIn } from '../../domain/sync/documents';
+import {
+  COLLECTIONS,
+  entryIn,
+  syncableCount,
+} from '../../domain/sync/documents';
 import { joined, questionsOf } from '../../domain/sync/joining';
 import { outboxSize } from '../../domain/sync/outbox';
 import type { Entry, Records } from '../../types/records';
 import type { ArrivedDoc, SyncAnswer, SyncQuestion } from '../../types/sync';
 import { selectToday } from '../selectors/surroundings';
+import { selectSyncLink } from '../selectors/sync';
 import { syncAnswered } from '../slices/sync';
 import type { ListenerKit } from '../state';
+import { eraseDevice } from '../thunks/sync';
 import type { Run } from './run';
-import { selectSyncLink, selectUnsyncedCount } from './selectors';
-import { eraseDevice } from './thunks';
 
 const DOCS_PER_READ = 500;
 
@@ -75,7 +79,7 @@ export async function join(kit: ListenerKit, run: Run): Promise<void> {
   const unsynced = outboxSize(run.records().outbox);
   const holdsAnothersData =
     selectSyncLink(getState()) &&
-    unsynced + selectUnsyncedCount(getState()) > 0;
+    (unsynced > 0 || syncableCount(run.records()) > 0);
   if (holdsAnothersData && !run.answers.otherAccount) {
     const answer = await ask(kit, run, { about: 'otherAccount', unsynced });
     run.answers.otherAccount = answer;

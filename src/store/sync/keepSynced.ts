@@ -1,7 +1,9 @@
+import { isAnyOf } from '@reduxjs/toolkit';
 import { repairOf } from '../../domain/sync/repair';
 import type { CloudRecords } from '../../services/cloudRecords';
 import { recordsCommitted, recordsSynced } from '../slices/records';
 import { opened } from '../slices/saving';
+import { foregrounded } from '../slices/surroundings';
 import { syncRetried, syncStarted, syncStopped } from '../slices/sync';
 import type { ListenerKit } from '../state';
 import { startEngine, type Engine } from './engine';
@@ -34,7 +36,11 @@ export function keepSynced(kit: ListenerKit) {
       syncWith(cloud);
     },
   });
-  listen({ actionCreator: syncRetried, effect: () => engine?.retry() });
+  // A phone drops its connections in the background.
+  listen({
+    matcher: isAnyOf(syncRetried, foregrounded),
+    effect: () => engine?.retry(),
+  });
   listen({
     predicate: (action, { records }, { records: before }) =>
       recordsCommitted.match(action) &&

@@ -2,10 +2,10 @@ import type { Answers } from '../../domain/sync/joining';
 import type { CloudRecords } from '../../services/cloudRecords';
 import type { SyncLink } from '../../types/records/sync';
 import type { ClockReading, SyncUpdate } from '../../types/sync';
+import { selectSyncLink } from '../selectors/sync';
 import { recordsSynced } from '../slices/records';
 import { syncReported, type SyncState } from '../slices/sync';
 import type { ListenerKit } from '../state';
-import { selectSyncLink } from './selectors';
 
 /** A slower answer, as when the app was suspended meanwhile, says little about the time now. */
 const SLOWEST_READING_MS = 30_000;

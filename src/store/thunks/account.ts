@@ -6,16 +6,12 @@ import {
 import type { Cloud } from '../../services/cloud';
 import type { Parting, Provider } from '../../types/account';
 import { selectAccountTask } from '../selectors/account';
+import { selectSyncedUid } from '../selectors/sync';
 import { taskChanged, type AccountTask } from '../slices/account';
+import { syncStarted, syncStopped } from '../slices/sync';
 import { toastShown } from '../slices/toast';
 import type { AppDispatch, Thunk } from '../state';
-import { selectSyncedUid } from '../sync/selectors';
-import {
-  forgetAccount,
-  leaveAccount,
-  startSync,
-  stopSync,
-} from '../sync/thunks';
+import { forgetAccount, leaveAccount } from './sync';
 
 /** Settles with a message for the user if something went wrong. */
 export type Attempt = Thunk<Promise<string | undefined>>;
@@ -42,7 +38,7 @@ function resumeSync(): Thunk {
   return (dispatch, _, { cloud }) => {
     const session = cloud?.session();
     if (session) {
-      dispatch(startSync(session.records));
+      dispatch(syncStarted(session.records));
     }
   };
 }
@@ -85,7 +81,7 @@ export function deleteCloudAccount(parting: Parting): Attempt {
   return attempt('delete', async (cloud, dispatch) => {
     const uid = cloud.session()?.user.uid;
     // An upload during the deletion would outlive it.
-    dispatch(stopSync());
+    dispatch(syncStopped());
     const outcome = await cloud.deleteAccount();
     if (outcome !== 'done') {
       dispatch(resumeSync());

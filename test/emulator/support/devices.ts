@@ -12,8 +12,12 @@ import { entriesOf, liveInTable } from '../../../src/domain/records/tables';
 import { SYNCED_KINDS } from '../../../src/domain/sync/documents';
 import { firestoreRecords } from '../../../src/services/firebase/records';
 import { commit } from '../../../src/store/commit';
-import { selectSyncStatus } from '../../../src/store/sync/selectors';
-import { retrySync, startSync, stopSync } from '../../../src/store/sync/thunks';
+import { selectSyncStatus } from '../../../src/store/selectors/sync';
+import {
+  syncRetried,
+  syncStarted,
+  syncStopped,
+} from '../../../src/store/slices/sync';
 import { launchStore, memoryStorage, settled } from '../../support/services';
 import { closeApps, signedInApp } from './users';
 
@@ -103,7 +107,7 @@ export async function aDevice(changes = []) {
       firestore = getFirestore(app);
       device.line = { down: false, deaf: false, reads: 0 };
       device.cloud = firestoreRecords(firestore, getAuth(app).currentUser);
-      device.run(startSync(overLine(device.cloud, device.line)));
+      device.run(syncStarted(overLine(device.cloud, device.line)));
       await device.reaches(status);
     },
 
@@ -117,7 +121,7 @@ export async function aDevice(changes = []) {
       if (device.line.down) {
         device.line.down = false;
         await enableNetwork(firestore);
-        device.run(retrySync());
+        device.run(syncRetried());
       }
     },
 
@@ -132,7 +136,7 @@ export async function aDevice(changes = []) {
     async kill(damage = {}) {
       await settled();
       storage = memoryStorage({ ...storage.texts, ...damage });
-      device.run(stopSync());
+      device.run(syncStopped());
       await terminate(firestore);
       device.store = await launchStore({ storage });
     },
@@ -162,6 +166,6 @@ export async function twoDevices(changes = []) {
 }
 
 export async function closeDevices() {
-  devices.splice(0).forEach(device => device.run(stopSync()));
+  devices.splice(0).forEach(device => device.run(syncStopped()));
   await closeApps();
 }

@@ -1,15 +1,17 @@
-import { liveById, liveInTable } from '../../domain/records/tables';
-import { SYNCED_KINDS } from '../../domain/sync/documents';
+import { liveById } from '../../domain/records/tables';
+import { syncableCount } from '../../domain/sync/documents';
 import { outboxSize } from '../../domain/sync/outbox';
-import type { Stamped } from '../../types/records/kind';
 import type { SyncStatus } from '../../types/sync';
 import type { RootState } from '../state';
 
 export const selectSyncLink = (state: RootState) =>
   liveById(state.records.syncLink);
 export const selectSyncProgress = (state: RootState) => state.sync.progress;
-export const selectSyncQuestion = (state: RootState) => state.sync.question;
 export const selectNeedsUpdate = (state: RootState) => state.sync.needsUpdate;
+
+/** The question to put to the user now. */
+export const selectSyncQuestion = ({ sync }: RootState) =>
+  sync.isPutOff ? null : sync.question;
 
 /** The account that this device has merged with and not signed out of. */
 export function selectSyncedUid(state: RootState): string | undefined {
@@ -21,10 +23,7 @@ export function selectSyncedUid(state: RootState): string | undefined {
 export function selectUnsyncedCount(state: RootState): number {
   const { sync, records } = state;
   return sync.uid && sync.uid !== selectSyncLink(state)?.uid
-    ? SYNCED_KINDS.reduce(
-        (sum, kind) => sum + liveInTable<Stamped>(records[kind]).length,
-        0,
-      )
+    ? syncableCount(records)
     : outboxSize(records.outbox);
 }
 
@@ -36,8 +35,11 @@ export function selectSyncStatus(state: RootState): SyncStatus {
   if (question) {
     return 'asking';
   }
-  if (connection === 'offline' || connection === 'refused') {
-    return connection === 'offline' ? 'offline' : 'notSynced';
+  if (connection === 'offline') {
+    return 'offline';
+  }
+  if (connection === 'refused') {
+    return 'notSynced';
   }
   if (
     connection === 'connecting' ||

@@ -1,20 +1,25 @@
-import { aPlan, at, onTheClock, startingAt } from '../../test/support/alarms';
-import { aBill } from '../../test/support/money';
-import { BOUGHT, memoryKeychain } from '../../test/support/premium';
-import { aShift } from '../../test/support/records';
+import {
+  aPlan,
+  at,
+  onTheClock,
+  startingAt,
+} from '../../../test/support/alarms';
+import { aBill } from '../../../test/support/money';
+import { BOUGHT, memoryKeychain } from '../../../test/support/premium';
+import { aShift } from '../../../test/support/records';
 import {
   launchStore,
   settled,
   testServices,
-} from '../../test/support/services';
-import { put } from '../domain/records/changes';
-import { docOf } from '../domain/sync/outbox';
-import { CloudRefusal } from '../services/cloudRecords';
-import { lazyCloud } from '../services/firebase/lazyCloud';
-import { commit } from './commit';
-import { createStore } from './createStore';
-import { selectSyncStatus } from './sync/selectors';
-import { stopSync } from './sync/thunks';
+} from '../../../test/support/services';
+import { put } from '../../domain/records/changes';
+import { docOf } from '../../domain/sync/outbox';
+import { CloudRefusal } from '../../services/cloudRecords';
+import { lazyCloud } from '../../services/firebase/lazyCloud';
+import { commit } from '../commit';
+import { createStore } from '../createStore';
+import { selectSyncStatus } from '../selectors/sync';
+import { syncStopped } from '../slices/sync';
 
 const SHIFT = aShift('2027-03-12');
 const LINK = {
@@ -201,7 +206,7 @@ test('a build without Firebase does not wait for the account that its data came 
 test('sync that was stopped, as for deleting the account, stays stopped', async () => {
   const { store } = await closedPhone();
   await store.catchUp();
-  store.dispatch(stopSync());
+  store.dispatch(syncStopped());
   await store.catchUp();
   expect(selectSyncStatus(store.getState())).toBe('off');
 });

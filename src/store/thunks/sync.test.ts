@@ -8,7 +8,7 @@ import { put } from '../../domain/records/changes';
 import { liveById } from '../../domain/records/tables';
 import { ONLY } from '../../types/records/kind';
 import { commit } from '../commit';
-import { leaveAccount } from './thunks';
+import { leaveAccount } from './sync';
 
 const link = put('syncLink', {
   id: ONLY,

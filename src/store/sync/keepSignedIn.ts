@@ -2,9 +2,9 @@ import type { Session } from '../../services/cloud';
 import { selectSessionLost } from '../selectors/account';
 import { userChanged } from '../slices/account';
 import { opened } from '../slices/saving';
+import { syncStarted, syncStopped } from '../slices/sync';
 import { toastShown } from '../slices/toast';
 import type { ListenerKit } from '../state';
-import { startSync, stopSync } from '../sync/thunks';
 
 const AFTER_FIRST_SCREEN_MS = 250;
 
@@ -21,7 +21,7 @@ export function keepSignedIn({
   let begun = false;
 
   function follow(session: Session | null) {
-    dispatch(session ? startSync(session.records) : stopSync());
+    dispatch(session ? syncStarted(session.records) : syncStopped());
     dispatch(userChanged(session?.user ?? null));
     if (selectSessionLost(getState())) {
       dispatch(toastShown('You’ve been signed out. See Account in Settings.'));

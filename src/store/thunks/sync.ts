@@ -1,18 +1,10 @@
 import { tiesToAccount } from '../../domain/sync/leaving';
+import type { Parting } from '../../types/account';
+import { selectSyncLink } from '../selectors/sync';
 import { recordsErased, recordsSynced } from '../slices/records';
 import { syncStopped } from '../slices/sync';
 import { toastDismissed } from '../slices/toast';
 import type { Thunk } from '../state';
-import { selectSyncLink } from './selectors';
-
-export {
-  syncAnswered as answerSyncQuestion,
-  syncRetried as retrySync,
-  syncStarted as startSync,
-  syncStopped as stopSync,
-} from '../slices/sync';
-
-type DeviceData = 'keep' | 'clear';
 
 /** Takes the user's data off this device. Nothing is marked deleted, so the cloud keeps it. */
 export function eraseDevice(): Thunk<Promise<void>> {
@@ -38,10 +30,10 @@ export function noteSignedIn(signedIn: boolean): Thunk {
 }
 
 /** Kept data stays bound to the account, so that signing in again carries on from here. */
-export function leaveAccount(data: DeviceData): Thunk<Promise<void>> {
+export function leaveAccount(parting: Parting): Thunk<Promise<void>> {
   return async dispatch => {
     dispatch(syncStopped());
-    if (data === 'clear') {
+    if (parting === 'clear') {
       await dispatch(eraseDevice());
     } else {
       dispatch(noteSignedIn(false));
@@ -50,9 +42,9 @@ export function leaveAccount(data: DeviceData): Thunk<Promise<void>> {
 }
 
 /** For an account that no longer exists. */
-export function forgetAccount(data: DeviceData): Thunk<Promise<void>> {
+export function forgetAccount(parting: Parting): Thunk<Promise<void>> {
   return async (dispatch, getState) => {
-    await dispatch(leaveAccount(data));
+    await dispatch(leaveAccount(parting));
     const removed = tiesToAccount(getState().records);
     dispatch(recordsSynced({ entries: [], removed }));
   };

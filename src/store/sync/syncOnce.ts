@@ -1,7 +1,7 @@
-import { selectAccountTask, selectUser } from './selectors/account';
-import type { ListenerKit, RootState } from './state';
-import { selectSyncedUid, selectSyncStatus } from './sync/selectors';
-import { startSync } from './sync/thunks';
+import { selectUser } from '../selectors/account';
+import { selectSyncedUid, selectSyncStatus } from '../selectors/sync';
+import { syncStarted } from '../slices/sync';
+import type { ListenerKit, RootState } from '../state';
 
 const isAtRest = (state: RootState) =>
   selectUser(state) !== undefined && selectSyncStatus(state) !== 'waiting';
@@ -19,13 +19,9 @@ export async function syncOnce(
     return false;
   }
   const session = cloud.session();
-  if (
-    session &&
-    getState().sync.uid === uid &&
-    !selectAccountTask(getState())
-  ) {
+  if (session && getState().sync.uid === uid) {
     // A suspended app wakes with its old status, and listeners that have heard nothing since.
-    dispatch(startSync(session.records));
+    dispatch(syncStarted(session.records));
   }
   followSession();
   if (!isAtRest(getState())) {
