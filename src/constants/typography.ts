@@ -31,6 +31,9 @@ export const TYPE = {
   cellStrong: { fontFamily: FONTS.extraBold, fontSize: 11, lineHeight: 14 },
 } as const satisfies Record<string, TextStyle>;
 
+/** How far text follows the device's text size. What starts large, or has no room, grows less. */
+export const GROWTH = { full: 2, large: 1.4, tight: 1.15 };
+
 /** A single character that fills a share of a badge, such as an initial. */
 export function badgeType(badgeSize: number, share: number): TextStyle {
   return {

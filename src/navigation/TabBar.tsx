@@ -9,8 +9,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Text from '../components/common/Text';
 import Touchable from '../components/common/Touchable';
-import { RADIUS, SPACE } from '../constants/layout';
-import { FONTS } from '../constants/typography';
+import { RADIUS, SIZE, SPACE } from '../constants/layout';
+import { FONTS, GROWTH } from '../constants/typography';
 import { themedStyles, useTheme } from '../hooks/useTheme';
 import type { TabRoutes } from '../types/navigation';
 import AddMenu from './AddMenu';
@@ -54,13 +54,13 @@ function TabBar({ state, navigation }: Props) {
         style={styles.slot}
       >
         <View style={[styles.glyph, current && styles.currentGlyph]}>
-          <Icon size={22} color={color} />
+          <Icon size={SIZE.icon} color={color} />
         </View>
         <Text
           variant="cell"
           color={color}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={GROWTH.tight}
           style={styles.word}
         >
           {label}
@@ -105,12 +105,11 @@ const useStyles = themedStyles(palette => ({
     flex: 1,
     alignItems: 'center',
     gap: SPACE.xxs,
-    paddingTop: 8,
-    paddingBottom: SPACE.sm,
+    paddingTop: SPACE.sm,
   },
   glyph: {
-    width: 44,
-    height: 32,
+    width: SIZE.touch,
+    height: 28,
     borderRadius: RADIUS.field,
     alignItems: 'center',
     justifyContent: 'center',

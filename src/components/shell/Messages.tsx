@@ -25,7 +25,7 @@ const PLAIN_MS = 4000;
 const UNDO_MS = 10_000;
 
 /** Clear of the tab bar's centre button, and of a form's Save. */
-const LIFT = 90;
+const LIFT = 80;
 
 /** The latest action's toast, and anything that is wrong with saving. */
 function Messages({ atTop }: Props) {
