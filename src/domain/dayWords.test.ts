@@ -1,6 +1,7 @@
 import {
   clockTime,
   distanceInWords,
+  keepDaysWhole,
   longDayWithYear,
   rangeTitle,
   shortDay,
@@ -14,6 +15,14 @@ test('a day reads the same in every time zone', () => {
   expect(rangeTitle({ from: '2027-03-29', to: '2027-04-04' })).toBe(
     '29 Mar – 4 Apr',
   );
+});
+
+test.each([
+  ['Was due Mon 8 Mar', 'Was due Mon_8_Mar'],
+  ['29 Mar – 4 Apr 2028', '29_Mar – 4_Apr 2028'],
+  ['Flat 2 Market Street', 'Flat 2 Market Street'],
+])('no line breaks inside a date in "%s"', (text, joined) => {
+  expect(keepDaysWhole(text).replaceAll('\u00a0', '_')).toBe(joined);
 });
 
 test.each([

@@ -71,6 +71,19 @@ export function shortDayWithYear(day: Day): string {
   return `${shortDay(day)} ${yearOf(day)}`;
 }
 
+const abbreviations = (names: readonly string[]) =>
+  names.map(name => name.slice(0, 3)).join('|');
+
+const SHORT_DAY = new RegExp(
+  `\\b((${abbreviations(WEEKDAYS)}) )?\\d\\d? (${abbreviations(MONTHS)})\\b`,
+  'g',
+);
+
+/** Joins each "Mon 15 Mar" in a text with spaces at which no line breaks. */
+export function keepDaysWhole(text: string): string {
+  return text.replace(SHORT_DAY, day => day.replaceAll(' ', '\u00a0'));
+}
+
 /** "Monday 15 March" */
 export function longDay(day: Day): string {
   return `${weekdayName(weekdayOf(day))} ${dayOfMonth(day)} ${monthName(day)}`;

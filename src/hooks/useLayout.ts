@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { BREAKPOINTS } from '../constants/layout';
+import { GROWTH } from '../constants/typography';
 
 export function useLayout() {
   const { width, height, fontScale } = useWindowDimensions();
@@ -10,7 +11,11 @@ export function useLayout() {
     /** A phone on its side. */
     isShort,
     isTablet: width >= BREAKPOINTS.tablet && !isShort,
-    /** Two panes fit side by side. */
+    /** Two columns of cards fit, each as wide as a phone's. */
+    hasTwoColumns: width / fontScale >= BREAKPOINTS.tablet,
+    /** A month fits beside a column of cards. */
     isWide: width >= BREAKPOINTS.wide && !isShort,
+    /** A title shares its line with buttons. On a small phone, more would break its words. */
+    titleGrowth: width < BREAKPOINTS.regular ? GROWTH.tight : GROWTH.large,
   };
 }

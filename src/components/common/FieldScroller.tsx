@@ -6,11 +6,11 @@ import type { Measurable, Viewport } from '../../hooks/useKeepInView';
 
 type Props = Pick<
   ScrollViewProps,
-  'children' | 'style' | 'contentContainerStyle'
+  'children' | 'style' | 'contentContainerStyle' | 'onScroll'
 >;
 
 /** A scroll view that the fields inside it can ask to show them. */
-function FieldScroller({ children, ...looks }: Props) {
+function FieldScroller({ children, onScroll, ...looks }: Props) {
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const scrolled = useRef(0);
   const followed = useRef<Measurable>(null);
@@ -57,6 +57,7 @@ function FieldScroller({ children, ...looks }: Props) {
       scrollEventThrottle={16}
       onScroll={event => {
         scrolled.current = event.nativeEvent.contentOffset.y;
+        onScroll?.(event);
       }}
       onLayout={() => followed.current && viewport.reveal(followed.current)}
       {...looks}

@@ -13,6 +13,8 @@ interface Props {
   saveLabel: string;
   onSave(): void;
   actions?: ReactNode;
+  /** Uses a tablet's whole width. */
+  wide?: boolean;
   children: ReactNode;
 }
 
@@ -23,6 +25,7 @@ function FormScreen({
   saveLabel,
   onSave,
   actions,
+  wide,
   children,
 }: Props) {
   const [attempt, setAttempt] = useState(0);
@@ -35,6 +38,7 @@ function FormScreen({
   return (
     <SaveAttemptContext value={attempt}>
       <Screen
+        wide={wide}
         header={
           <Header
             title={title}

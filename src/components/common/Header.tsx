@@ -5,15 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HEADER_CIRCLES } from '../../constants/colors';
 import { SIZE, SPACE } from '../../constants/layout';
+import { GROWTH } from '../../constants/typography';
+import { useLayout } from '../../hooks/useLayout';
 import { themedStyles } from '../../hooks/useTheme';
 import IconButton from './IconButton';
-import Text from './Text';
+import Text, { TextGrowthContext } from './Text';
 
 /** The screen's body is a centred column, which the header lines up with. */
 export const CentredColumnContext = createContext(false);
-
-/** A title shares its line with buttons, and would break inside a word if it grew more. */
-export const TITLE_GROWTH = 1.15;
 
 interface Props {
   title?: string;
@@ -36,6 +35,7 @@ function Header({
   children,
 }: Props) {
   const styles = useStyles();
+  const { titleGrowth } = useLayout();
   const isCentred = useContext(CentredColumnContext);
   const { top, left, right } = useSafeAreaInsets();
   const clearance = {
@@ -50,45 +50,48 @@ function Header({
         <View style={styles.cyan} />
         <View style={styles.white} />
       </View>
-      <View style={[styles.column, isCentred && styles.capped]}>
-        <View style={styles.line}>
-          {onBack && (
-            <IconButton
-              variant="header"
-              icon={ChevronLeft}
-              label="Back"
-              onPress={onBack}
-            />
-          )}
-          {onClose && (
-            <IconButton
-              variant="header"
-              icon={X}
-              label="Close"
-              onPress={onClose}
-            />
-          )}
-          <View style={styles.words}>
-            {!!eyebrow && (
-              <Text variant="detail" tone="onHeaderQuiet" numberOfLines={1}>
-                {eyebrow}
-              </Text>
+      {/* The small lines must not outgrow the title or the figure. */}
+      <TextGrowthContext value={GROWTH.large}>
+        <View style={[styles.column, isCentred && styles.capped]}>
+          <View style={styles.line}>
+            {onBack && (
+              <IconButton
+                variant="header"
+                icon={ChevronLeft}
+                label="Back"
+                onPress={onBack}
+              />
             )}
-            {titleNode ?? (
-              <Text
-                role="heading"
-                variant="title"
-                tone="onHeader"
-                maxFontSizeMultiplier={TITLE_GROWTH}
-              >
-                {title}
-              </Text>
+            {onClose && (
+              <IconButton
+                variant="header"
+                icon={X}
+                label="Close"
+                onPress={onClose}
+              />
             )}
+            <View style={styles.words}>
+              {!!eyebrow && (
+                <Text variant="detail" tone="onHeaderQuiet" numberOfLines={1}>
+                  {eyebrow}
+                </Text>
+              )}
+              {titleNode ?? (
+                <Text
+                  role="heading"
+                  variant="title"
+                  tone="onHeader"
+                  maxFontSizeMultiplier={titleGrowth}
+                >
+                  {title}
+                </Text>
+              )}
+            </View>
+            {!!actions && <View style={styles.buttons}>{actions}</View>}
           </View>
-          {!!actions && <View style={styles.buttons}>{actions}</View>}
+          {children}
         </View>
-        {children}
-      </View>
+      </TextGrowthContext>
     </View>
   );
 }

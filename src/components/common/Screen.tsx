@@ -1,10 +1,12 @@
-import { memo, useLayoutEffect, type ReactNode } from 'react';
+import { memo, useLayoutEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACE } from '../../constants/layout';
 import { shieldLatestTap } from '../../hooks/tapShield';
+import { useLayout } from '../../hooks/useLayout';
 import { themedStyles } from '../../hooks/useTheme';
 import FieldScroller from './FieldScroller';
+import Halves from './Halves';
 import { CentredColumnContext } from './Header';
 
 /** In less height than this, at normal text size, a fixed header would crowd out the body. */
@@ -13,6 +15,8 @@ const ROOM_FOR_FIXED_HEADER = 560;
 interface Props {
   header?: ReactNode;
   children: ReactNode;
+  /** A second column where two fit. Elsewhere it follows the children. */
+  aside?: ReactNode;
   /** Stays in view, above the keyboard. */
   footer?: ReactNode;
   /** Without it the body is a bare box that fills the screen. */
@@ -21,18 +25,27 @@ interface Props {
   wide?: boolean;
 }
 
-function Screen({ header, children, footer, scroll = true, wide }: Props) {
+function Screen({
+  header,
+  children,
+  aside,
+  footer,
+  scroll = true,
+  wide,
+}: Props) {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
+  const isSplit = useLayout().hasTwoColumns && !!aside;
+  const isCentred = !wide && !isSplit;
+  const [isScrolled, setScrolled] = useState(false);
   const headerScrolls = scroll && height / fontScale < ROOM_FOR_FIXED_HEADER;
   const band = (
-    <CentredColumnContext value={scroll && !wide}>
+    <CentredColumnContext value={scroll && isCentred}>
       {header}
     </CentredColumnContext>
   );
   const sides = { marginLeft: left, marginRight: right };
-  const column = [styles.column, !wide && styles.capped];
   useLayoutEffect(shieldLatestTap, []);
   return (
     // An edge-to-edge Android window does not resize for the keyboard, so both
@@ -44,17 +57,21 @@ function Screen({ header, children, footer, scroll = true, wide }: Props) {
     >
       {!headerScrolls && band}
       {scroll ? (
-        <FieldScroller contentContainerStyle={styles.grown}>
+        <FieldScroller
+          contentContainerStyle={styles.grown}
+          onScroll={event => setScrolled(event.nativeEvent.contentOffset.y > 0)}
+        >
           {headerScrolls && band}
           <View style={[styles.grown, sides]}>
             <View
               style={[
-                column,
+                styles.column,
+                isCentred && styles.capped,
                 styles.grown,
                 !footer && { paddingBottom: bottom + SIZE.touch },
               ]}
             >
-              {children}
+              {aside ? <Halves aside={aside}>{children}</Halves> : children}
             </View>
           </View>
         </FieldScroller>
@@ -63,10 +80,14 @@ function Screen({ header, children, footer, scroll = true, wide }: Props) {
       )}
       {!!footer && (
         <View style={[sides, { marginBottom: bottom }]}>
-          <View style={[column, styles.foot]}>{footer}</View>
+          <View style={[styles.column, styles.capped, styles.foot]}>
+            {footer}
+          </View>
         </View>
       )}
-      {headerScrolls && <View style={[styles.statusBar, { height: top }]} />}
+      {headerScrolls && isScrolled && (
+        <View style={[styles.statusBar, { height: top }]} />
+      )}
     </KeyboardAvoidingView>
   );
 }

@@ -16,15 +16,15 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
+import { GROWTH } from '../../constants/typography';
 import { shieldLatestTap, useShieldOnceGone } from '../../hooks/tapShield';
 import { useLayout } from '../../hooks/useLayout';
 import { useSheetMotion } from '../../hooks/useSheetMotion';
 import { themedStyles } from '../../hooks/useTheme';
 import FieldScroller from './FieldScroller';
-import { TITLE_GROWTH } from './Header';
 import IconButton from './IconButton';
 import TapShield from './TapShield';
-import Text from './Text';
+import Text, { TextGrowthContext } from './Text';
 import TopLayer from './TopLayer';
 
 /** What must stay usable over an open sheet, such as the Undo toast. */
@@ -42,7 +42,7 @@ function OpenSheet({ title, onClose, children, footer }: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const overlay = useContext(SheetOverlayContext);
-  const { isTablet } = useLayout();
+  const { isTablet, titleGrowth } = useLayout();
   const { motion, panHandlers, rising } = useSheetMotion(onClose);
   const noteTap = useShieldOnceGone();
 
@@ -77,7 +77,7 @@ function OpenSheet({ title, onClose, children, footer }: Props) {
               <Text
                 role="heading"
                 variant="title"
-                maxFontSizeMultiplier={TITLE_GROWTH}
+                maxFontSizeMultiplier={titleGrowth}
                 style={styles.words}
               >
                 {title}
@@ -112,7 +112,12 @@ function OpenSheet({ title, onClose, children, footer }: Props) {
 }
 
 function Sheet({ visible = true, ...rest }: Props) {
-  return visible ? <OpenSheet {...rest} /> : null;
+  // A sheet that a header opens is not bound by the header's limit on text.
+  return visible ? (
+    <TextGrowthContext value={GROWTH.full}>
+      <OpenSheet {...rest} />
+    </TextGrowthContext>
+  ) : null;
 }
 
 export default memo(Sheet);

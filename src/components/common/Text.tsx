@@ -1,7 +1,10 @@
-import { memo } from 'react';
+import { createContext, memo, useContext } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { TYPE } from '../../constants/typography';
+import { GROWTH, TYPE } from '../../constants/typography';
 import { themedStyles } from '../../hooks/useTheme';
+
+/** How far the small text inside may grow. */
+export const TextGrowthContext = createContext(GROWTH.full);
 
 type Props = TextProps & {
   variant?: keyof typeof TYPE;
@@ -20,10 +23,11 @@ function Text({
   ...rest
 }: Props) {
   const tones = useTones();
+  const growth = useContext(TextGrowthContext);
   const isLarge = variant === 'figure' || variant === 'title';
   return (
     <NativeText
-      maxFontSizeMultiplier={isLarge ? 1.4 : 2}
+      maxFontSizeMultiplier={isLarge ? GROWTH.large : growth}
       style={[
         styles[variant],
         color ? { color } : tones[tone],

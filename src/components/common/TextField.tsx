@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { SIZE, SPACE } from '../../constants/layout';
-import { TYPE } from '../../constants/typography';
+import { GROWTH, TYPE } from '../../constants/typography';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import Field, { type FieldWords } from './Field';
 import FieldBox from './FieldBox';
@@ -47,7 +47,7 @@ function TextField({
           secureTextEntry={secure}
           placeholderTextColor={palette.outline}
           cursorColor={palette.link}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={GROWTH.full}
           {...rest}
           onFocus={event => {
             setTyping(true);

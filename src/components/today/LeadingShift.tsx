@@ -51,11 +51,7 @@ function LeadingShift({ entry, today, clock, onOpen }: OutlookProps) {
         <Text tone="onHeaderQuiet" numberOfLines={2}>
           {dutyTitle(shift)}
         </Text>
-        <Text
-          variant={roomy ? 'figure' : 'title'}
-          tone="onHeader"
-          maxFontSizeMultiplier={1.15}
-        >
+        <Text variant={roomy ? 'figure' : 'title'} tone="onHeader">
           {isWork(shift) ? bareHours : 'Day off'}
         </Text>
         {!!shift.location && (

@@ -29,8 +29,31 @@ function SettingsScreen({ navigation }: TabbedProps<'Settings'>) {
   const names = useAppSelector(selectPeople).map(person => person.name);
   const who =
     names.length > MOST_NAMES ? `${names.length} people` : listed(names);
+  const aboutTheApp = (
+    <>
+      <Section title="Preferences">
+        <PreferencesCard />
+      </Section>
+      <Section title="Help">
+        <Card divided>
+          <ListRow
+            title="Help guides"
+            detail="How each part works"
+            leading={<IconTile icon={LifeBuoy} tone={TONES.green} />}
+            onPress={() => navigation.navigate('Help')}
+          />
+          <ListRow
+            title="About"
+            detail="Your data, credits and this version"
+            leading={<IconTile icon={Info} tone={TONES.slate} />}
+            onPress={() => navigation.navigate('About')}
+          />
+        </Card>
+      </Section>
+    </>
+  );
   return (
-    <Screen header={<Header title="Settings" />}>
+    <Screen header={<Header title="Settings" />} aside={aboutTheApp}>
       <Section title="Planning">
         <Card divided>
           <ListRow
@@ -58,25 +81,6 @@ function SettingsScreen({ navigation }: TabbedProps<'Settings'>) {
             onPress={() => navigation.navigate('Backup')}
           />
           <PremiumRow />
-        </Card>
-      </Section>
-      <Section title="Preferences">
-        <PreferencesCard />
-      </Section>
-      <Section title="Help">
-        <Card divided>
-          <ListRow
-            title="Help guides"
-            detail="How each part works"
-            leading={<IconTile icon={LifeBuoy} tone={TONES.green} />}
-            onPress={() => navigation.navigate('Help')}
-          />
-          <ListRow
-            title="About"
-            detail="Your data, credits and this version"
-            leading={<IconTile icon={Info} tone={TONES.slate} />}
-            onPress={() => navigation.navigate('About')}
-          />
         </Card>
       </Section>
     </Screen>

@@ -1,12 +1,13 @@
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Plus from 'lucide-react-native/icons/plus';
-import { Fragment, memo } from 'react';
+import { memo } from 'react';
 import NextAlarmStrip from '../../components/alarms/NextAlarmStrip';
 import NoticesBell from '../../components/bills/NoticesBell';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import Columns from '../../components/common/Columns';
 import EmptyState from '../../components/common/EmptyState';
+import Halves from '../../components/common/Halves';
 import Header from '../../components/common/Header';
 import Screen from '../../components/common/Screen';
 import Text from '../../components/common/Text';
@@ -60,15 +61,19 @@ function TodayScreen({ navigation }: TabbedProps<'Today'>) {
     ...freeRows.map(row => <NextFreeRow key={row.person.id} row={row} />),
     ...stepsDue.map(row => <PutAsideRow key={row.due.id} row={row} />),
   ];
-  const Headline = isShort ? Columns : Fragment;
   const header = (
     <Header eyebrow={longDay(today)} title="Today" actions={<NoticesBell />}>
       {leading && (
-        <Headline>
+        <Halves
+          aside={
+            <>
+              {furtherRows.slice(0, inHeader)}
+              <NextAlarmStrip />
+            </>
+          }
+        >
           <LeadingShift entry={leading} {...shared} />
-          {furtherRows.slice(0, inHeader)}
-          <NextAlarmStrip />
-        </Headline>
+        </Halves>
       )}
       {!leading && started && (
         <Text tone="onHeaderQuiet">No shifts coming up</Text>
@@ -90,9 +95,8 @@ function TodayScreen({ navigation }: TabbedProps<'Today'>) {
       </Screen>
     );
   }
-  return (
-    <Screen header={header}>
-      <DueCard />
+  const comingUp = (
+    <>
       {rows.length > 0 && <Card divided>{rows}</Card>}
       <Columns>
         <Button
@@ -109,6 +113,11 @@ function TodayScreen({ navigation }: TabbedProps<'Today'>) {
         />
       </Columns>
       <AdSpace place="today" />
+    </>
+  );
+  return (
+    <Screen header={header} aside={comingUp}>
+      <DueCard />
     </Screen>
   );
 }
