@@ -243,8 +243,8 @@ test('a bill pays itself at midnight and after weeks away, unless it was unticke
   await expect(button(page, /^Broadband Was due Thu 11 Mar/)).toBeVisible();
   await tap(page, 'Paid notices, 2 new');
   await expect(button(page, /^Broadband Paid/)).toHaveText([
-    /11 May/,
-    /11 Apr/,
+    /11\sMay/,
+    /11\sApr/,
   ]);
   await tap(page, 'Back');
   await expect(button(page, /^Paid notices$/)).toBeVisible();

@@ -65,7 +65,7 @@ test('one payday can be moved by hand, and put back', async ({ page }) => {
   await page.reload();
   await openPaySchedule(page);
   await expect(paydays(page)).toContainText([
-    /Friday 17 December.*moved from Tue 28 Dec/,
+    /Friday 17 December.*moved from Tue\s28\sDec/,
     'Friday 28 January 2028',
   ]);
   await tap(page, 'Friday 17 December');
