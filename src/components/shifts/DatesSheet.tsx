@@ -1,12 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
-import { memo } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SHIFT_TONES } from '../../constants/colors';
 import { RADIUS, SIZE } from '../../constants/layout';
 import { SHIFT_LETTERS } from '../../constants/shiftLooks';
 import { dayOfDutiesInWords } from '../../domain/shifts/dutyWords';
 import { shiftsOn } from '../../domain/shifts/rota';
 import { counted } from '../../domain/words';
-import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/useTheme';
 import type { Day, Month, Weekday } from '../../types/days';
 import type { Rota } from '../../types/rota';
 import { CELL_TEXT_GROWTH } from '../calendar/cellStyles';
@@ -29,6 +30,10 @@ interface Props {
   onClose(): void;
 }
 
+function tile(backgroundColor: string, face: ReactNode) {
+  return <View style={[styles.tile, { backgroundColor }]}>{face}</View>;
+}
+
 function DatesSheet({
   rota,
   dates,
@@ -38,29 +43,30 @@ function DatesSheet({
   onChange,
   onClose,
 }: Props) {
-  const styles = useStyles();
-
   const palette = useTheme();
 
   function cellFor(day: Day): DayCell {
-    const selected = dates.includes(day);
     const held = shiftsOn(rota, day);
-    const content = selected ? (
-      <View style={styles.ticked}>
-        <Check size={SIZE.iconSmall} color={palette.onPrimary} />
-      </View>
-    ) : (
+    const words = held[0] && dayOfDutiesInWords(held);
+    if (dates.includes(day)) {
+      const tick = <Check size={SIZE.iconSmall} color={palette.onAccent} />;
+      return { selected: true, words, content: tile(palette.accent, tick) };
+    }
+    if (!held[0]) {
+      return {};
+    }
+    const { ink, fill } = SHIFT_TONES[held[0].type];
+    const letters = (
       <Text
-        variant="cell"
-        tone="quiet"
-        centred
+        variant="cellStrong"
+        color={ink}
         numberOfLines={1}
         maxFontSizeMultiplier={CELL_TEXT_GROWTH}
       >
         {held.map(shift => SHIFT_LETTERS[shift.type]).join(' ')}
       </Text>
     );
-    return { selected, content, words: held[0] && dayOfDutiesInWords(held) };
+    return { words, content: tile(fill, letters) };
   }
 
   function flip(day: Day) {
@@ -99,14 +105,13 @@ function DatesSheet({
 
 export default memo(DatesSheet);
 
-const useStyles = themedStyles(palette => ({
+const styles = StyleSheet.create({
   steady: { minHeight: TALLEST_MONTH },
-  ticked: {
+  tile: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    borderBottomLeftRadius: RADIUS.cell,
-    borderBottomRightRadius: RADIUS.cell,
-    backgroundColor: palette.primary,
+    marginTop: 1,
+    borderRadius: RADIUS.cell,
   },
-}));
+});

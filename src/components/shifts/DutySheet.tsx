@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import {
   BLANK_DUTY,
   dutyFormSchema,
@@ -9,8 +9,7 @@ import { useForm } from '../../hooks/useForm';
 import type { ClockStyle } from '../../types/conventions';
 import type { Duty } from '../../types/records/rota';
 import Button from '../common/Button';
-import LeaveDialog from '../common/LeaveDialog';
-import Sheet from '../common/Sheet';
+import FormSheet from '../common/FormSheet';
 import DutyFields from './DutyFields';
 import LocationField from './LocationField';
 import RecentDuties from './RecentDuties';
@@ -34,16 +33,17 @@ function DutySheet({
   onClose,
 }: Props) {
   const form = useForm(dutyFormSchema, duty ? formOfDuty(duty) : BLANK_DUTY);
-  const [asking, setAsking] = useState(false);
   const finish = form.submit(values => {
     onDone(dutyOfForm(values));
     onClose();
   });
   return (
-    <Sheet
+    <FormSheet
       title={duty ? 'Edit duty' : 'New duty'}
-      onClose={() => (form.dirty ? setAsking(true) : onClose())}
-      footer={<Button label="Use this duty" onPress={finish} />}
+      saveLabel="Use this duty"
+      dirty={form.dirty}
+      onSave={finish}
+      onClose={onClose}
     >
       {suggestions.length > 0 && (
         <RecentDuties
@@ -67,10 +67,7 @@ function DutySheet({
           onPress={onRemove}
         />
       )}
-      <LeaveDialog
-        guard={{ asking, stay: () => setAsking(false), discard: onClose }}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -1,6 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Repeat from 'lucide-react-native/icons/repeat';
-import { memo, useState } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { monthOf } from '../../domain/days';
 import { dayAndMonth } from '../../domain/dayWords';
 import { listed } from '../../domain/words';
@@ -22,11 +21,11 @@ interface Props {
   error?: string;
   /** The date is only the editor's guess, so the calendar opens with none selected. */
   guessed: boolean;
-  repeats: boolean;
   today: Day;
   weekStart: Weekday;
+  /** Offered beside Assign to dates, until there are several. */
+  patternButton: ReactNode;
   onChange(dates: Day[]): void;
-  onRepeat(): void;
 }
 
 function WhenFields({
@@ -34,11 +33,10 @@ function WhenFields({
   value: dates,
   error,
   guessed,
-  repeats,
   today,
   weekStart,
+  patternButton,
   onChange,
-  onRepeat,
 }: Props) {
   const [assigning, setAssigning] = useState(false);
   const [guess] = useState(guessed ? dates : undefined);
@@ -69,13 +67,7 @@ function WhenFields({
       )}
       <Columns weights={WIDTHS}>
         <Chip label="Assign to dates" icon={CalendarDays} onPress={assign} />
-        {dates.length < 2 && (
-          <Chip
-            label={repeats ? 'Edit pattern' : 'Repeat'}
-            icon={Repeat}
-            onPress={onRepeat}
-          />
-        )}
+        {dates.length < 2 && patternButton}
       </Columns>
       {assigning && (
         <DatesSheet

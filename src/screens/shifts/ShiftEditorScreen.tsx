@@ -1,12 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, useMemo, useState } from 'react';
-import Banner from '../../components/common/Banner';
+import Chip from '../../components/common/Chip';
 import FormScreen from '../../components/common/FormScreen';
 import IconButton from '../../components/common/IconButton';
 import Segmented from '../../components/common/Segmented';
 import DutyFields from '../../components/shifts/DutyFields';
 import LocationField from '../../components/shifts/LocationField';
+import OverlapWarning from '../../components/shifts/OverlapWarning';
 import RecentDuties from '../../components/shifts/RecentDuties';
 import RotaField from '../../components/shifts/RotaField';
 import { SCOPES } from '../../components/shifts/scopes';
@@ -83,11 +85,11 @@ function ShiftEditorScreen({
   const repeats = shift?.patternId !== undefined;
   const duty = dutyOfForm(form.values);
   const typed = dutySoFar(form.values);
-  const dates = scope === 'day' ? form.values.dates : [openedOn];
-  const note =
-    typed &&
-    !hasHiddenTimes(form.values) &&
-    overlapNote(foreseenOverlaps(rota, typed, dates, shift));
+  const { dates } = form.values;
+  const overlaps =
+    typed && !hasHiddenTimes(form.values)
+      ? foreseenOverlaps(rota, typed, dates, shift)
+      : [];
   const otherDates = dates.filter(date => date !== shift?.date);
   const work = workUnderLeave(rota, duty, otherDates);
 
@@ -109,6 +111,13 @@ function ShiftEditorScreen({
     }
     store();
   });
+
+  function chooseScope(chosen: Scope) {
+    setScope(chosen);
+    if (chosen !== 'day') {
+      form.set('dates', [openedOn]);
+    }
+  }
 
   function erase(reach: Scope) {
     if (shift && navigation.isFocused()) {
@@ -136,6 +145,14 @@ function ShiftEditorScreen({
     }
   }
 
+  const patternButton = (
+    <Chip
+      label={repeats ? 'Edit pattern' : 'Repeat'}
+      icon={Repeat}
+      onPress={openPattern}
+    />
+  );
+
   return (
     <FormScreen
       title={shift ? 'Edit shift' : 'New shift'}
@@ -162,9 +179,21 @@ function ShiftEditorScreen({
           label="This shift repeats. Change which days?"
           options={SCOPES}
           value={scope}
-          hint={scopeInWords(scope, openedOn)}
-          onChange={setScope}
+          hint={scope === 'day' ? undefined : scopeInWords(scope, openedOn)}
+          onChange={chooseScope}
         />
+      )}
+      {scope === 'day' ? (
+        <WhenFields
+          {...form.field('dates')}
+          rota={rota}
+          guessed={!params.date}
+          today={today}
+          weekStart={weekStart}
+          patternButton={patternButton}
+        />
+      ) : (
+        patternButton
       )}
       {recent.length > 0 && (
         <RecentDuties
@@ -180,20 +209,7 @@ function ShiftEditorScreen({
         date={scope === 'day' && dates.length === 1 ? dates[0] : undefined}
         onChange={form.patch}
       />
-      {scope === 'day' && (
-        <WhenFields
-          {...form.field('dates')}
-          rota={rota}
-          guessed={!params.date}
-          repeats={repeats}
-          today={today}
-          weekStart={weekStart}
-          onRepeat={openPattern}
-        />
-      )}
-      {!!note && (
-        <Banner kind="warning" message={`${note}. You can still save it.`} />
-      )}
+      <OverlapWarning note={overlapNote(overlaps)} />
       <LocationField {...form.field('location')} />
       {askingTimeOff && (
         <TimeOffQuestion

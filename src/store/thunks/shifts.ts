@@ -70,6 +70,16 @@ export function enterShift(
   };
 }
 
+function editInWords(shift: RotaShift, dates: readonly Day[]): string {
+  const [date = shift.date] = dates;
+  if (dates.length > 1) {
+    return `Shift saved on ${dates.length} dates`;
+  }
+  return date === shift.date
+    ? 'Shift changed'
+    : `Shift moved to ${shortDay(date)}`;
+}
+
 /** `dates` count only for a change to the one day. */
 export function changeShift(
   shift: RotaShift,
@@ -85,14 +95,13 @@ export function changeShift(
       scope === 'day'
         ? editShift(rota, shift, duty, dates, selectWeekStart(getState()))
         : editPatternDuty(rota, shift, duty, firstDayOf(shift, scope));
-    const message =
-      dates.length > 1
-        ? `Shift saved on ${dates.length} dates`
-        : 'Shift changed';
     dispatch(
       commit(
         [...removeShifts(rota, replaced), ...changes],
-        noted(scope === 'day' ? message : 'Pattern changed', note),
+        noted(
+          scope === 'day' ? editInWords(shift, dates) : 'Pattern changed',
+          note,
+        ),
       ),
     );
   };
