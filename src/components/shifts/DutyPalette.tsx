@@ -18,7 +18,7 @@ import ToolSwatch from './ToolSwatch';
 /** The least screen, in unscaled text, that has room for a month and two rows of four. */
 const TWO_ROWS = { width: 350, height: 720 };
 
-/** These fill two rows with the tools. Older duties follow, a scroll away. */
+/** With the tools, these fill a phone's two rows. Older duties follow, a scroll away. */
 const DUTIES_IN_VIEW = 6;
 
 interface Props {
@@ -31,12 +31,14 @@ interface Props {
 
 function DutyPalette({ duties, brush, clock, onPick, onNewDuty }: Props) {
   const { width, height, fontScale } = useWindowDimensions();
-  const { isShort, isWide } = useLayout();
+  const { isShort, isTablet, isWide } = useLayout();
   const besideMonth = isWide || isShort;
   const oneRow =
     !besideMonth &&
     (width / fontScale < TWO_ROWS.width ||
       height / fontScale < TWO_ROWS.height);
+  const onTablet = isWide ? styles.half : styles.eighth;
+  const share = isTablet ? onTablet : styles.quarter;
   const swatches = duties.map(duty => (
     <DutySwatch
       key={dutySignature(duty)}
@@ -44,10 +46,10 @@ function DutyPalette({ duties, brush, clock, onPick, onNewDuty }: Props) {
       clock={clock}
       chosen={typeof brush === 'object' && isSameDuty(brush, duty)}
       onPress={() => onPick(duty)}
-      style={oneRow ? styles.fitted : styles.quarter}
+      style={oneRow ? styles.fitted : share}
     />
   ));
-  const toolWidth = oneRow ? styles.slim : styles.quarter;
+  const toolWidth = oneRow ? styles.slim : share;
   const tools = (
     <>
       <ToolSwatch
@@ -93,7 +95,9 @@ const styles = StyleSheet.create({
   across: { flexDirection: 'row' },
   wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
   capped: { flexGrow: 0, maxHeight: 168 },
+  half: { width: '50%' },
   quarter: { width: '25%' },
+  eighth: { width: '12.5%' },
   fitted: { minWidth: 84, maxWidth: 130 },
-  slim: { width: 54 },
+  slim: { width: 58 },
 });

@@ -8,7 +8,7 @@ import type { ClockStyle } from '../../types/conventions';
 import type { Duty } from '../../types/records/rota';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
-import { useSwatchStyles } from './swatchStyles';
+import { PALETTE_GROWTH, useSwatchStyles } from './swatchStyles';
 
 interface Props {
   duty: Duty;
@@ -33,10 +33,15 @@ function DutySwatch({ duty, clock, chosen, onPress, style }: Props) {
     >
       <View style={[styles.face, { backgroundColor: fill }]}>
         <Icon size={SPACE.lg} color={ink} />
-        <Text variant="detailStrong" color={ink} numberOfLines={1}>
+        <Text
+          variant="detailStrong"
+          color={ink}
+          numberOfLines={1}
+          maxFontSizeMultiplier={PALETTE_GROWTH}
+        >
           {duty.dutyName}
         </Text>
-        <Text variant="cell" color={ink}>
+        <Text variant="cell" color={ink} maxFontSizeMultiplier={PALETTE_GROWTH}>
           {briefHours(duty, clock)}
         </Text>
       </View>

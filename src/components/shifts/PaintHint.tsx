@@ -5,6 +5,7 @@ import { counted } from '../../domain/words';
 import type { Duty } from '../../types/records/rota';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
+import { PALETTE_GROWTH } from './swatchStyles';
 
 interface Props {
   guidance: string;
@@ -24,13 +25,18 @@ function PaintHint({ guidance, replaced, onKeepBoth }: Props) {
         variant="detail"
         tone="quiet"
         numberOfLines={2}
+        maxFontSizeMultiplier={PALETTE_GROWTH}
         style={styles.words}
       >
         {lost ? `Replaced ${lost}.` : guidance}
       </Text>
       {!!lost && (
         <Touchable onPress={() => onKeepBoth()} style={styles.offer}>
-          <Text variant="detailStrong" tone="link">
+          <Text
+            variant="detailStrong"
+            tone="link"
+            maxFontSizeMultiplier={PALETTE_GROWTH}
+          >
             Keep both
           </Text>
         </Touchable>
@@ -48,7 +54,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: SPACE.xs,
   },
-  words: { flex: 1 },
+  words: { flex: 1, paddingVertical: SPACE.xs },
   offer: {
     minHeight: SIZE.touch,
     justifyContent: 'center',

@@ -5,7 +5,7 @@ import { SIZE } from '../../constants/layout';
 import { useTheme } from '../../hooks/useTheme';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
-import { useSwatchStyles } from './swatchStyles';
+import { PALETTE_GROWTH, useSwatchStyles } from './swatchStyles';
 
 interface Props {
   icon: LucideIcon;
@@ -28,7 +28,12 @@ function ToolSwatch({ icon: Icon, label, chosen, onPress, style }: Props) {
     >
       <View style={styles.tool}>
         <Icon size={SIZE.iconSmall} color={palette.quiet} />
-        <Text variant="label" tone="quiet" centred>
+        <Text
+          variant="label"
+          tone="quiet"
+          centred
+          maxFontSizeMultiplier={PALETTE_GROWTH}
+        >
           {label}
         </Text>
       </View>

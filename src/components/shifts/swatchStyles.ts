@@ -1,6 +1,9 @@
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
 import { themedStyles } from '../../hooks/useTheme';
 
+/** A palette shares the screen with a month, so its text grows less than other text. */
+export const PALETTE_GROWTH = 1.35;
+
 const tile = {
   flexGrow: 1,
   minHeight: SIZE.control,
@@ -25,6 +28,7 @@ export const useSwatchStyles = themedStyles(palette => ({
     ...tile,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: SPACE.xs,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: palette.outline,
