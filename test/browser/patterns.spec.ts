@@ -5,14 +5,21 @@ import {
   button,
   dayName,
   expectDatesWith,
-  field,
   openCalendar,
   openNewShift,
   openShift,
   radio,
+  tickDates,
   typeDuty,
 } from './shiftSteps';
-import { countTaps, expect, expectAccessible, openApp, test } from './support';
+import {
+  countTaps,
+  expect,
+  expectAccessible,
+  field,
+  openApp,
+  test,
+} from './support';
 
 const PRESET = '2 days 2 nights 4 off';
 const running = () =>
@@ -37,16 +44,21 @@ test('a year of a preset pattern takes 6 taps', async ({ page }) => {
   await expectDatesWith(page, 'Day, 07:00').toEqual([4, 5]);
 });
 
-test('a pattern keeps the duty that was typed, and starts on any day of its cycle', async ({
+test('a pattern keeps the duties that were typed, and starts on any day of its cycle', async ({
   page,
 }) => {
   await openApp(page);
   await openNewShift(page);
   await typeDuty(page, 'Plant', 'Day', '06:00', '18:00');
   await button(page, 'Repeat').click();
+  await radio(page, 'DuPont').click();
+  await button(page, 'Edit Night').click();
+  await field(page.getByRole('dialog'), 'Duty name').fill('Boilers');
+  await button(page, 'Use this duty').click();
   await radio(page, PRESET).click();
   await button(page, /^Which day of the cycle/).click();
-  await radio(page, '4th: Night').click();
+  await expectAccessible(page);
+  await radio(page, '4th: Boilers, Night').click();
   await expect(
     page.getByRole('img', { name: dayName(10) }),
   ).toHaveAccessibleName(/Night, 18:00 to 06:00/);
@@ -85,9 +97,11 @@ test('a pattern’s shift is swapped in 5 taps, and stays so through wider edits
   await expectDatesWith(page, 'Theatre').toEqual([1, 2, 9, 10, 17, 25, 26]);
 
   await openShift(page, 17, /Theatre/);
+  await radio(page, 'Whole pattern').click();
   await button(page, 'Edit pattern').click();
   await button(page, /^Day 3,/).click();
   await button(page, 'Save pattern').click();
+  await expectAccessible(page);
   await button(page, /^This and later days/).click();
   await expectDatesWith(page, 'Night, 19:00').toEqual([
     3, 4, 11, 12, 18, 20, 28,
@@ -104,6 +118,7 @@ test('deleting a pattern’s shift asks which days', async ({ page }) => {
   ] as const) {
     await openShift(page, date, /Ward A/);
     await button(page, 'Delete shift').click();
+    await expectAccessible(page);
     await button(page, scope).click();
     await expectDatesWith(page, 'Ward A').toEqual(left);
   }
@@ -123,11 +138,10 @@ test('leave over a pattern’s shifts asks whether it replaces them', async ({
     await openNewShift(page);
     await typeDuty(page, 'Leave', 'Off');
     await button(page, 'Assign to dates').click();
-    for (const date of dates) {
-      await page.getByRole('checkbox', { name: dayName(date) }).check();
-    }
+    await tickDates(page, dates);
     await button(page, 'Done').click();
     await button(page, 'Save shift').click();
+    await expectAccessible(page);
     await button(page, answer).click();
   }
   await expectDatesWith(page, 'Leave').toEqual([16, 17, 18, 25]);

@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { expect } from './support';
+import { expect, field, openTab } from './support';
 
 type Within = Page | Locator;
 
@@ -9,17 +9,13 @@ export const button = (within: Within, name: string | RegExp) =>
 export const radio = (within: Within, name: string | RegExp) =>
   within.getByRole('radio', { name, exact: true });
 
-export const field = (within: Within, label: string) =>
-  within.getByLabel(label, { exact: true }).filter({ visible: true });
-
 export const dayName = (date: number, month = 'March') =>
   new RegExp(`^\\w+day ${date} ${month} \\d{4}`);
 
 export const cell = (page: Page, date: number, month?: string) =>
   button(page, dayName(date, month));
 
-export const openCalendar = (page: Page) =>
-  page.getByRole('tab', { name: 'Calendar' }).click();
+export const openCalendar = (page: Page) => openTab(page, 'Calendar');
 
 export async function openNewShift(page: Page) {
   await button(page, 'Add').click();
@@ -43,6 +39,17 @@ export async function typeDuty(
   if (times.length) {
     await field(within, 'Start').fill(times[0]);
     await field(within, 'Finish').fill(times[1]);
+  }
+}
+
+/** In Assign to dates. */
+export async function tickDates(
+  page: Page,
+  dates: readonly number[],
+  month?: string,
+) {
+  for (const date of dates) {
+    await page.getByRole('checkbox', { name: dayName(date, month) }).check();
   }
 }
 

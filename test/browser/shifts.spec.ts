@@ -2,23 +2,28 @@ import { aPerson, aShift, night } from '../support/records';
 import {
   button,
   cell,
-  dayName,
   expectDatesWith,
-  field,
   openCalendar,
   openNewShift,
   openShift,
   radio,
+  tickDates,
   typeDuty,
 } from './shiftSteps';
-import { countTaps, expect, expectAccessible, openApp, test } from './support';
+import {
+  countTaps,
+  expect,
+  expectAccessible,
+  field,
+  openApp,
+  test,
+} from './support';
 
 async function assignTo(page, dates) {
   await button(page, 'Assign to dates').click();
-  for (const date of dates) {
-    await page.getByRole('checkbox', { name: dayName(date) }).check();
-  }
+  await tickDates(page, dates);
   await expect(page.getByText(`${dates.length} dates selected`)).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Done').click();
 }
 
@@ -137,6 +142,9 @@ test('a night shared without its times is renamed and moved without them', async
   await field(page, 'Duty name').fill('Hospice');
   await field(page, 'Date').fill('2027-03-13');
   await button(page, 'Save shift').click();
+  await expect(page.getByRole('status')).toContainText(
+    'Shift moved to Sat 13 Mar',
+  );
   await button(page, 'Sister').click();
   await expectDatesWith(page, 'Hospice, Night').toEqual([13]);
 });

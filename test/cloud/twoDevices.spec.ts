@@ -1,12 +1,11 @@
 import {
   button,
   expectDatesWith,
-  field,
   openNewShift,
   radio,
   typeDuty,
 } from '../browser/shiftSteps';
-import { expect, expectAccessible, test } from '../browser/support';
+import { expect, expectAccessible, field, test } from '../browser/support';
 import { aBill, easterPay } from '../support/money';
 import { aPerson, aShift } from '../support/records';
 import {

@@ -5,9 +5,9 @@ import { PRESETS } from '../../src/domain/shifts/presets';
 import { rotaIn, shiftsOn } from '../../src/domain/shifts/rota';
 import { applied } from './records';
 
-export function presetForm(name, startDate, duty = undefined) {
+export function presetForm(name, startDate, ...duties) {
   const preset = PRESETS.find(each => each.name === name);
-  return withPreset(blankPattern(startDate), preset, duty);
+  return withPreset(blankPattern(startDate), preset, duties);
 }
 
 /** A rota that a test changes one rule at a time. */

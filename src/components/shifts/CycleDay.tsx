@@ -4,6 +4,7 @@ import { RADIUS, SIZE, SPACE } from '../../constants/layout';
 import { SHIFT_LETTERS } from '../../constants/shiftLooks';
 import type { stepOf } from '../../domain/shifts/patternForm';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { CELL_TEXT_GROWTH } from '../calendar/cellStyles';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 
@@ -24,16 +25,21 @@ function CycleDay({ caption, name, step, onPress }: Props) {
   const { ink, fill } = leading
     ? SHIFT_TONES[leading.type]
     : { ink: palette.quiet, fill: palette.card };
+  const inked = {
+    color: ink,
+    numberOfLines: 1,
+    maxFontSizeMultiplier: CELL_TEXT_GROWTH,
+  };
   return (
     <Touchable
       aria-label={`${name}, ${words}`}
       onPress={onPress}
       style={[styles.day, { backgroundColor: fill }]}
     >
-      <Text variant="cell" color={ink} numberOfLines={1}>
+      <Text {...inked} variant="cell">
         {caption}
       </Text>
-      <Text variant="row" color={ink} numberOfLines={1}>
+      <Text {...inked} variant="row">
         {letters || (continuing ? '…' : '–')}
       </Text>
     </Touchable>

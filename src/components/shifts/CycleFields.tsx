@@ -6,6 +6,7 @@ import { shortWeekdayName, weekdayName } from '../../domain/dayWords';
 import {
   dutiesOnStep,
   stepOf,
+  templatesOf,
   withCycleDays,
   withStep,
   type PatternDuty,
@@ -21,7 +22,7 @@ import PaintHint from './PaintHint';
 import PatternDuties from './PatternDuties';
 
 /** The strip uses the first of these that leaves no short row. */
-const ROW_LENGTHS = [7, 8, 6, 5];
+const ROW_LENGTHS = [7, 6, 5, 4];
 
 interface Props {
   form: PatternForm;
@@ -97,8 +98,8 @@ function CycleFields({ form, error, suggestions, clock, onChange }: Props) {
       {brush && (
         <Card style={styles.strip}>
           <PaintHint
-            guidance={`Tap a day to put ${brush.templateShift.dutyName} on it, or take it off.`}
-            replaced={fresh?.replaced.map(duty => duty.templateShift) ?? []}
+            guidance={`Tap a day to add or remove ${brush.templateShift.dutyName}.`}
+            replaced={templatesOf(fresh?.replaced ?? [])}
             onKeepBoth={() => fresh && keepBoth(fresh)}
           />
           <View style={styles.rows}>

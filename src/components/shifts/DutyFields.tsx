@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { clockSpan, isWork, minutesWorked } from '../../domain/shifts/duty';
+import { clockMinutes, isWork, minutesWorked } from '../../domain/shifts/duty';
 import {
   dutyOfForm,
   finishDay,
@@ -33,12 +33,11 @@ function lengthHint(values: DutyForm, date?: Day): string | undefined {
   if (hasHiddenTimes(values)) {
     return 'The times weren’t shared. You can leave them blank.';
   }
-  const duty = dutyOfForm(values);
-  const span = clockSpan(duty);
-  if (!span || finishProblem(values)) {
+  if (finishProblem(values)) {
     return undefined;
   }
-  const byTheClock = span.to - span.from;
+  const duty = dutyOfForm(values);
+  const byTheClock = clockMinutes(duty);
   const real = date ? minutesWorked({ ...duty, date }) : byTheClock;
   return real === byTheClock || real <= 0
     ? `Lasts ${lengthInWords(byTheClock)}`

@@ -32,7 +32,7 @@ function PatternDates({ form, endError, onChange }: Props) {
         value={form.startDate}
         onChange={day => onChange(withStartDate(form, day))}
       />
-      {form.cycleDays > 1 && (
+      {form.cycleDays > 1 && form.duties.length > 0 && (
         <SelectField
           label={`Which day of the cycle is ${shortDay(form.startDate)}?`}
           options={steps}

@@ -77,6 +77,12 @@ export function clockSpan(duty: Timing) {
     : undefined;
 }
 
+/** Its length by the clock, or 0 without times. */
+export function clockMinutes(duty: Timing): number {
+  const span = clockSpan(duty);
+  return span ? span.to - span.from : 0;
+}
+
 /** Real elapsed minutes, so a night across a clock change is an hour shorter or longer. */
 export function minutesWorked(shift: Timing & { date: Day }): number {
   if (!shift.start || !shift.end) {

@@ -36,6 +36,10 @@ test.each([
   },
 );
 
+test('brief 12-hour times leave out whole hours’ minutes', () => {
+  expect(briefHours(night, 12)).toBe('7:30pm–8am');
+});
+
 test('a night is an hour shorter when the clocks go forward, and longer when they go back', () => {
   const eves = {
     'Europe/London': ['2027-03-27', '2027-10-30'],

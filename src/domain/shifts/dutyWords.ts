@@ -5,7 +5,7 @@ import type { Scope } from '../../types/rota';
 import { DAY_MINUTES } from '../days';
 import { clockTime, shortDay } from '../dayWords';
 import { counted, listed } from '../words';
-import { clockSpan, daysToFinish, isWork } from './duty';
+import { clockMinutes, daysToFinish, isWork } from './duty';
 
 export const TYPE_NAMES: Record<ShiftType, string> = {
   early: 'Early',
@@ -50,12 +50,14 @@ export function dutySentence(duty: Duty, clock: ClockStyle): string {
   return `${dutyTitle(duty, ', ')}, ${dutyHours(duty, clock, ' to ')}`;
 }
 
-/** "19:30–08:00", or "08:00, 48 h" for a duty of a day or more. */
+/** "19:30–08:00" or "7:30pm–8am", and "08:00, 48 h" for a duty of a day or more. */
 export function briefHours(duty: Duty, clock: ClockStyle): string {
-  const span = clockSpan(duty);
-  return span && duty.start && span.to - span.from >= DAY_MINUTES
-    ? `${clockTime(duty.start, clock)}, ${+((span.to - span.from) / 60).toFixed(1)} h`
-    : dutyHours({ ...duty, midnights: 0 }, clock, '–');
+  const minutes = clockMinutes(duty);
+  const hours =
+    duty.start && minutes >= DAY_MINUTES
+      ? `${clockTime(duty.start, clock)}, ${+(minutes / 60).toFixed(1)} h`
+      : dutyHours({ ...duty, midnights: 0 }, clock, '–');
+  return clock === 12 ? hours.replace(/:00/g, '') : hours;
 }
 
 /** "12 hours 30 minutes" */

@@ -1,4 +1,4 @@
-import { early } from '../../../test/support/records';
+import { aShift, early, leave } from '../../../test/support/records';
 import { presetForm, workedRota } from '../../../test/support/rotas';
 import { isKnown } from '../people/known';
 import { liveOnShelf } from '../records/tables';
@@ -48,6 +48,32 @@ describe('a shift on a pattern’s rest day', () => {
       .run(remove);
     expect(mine.strip(START, 8)).toBe('DDDD....');
     expect(mine.run(turnOver).strip(START, 8)).toBe('....DDDD');
+  });
+});
+
+describe('leave that is booked before a pattern reaches it', () => {
+  const booked = () =>
+    workedRota([aShift('2027-03-02', leave), aShift(REST_DAY, leave)]);
+
+  test('stays free under a new pattern, and through its later edits', () => {
+    const mine = booked().run(addPattern, form);
+    expect(mine.strip(START, 8)).toBe('DLDDL...');
+    expect(mine.run(turnOver).strip(START, 8)).toBe('.L..LDDD');
+  });
+
+  test.each([
+    ['ends later', { endDate: START }],
+    ['starts earlier', { startDate: '2027-03-09' }],
+  ])('stays free when a pattern %s', (_, dates) => {
+    const mine = booked().run(addPattern, { ...form, ...dates });
+    const [{ id }] = liveOnShelf(mine.rota.patterns);
+    expect(mine.run(editPattern, id, form).strip(START, 8)).toBe('DLDDL...');
+  });
+
+  test('for part of a working day holds nothing back', () => {
+    const mine = workedRota([aShift(START), aShift(START, leave)]);
+    mine.run(addPattern, presetForm('4 on 4 off', START, early));
+    expect(mine.strip(START, 2)).toBe('(WL)W');
   });
 });
 

@@ -3,12 +3,12 @@ import type { Change } from '../../types/records';
 import type { Draft } from '../../types/records/kind';
 import type { Pattern, Shift } from '../../types/records/rota';
 import type { Rota } from '../../types/rota';
-import { addDays, earlierOf, laterOf, monthOf } from '../days';
+import { addDays, dayIn, earlierOf, laterOf, monthOf } from '../days';
 import { drop, freshId, put } from '../records/changes';
 import { liveOnPage, liveOnShelf } from '../records/tables';
 import { dutyOf, isIdenticalDuty, isWork } from './duty';
 import { dutiesInUse, type PatternForm } from './patternForm';
-import { patternShifts } from './rota';
+import { gapIn, isDayOff, patternShifts } from './rota';
 import {
   endParts,
   partsOfSeries,
@@ -50,30 +50,44 @@ function partOf(form: PatternForm, identity: Identity): Draft<Pattern> {
   };
 }
 
-/** The working patterns that would run alongside a new one from this day to its end. */
-export function patternsRunningFrom(
+/** The working patterns that would run on some of a new one's dates. */
+export function patternsAlongside(
   rota: Rota,
-  day: Day,
-  endDate?: Day,
+  { startDate, endDate }: PatternForm,
 ): Pattern[] {
   return liveOnShelf(rota.patterns).filter(
     pattern =>
-      runsOnOrAfter(pattern, day) &&
+      runsOnOrAfter(pattern, startDate) &&
       (!endDate || pattern.startDate <= endDate) &&
       pattern.duties.some(duty => isWork(duty.templateShift)),
   );
 }
 
-/** A new pattern takes these over, so that they follow its later edits. */
-function shiftsRepeatedBy(rota: Rota, part: Draft<Pattern>): Shift[] {
+function shiftsStoredDuring(rota: Rota, part: Draft<Pattern>): Shift[] {
+  const firstMonth = monthOf(part.startDate);
   return Object.entries(rota.shifts ?? {})
-    .filter(([month]) => month >= monthOf(part.startDate))
+    .filter(
+      ([month]) => month >= firstMonth && runsOnOrAfter(part, dayIn(month, 1)),
+    )
     .flatMap(([, page]) => liveOnPage(page))
-    .filter(shift =>
-      patternShifts(part, { from: shift.date, to: shift.date }).some(given =>
-        isIdenticalDuty(given, shift),
-      ),
-    );
+    .filter(({ date }) => date >= part.startDate && runsOnOrAfter(part, date));
+}
+
+/** A new pattern takes these over, so that they follow its later edits. */
+function isRepeatedBy(part: Draft<Pattern>, shift: Shift): boolean {
+  return patternShifts(part, { from: shift.date, to: shift.date }).some(given =>
+    isIdenticalDuty(given, shift),
+  );
+}
+
+/** Leave that was booked before a pattern reached its dates stays free. */
+function holdDaysOff(rota: Rota, part: Draft<Pattern>): Change[] {
+  const dates = shiftsStoredDuring(rota, part)
+    .filter(shift => !isWork(shift) && !isRepeatedBy(part, shift))
+    .map(shift => shift.date);
+  return [...new Set(dates)]
+    .filter(date => isDayOff(rota, date))
+    .map(date => put('patternGaps', gapIn(part, date)));
 }
 
 /** With `replacing`, the rota's other patterns end on the day before this one starts. */
@@ -82,13 +96,15 @@ export function addPattern(
   form: PatternForm,
   replacing = false,
 ): Change[] {
-  const { startDate, endDate } = form;
-  const others = replacing ? patternsRunningFrom(rota, startDate, endDate) : [];
+  const others = replacing ? patternsAlongside(rota, form) : [];
   const part = partOf(form, { id: freshId(), personId: rota.personId });
   return [
-    ...endParts(others, startDate),
+    ...endParts(others, form.startDate),
     put('patterns', part),
-    ...shiftsRepeatedBy(rota, part).map(shift => drop('shifts', shift)),
+    ...shiftsStoredDuring(rota, part)
+      .filter(shift => isRepeatedBy(part, shift))
+      .map(shift => drop('shifts', shift)),
+    ...holdDaysOff(rota, part),
   ];
 }
 
@@ -103,7 +119,7 @@ export function changesCycle(before: PatternForm, after: PatternForm): boolean {
   return shape(before) !== shape(after);
 }
 
-function moveEnd(rota: Rota, parts: Pattern[], endDate?: Day): Change[] {
+function moveEnd(parts: Pattern[], endDate?: Day): Change[] {
   const last = parts[parts.length - 1]!;
   if (endDate && runsOnOrAfter(last, endDate)) {
     return endParts(parts, addDays(endDate, 1));
@@ -111,6 +127,33 @@ function moveEnd(rota: Rota, parts: Pattern[], endDate?: Day): Change[] {
   return endDate === last.endDate
     ? []
     : [put('patterns', partOf({ ...last, endDate }, last))];
+}
+
+function redraw(parts: Pattern[], whole: Draft<Pattern>, from?: Day): Change[] {
+  if (!from) {
+    return [...endParts(parts.slice(1)), put('patterns', whole)];
+  }
+  const { startDate, endDate } = whole;
+  const start = laterOf(from, startDate);
+  const cut = endDate ? earlierOf(start, addDays(endDate, 1)) : start;
+  return [
+    ...endParts(parts, cut),
+    ...(runsOnOrAfter(whole, start)
+      ? [put('patterns', sequelOf(whole, start))]
+      : []),
+  ];
+}
+
+/** The stretches of a pattern that lie before its former start and after its former end. */
+function stretchesBeyond(before: PatternForm, part: Draft<Pattern>) {
+  const eve = addDays(before.startDate, -1);
+  const earlier = { ...part, endDate: earlierOf(eve, part.endDate ?? eve) };
+  return before.endDate
+    ? [
+        earlier,
+        startingOn(part, laterOf(part.startDate, addDays(before.endDate, 1))),
+      ]
+    : [earlier];
 }
 
 /** Gives a series the form's cycle, from a day on or throughout. */
@@ -122,23 +165,14 @@ export function editPattern(
 ): Change[] {
   const parts = partsOfSeries(rota, patternId);
   const before = formOfPattern(rota, patternId);
-  const [first, ...rest] = parts;
-  if (!before || !first) {
+  if (!before) {
     return addPattern(rota, form);
   }
-  if (!changesCycle(before, form)) {
-    return moveEnd(rota, parts, form.endDate);
-  }
-  const whole = partOf(form, first);
-  if (!from) {
-    return [...endParts(rest), put('patterns', whole)];
-  }
-  const start = laterOf(from, form.startDate);
-  const cut = form.endDate ? earlierOf(start, addDays(form.endDate, 1)) : start;
+  const whole = partOf(form, parts[0]!);
   return [
-    ...endParts(parts, cut),
-    ...(runsOnOrAfter(whole, start)
-      ? [put('patterns', sequelOf(whole, start))]
-      : []),
+    ...(changesCycle(before, form)
+      ? redraw(parts, whole, from)
+      : moveEnd(parts, form.endDate)),
+    ...stretchesBeyond(before, whole).flatMap(part => holdDaysOff(rota, part)),
   ];
 }

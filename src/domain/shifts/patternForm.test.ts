@@ -77,6 +77,24 @@ test('a preset is built around the duty already typed', () => {
   ]);
 });
 
+test('another preset keeps both of a pattern’s duties', () => {
+  expect(templates(presetForm('DuPont', MONDAY, early, night))).toEqual([
+    night,
+    early,
+  ]);
+});
+
+test('a 48-hour duty keeps its name but not its length on days in a row', () => {
+  const [tour] = templates(presetForm('48/96', MONDAY, early));
+  expect(templates(presetForm('Mon–Fri', MONDAY, tour))).toEqual([
+    { ...early, start: '09:00', end: '17:00' },
+  ]);
+  expect(templates(presetForm('DuPont', MONDAY, tour))).toMatchObject([
+    { dutyName: 'Night', start: '19:00' },
+    { ...early, end: '19:00' },
+  ]);
+});
+
 test('typing 10 as the length passes through 1 and loses no days', () => {
   const form = withCycleDays(
     withCycleDays(presetForm('2 days 2 nights 4 off', MONDAY), 1),

@@ -7,7 +7,6 @@ import {
   dayIn,
   dayOfMonth,
   daysBetween,
-  isWithin,
   monthOf,
   weekdayOf,
   wrap,
@@ -56,6 +55,10 @@ export const patternFormSchema = v.pipe(
     ['endDate'],
   ),
 );
+
+export function templatesOf(duties: readonly PatternDuty[]): Duty[] {
+  return duties.map(duty => duty.templateShift);
+}
 
 export function unplacedDuty(templateShift: Duty): PatternDuty {
   return { key: freshId(), mask: [], templateShift };
@@ -107,9 +110,9 @@ export function yearEndFrom(day: Day): Day {
 export function withPreset(
   form: PatternForm,
   preset: Preset,
-  typed?: Duty,
+  own: readonly Duty[],
 ): PatternForm {
-  const templates = presetDuties(preset, typed);
+  const templates = presetDuties(preset, own);
   const duties = masksOf(preset).map(([letter, mask]) => ({
     ...unplacedDuty(templates[letter]!),
     mask,
@@ -135,9 +138,7 @@ export function dutiesOnStep(form: PatternForm, step: number): PatternDuty[] {
 /** What starts on a day of the cycle, or else the long duty that takes all of it. */
 export function stepOf(form: PatternForm, step: number) {
   const startingOn = (at: number) =>
-    dutiesOnStep(form, wrap(at, form.cycleDays)).map(
-      duty => duty.templateShift,
-    );
+    templatesOf(dutiesOnStep(form, wrap(at, form.cycleDays)));
   const starting = startingOn(step);
   const continuing = starting.length
     ? undefined
@@ -146,13 +147,6 @@ export function stepOf(form: PatternForm, step: number) {
     ? `${continuing.dutyName} continues`
     : dayOfDutiesInWords(starting);
   return { starting, continuing, words };
-}
-
-export function dutiesOnDate(form: PatternForm, date: Day): Duty[] {
-  const step = form.startOffset + daysBetween(form.startDate, date);
-  return isWithin(date, { from: form.startDate, to: form.endDate ?? date })
-    ? dutiesOnStep(form, step % form.cycleDays).map(duty => duty.templateShift)
-    : [];
 }
 
 /** Makes these the only duties on one day of the cycle. */

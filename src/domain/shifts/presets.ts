@@ -1,6 +1,6 @@
 import type { Duty } from '../../types/records/rota';
 import { DAY_MINUTES } from '../days';
-import { clockSpan, isWork, midnightsFor } from './duty';
+import { clockMinutes, isWork, midnightsFor } from './duty';
 
 export interface Preset {
   name: string;
@@ -42,37 +42,38 @@ function lastingDays(duty: Duty, days: number): Duty {
   return { ...duty, start, end: start, midnights: midnightsFor(start, days) };
 }
 
-/** A 12-hour duty hands over to its opposite, so 06:00–18:00 days give 18:00–06:00 nights. */
-function opposite(duty: Duty, usual: Duty): Duty {
-  const span = clockSpan(duty);
-  const { start: end, end: start } = duty;
-  return span && start && end && span.to - span.from === DAY_MINUTES / 2
-    ? {
-        ...usual,
-        start,
-        end,
-        midnights: midnightsFor(end, end < start ? 1 : 0),
-      }
-    : usual;
+/** A duty of a day or more cannot be worked on days in a row, so it takes the usual times. */
+function fitted(duty: Duty, { start, end, midnights }: Duty): Duty {
+  return clockMinutes(duty) < DAY_MINUTES
+    ? duty
+    : { ...duty, start, end, midnights };
 }
 
-/** The duty that each of a preset's letters stands for, built around the user's own if they gave one. */
+/** A 12-hour duty hands over to its opposite, so 06:00–18:00 days give 18:00–06:00 nights. */
+function opposite(duty: Duty | undefined, usual: Duty): Duty {
+  if (!duty?.start || !duty.end || clockMinutes(duty) !== DAY_MINUTES / 2) {
+    return usual;
+  }
+  const { start: end, end: start } = duty;
+  const midnights = midnightsFor(end, end < start ? 1 : 0);
+  return { ...usual, start, end, midnights };
+}
+
+/** The duty that each of a preset's letters stands for: the first of the user's own that suits it. */
 export function presetDuties(
   preset: Preset,
-  typed?: Duty,
+  own: readonly Duty[],
 ): Record<string, Duty> {
-  const own = typed && isWork(typed) ? typed : undefined;
-  const inPair = (usual: Duty) =>
-    own && (own.type === 'night') === (usual.type === 'night')
-      ? own
-      : own
-        ? opposite(own, usual)
-        : usual;
+  const working = own.filter(isWork);
+  const [first] = working;
+  const day = working.find(duty => duty.type !== 'night');
+  const night = working.find(duty => duty.type === 'night');
+  const usual = preset.cycle.length === 7 ? OFFICE_HOURS : DAYS;
   return {
-    W: own ?? (preset.cycle.length === 7 ? OFFICE_HOURS : DAYS),
-    D: inPair(DAYS),
-    N: inPair(NIGHTS),
-    1: lastingDays(own ?? ON_DUTY, 1),
-    2: lastingDays(own ?? ON_DUTY, 2),
+    W: fitted(first ?? usual, usual),
+    D: day ? fitted(day, DAYS) : opposite(night, DAYS),
+    N: night ? fitted(night, NIGHTS) : opposite(day, NIGHTS),
+    1: lastingDays(first ?? ON_DUTY, 1),
+    2: lastingDays(first ?? ON_DUTY, 2),
   };
 }

@@ -18,7 +18,7 @@ import {
 } from '../days';
 import { isLive, liveOnPage, liveOnShelf } from '../records/tables';
 import { rememberBy } from '../remember';
-import { isSameDuty } from './duty';
+import { isSameDuty, isWork } from './duty';
 
 export function rotaIn(records: Records, personId: RotaId): Rota {
   const shelf = rotaShelf(personId);
@@ -80,16 +80,21 @@ export function restDayGaps(rota: Rota, range: DayRange): Draft<PatternGap>[] {
   });
 }
 
-/** What a pattern gives in a range, less the days that were changed by hand. */
+/** Whether the day was changed by hand, and so taken out of the pattern. */
+export function hasGap(rota: Rota, pattern: Draft<Pattern>, day: Day): boolean {
+  const gap = rota.gaps?.[monthOf(day)]?.[gapIn(pattern, day).id];
+  return !!gap && isLive(gap);
+}
+
+/** What a pattern gives in a range, less its gaps. */
 export function standingShifts(
   rota: Rota,
   pattern: Draft<Pattern>,
   range: DayRange,
 ): RotaShift[] {
-  return patternShifts(pattern, range).filter(({ date }) => {
-    const gap = rota.gaps?.[monthOf(date)]?.[gapIn(pattern, date).id];
-    return !gap || !isLive(gap);
-  });
+  return patternShifts(pattern, range).filter(
+    ({ date }) => !hasGap(rota, pattern, date),
+  );
 }
 
 /** A pattern adds nothing to a day that already has the same shift. */
@@ -139,4 +144,10 @@ export function shiftsOn(rota: Rota, day: Day): readonly RotaShift[] {
 
 export function shiftsIn(rota: Rota, range: DayRange): RotaShift[] {
   return eachDay(range).flatMap(day => shiftsOn(rota, day));
+}
+
+/** Time off was entered on the day, and no work. */
+export function isDayOff(rota: Rota, day: Day): boolean {
+  const shifts = shiftsOn(rota, day);
+  return shifts.some(shift => !shift.patternId) && !shifts.some(isWork);
 }

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { rotaCell } from '../../components/calendar/rotaCell';
 import Button from '../../components/common/Button';
-import Columns from '../../components/common/Columns';
 import Header from '../../components/common/Header';
 import IconButton from '../../components/common/IconButton';
 import LeaveDialog from '../../components/common/LeaveDialog';
@@ -37,8 +36,6 @@ import { toastDismissed } from '../../store/slices/toast';
 import { saveFillIn } from '../../store/thunks/shifts';
 import type { Day } from '../../types/days';
 import type { RootProps } from '../../types/navigation';
-
-const BUTTON_WIDTHS = [2, 3];
 
 function guidanceFor(brush?: Brush): string {
   if (brush === 'clear') {
@@ -75,6 +72,13 @@ function FillInScreen({ route: { params } }: RootProps<'FillIn'>) {
     dispatch(saveFillIn(params.personId, fill.draft));
     guard.leave();
   }
+
+  const undo = {
+    icon: Undo2,
+    label: 'Undo',
+    disabled: !fill.canUndo,
+    onPress: fill.undo,
+  };
 
   const header = (
     <Header
@@ -113,7 +117,7 @@ function FillInScreen({ route: { params } }: RootProps<'FillIn'>) {
           today={today}
           rowHeight={format.rowHeight}
           cellFor={day => ({
-            ...rotaCell(unsavedDay(params.personId, drawnOn, day), format),
+            ...rotaCell(unsavedDay(drawnOn, day), format),
             selected: fill.draft.has(day),
           })}
           onHover={fill.hover}
@@ -123,7 +127,8 @@ function FillInScreen({ route: { params } }: RootProps<'FillIn'>) {
         <View
           style={[
             trayBeside ? styles.sideTray : styles.tray,
-            { paddingBottom: bottom + SPACE.md },
+            isWide && styles.slimTray,
+            { paddingBottom: Math.max(bottom, SPACE.md) },
           ]}
         >
           <PaintHint
@@ -139,23 +144,21 @@ function FillInScreen({ route: { params } }: RootProps<'FillIn'>) {
             onNewDuty={() => setNewDutyDates([])}
           />
           <View style={styles.buttons}>
-            <Columns weights={BUTTON_WIDTHS}>
-              <Button
-                variant="outline"
-                icon={Undo2}
-                label="Undo"
-                repeats
-                compact={isNarrow}
-                disabled={!fill.canUndo}
-                onPress={fill.undo}
-              />
+            {isNarrow ? (
+              <IconButton {...undo} variant="tinted" />
+            ) : (
+              <View style={styles.undo}>
+                <Button {...undo} variant="outline" repeats />
+              </View>
+            )}
+            <View style={styles.save}>
               <Button
                 label={saveWording(rota, fill.draft)}
                 compact={isNarrow}
                 disabled={fill.draft.size === 0}
                 onPress={save}
               />
-            </Columns>
+            </View>
           </View>
         </View>
       </View>
@@ -194,6 +197,15 @@ const useStyles = themedStyles(palette => {
       margin: SPACE.sm,
       borderRadius: RADIUS.card,
     },
-    buttons: { paddingTop: SPACE.sm, paddingHorizontal: SPACE.xs },
+    slimTray: { width: 300 },
+    buttons: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACE.md,
+      paddingTop: SPACE.sm,
+      paddingHorizontal: SPACE.xs,
+    },
+    undo: { flex: 2 },
+    save: { flex: 3 },
   };
 });

@@ -1,36 +1,36 @@
 import { memo, useMemo, useState } from 'react';
-import { rotaCell } from '../../components/calendar/rotaCell';
 import Card from '../../components/common/Card';
-import Field from '../../components/common/Field';
 import FormScreen from '../../components/common/FormScreen';
 import SwitchRow from '../../components/common/SwitchRow';
 import CycleFields from '../../components/shifts/CycleFields';
+import OverlapWarning from '../../components/shifts/OverlapWarning';
 import PatternDates from '../../components/shifts/PatternDates';
+import PatternPreview from '../../components/shifts/PatternPreview';
 import PresetField from '../../components/shifts/PresetField';
 import ScopeSheet from '../../components/shifts/ScopeSheet';
-import SmallMonth from '../../components/shifts/SmallMonth';
 import { laterOf, monthOf } from '../../domain/days';
 import { rotaName } from '../../domain/shifts/dutyWords';
 import {
   changesCycle,
   formOfPattern,
-  patternsRunningFrom,
+  patternsAlongside,
 } from '../../domain/shifts/patternEdits';
 import {
   blankPattern,
-  dutiesOnDate,
   patternFormSchema,
   presetOf,
+  templatesOf,
   withPreset,
+  type PatternForm,
 } from '../../domain/shifts/patternForm';
+import { previewPattern } from '../../domain/shifts/patternPreview';
 import { recentDuties } from '../../domain/shifts/recentDuties';
-import { unsavedDay } from '../../domain/shifts/unsavedDay';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { useCellFormat } from '../../hooks/useCellFormat';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { selectPerson, selectRota } from '../../store/selectors/rotas';
 import {
+  selectClock,
   selectToday,
   selectWeekStart,
 } from '../../store/selectors/surroundings';
@@ -45,7 +45,7 @@ function PatternEditorScreen({
   const { personId, patternId } = params;
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
-  const format = useCellFormat(true);
+  const clock = useAppSelector(selectClock);
   const weekStart = useAppSelector(selectWeekStart);
   const person = useAppSelector(state => selectPerson(state, personId));
   const rota = useAppSelector(state => selectRota(state, personId));
@@ -61,15 +61,28 @@ function PatternEditorScreen({
     () => saved ?? blankPattern(openedOn, params.duty),
   );
   const guard = useLeaveGuard(form.dirty);
+  // The duties that a preset is built around, the latest typed first.
+  const [own, setOwn] = useState(() => [
+    ...(params.duty ? [params.duty] : []),
+    ...templatesOf(saved?.duties ?? []),
+  ]);
   const [replacing, setReplacing] = useState(false);
   const [askingScope, setAskingScope] = useState(false);
 
   const { values } = form;
-  const drawnOn = (day: Day) => dutiesOnDate(values, day);
-  const ownDuty = params.duty ?? saved?.duties[0]?.templateShift;
+  const preview = previewPattern(rota, values, { patternId, replacing });
   const firstChanged = saved
     ? laterOf(openedOn, values.startDate)
     : values.startDate;
+
+  function redraw(drawn: PatternForm) {
+    const before = templatesOf(values.duties);
+    const typed = templatesOf(drawn.duties).filter(
+      duty => !before.includes(duty),
+    );
+    setOwn([...typed, ...own]);
+    form.patch(drawn);
+  }
 
   function store(from?: Day) {
     dispatch(
@@ -105,46 +118,41 @@ function PatternEditorScreen({
     >
       <PresetField
         value={presetOf(values)}
-        onChange={preset => form.patch(withPreset(values, preset, ownDuty))}
+        onChange={preset => form.patch(withPreset(values, preset, own))}
       />
-      {!saved &&
-        patternsRunningFrom(rota, values.startDate, values.endDate).length >
-          0 && (
-          <Card divided>
-            <SwitchRow
-              label="Replace the current pattern"
-              detail={
-                replacing
-                  ? 'It will end the day before this one starts'
-                  : 'Left off, both patterns will run'
-              }
-              value={replacing}
-              onChange={setReplacing}
-            />
-          </Card>
-        )}
+      {!saved && patternsAlongside(rota, values).length > 0 && (
+        <Card divided>
+          <SwitchRow
+            label="Replace the current pattern"
+            detail={
+              replacing
+                ? 'It will end the day before this one starts'
+                : 'Left off, both patterns will run'
+            }
+            value={replacing}
+            onChange={setReplacing}
+          />
+        </Card>
+      )}
       <CycleFields
         form={values}
         error={form.errors.duties}
         suggestions={recent}
-        clock={format.clock}
-        onChange={form.patch}
+        clock={clock}
+        onChange={redraw}
       />
       <PatternDates
         form={values}
         endError={form.errors.endDate}
         onChange={form.patch}
       />
-      <Field label="Preview">
-        <SmallMonth
-          key={monthOf(firstChanged)}
-          opensAt={monthOf(firstChanged)}
-          weekStart={weekStart}
-          today={today}
-          rowHeight={format.rowHeight}
-          cellFor={day => rotaCell(unsavedDay(personId, drawnOn, day), format)}
-        />
-      </Field>
+      <OverlapWarning note={preview.overlapFrom(firstChanged)} />
+      <PatternPreview
+        from={firstChanged}
+        today={today}
+        weekStart={weekStart}
+        dutiesOn={preview.dutiesOn}
+      />
       {askingScope && (
         <ScopeSheet
           purpose="change"
