@@ -38,7 +38,7 @@ export function editPreview(ledger: Ledger, answers: BillAnswers, today: Day) {
     return undefined;
   }
   const bill = billAfter(ledger, parsed.output, today);
-  const start = startOfChange(ledger.bill, parsed.output, today);
+  const start = startOfChange(ledger, parsed.output, today);
   const from = start === today ? 'today' : shortDay(start, today);
   const next = nextUnpaid(ledgerOf(bill, ledger.shelf), start);
   const isRepriced = repriced(ledger, parsed.output).length > 0;

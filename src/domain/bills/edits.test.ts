@@ -120,6 +120,15 @@ test('a last due date in the past ends the debts after it, and lifting it brings
   ]);
 });
 
+test('an overdue final payment outlasts a move to an earlier day', () => {
+  const rent = rentFrom('2027-01-20', { lastDue: '2027-02-20' });
+  rent.edit('2027-03-10', { firstDue: '2027-01-05', lastDue: '2027-02-05' });
+  expect(rent.until('2027-12-31').map(({ date }) => date)).toEqual([
+    '2027-01-20',
+    '2027-02-20',
+  ]);
+});
+
 test('paying February’s bill on 1 March marks February’s', () => {
   const rent = rentFrom('2027-02-28');
   rent.apply([markedAs(overdueOn(rent.ledger(), '2027-03-01')[0], 'paid', 1)]);

@@ -39,24 +39,34 @@ export function hasPayments({ bill, shelf }: Ledger): boolean {
   );
 }
 
+/** A date taken as paid has no record to hold its price, so a change starts after the last one. */
+function afterAssumedPayments(ledger: Ledger, from: Day): Day {
+  const to = allTermsOf(ledger.bill)
+    .map(({ paidBefore = from }) => paidBefore)
+    .reduce(laterOf);
+  const last = duesIn(ledger, { from, to })
+    .filter(({ status, record }) => status === 'paid' && !record)
+    .pop();
+  return last ? addDays(last.date, 1) : from;
+}
+
 /**
  * New terms start at the due date that was chosen, or where it is brought
  * forward to. Otherwise they start today, or amend a change already planned.
  */
 export function startOfChange(
-  bill: Draft<Bill>,
+  ledger: Ledger,
   { from, firstDue }: BillEntry,
   today: Day,
 ): Day {
-  if (from) {
-    return firstDue >= today ? earlierOf(from, firstDue) : from;
-  }
-  return laterOf(today, bill.plannedFrom ?? today);
+  const chosen = from && firstDue >= today ? earlierOf(from, firstDue) : from;
+  const { plannedFrom = today } = ledger.bill;
+  return afterAssumedPayments(ledger, chosen ?? laterOf(today, plannedFrom));
 }
 
 /** With nothing paid and nothing due before it, an edit simply replaces the terms. */
 function hasBegun(ledger: Ledger, entry: BillEntry, today: Day): boolean {
-  const start = laterOf(today, startOfChange(ledger.bill, entry, today));
+  const start = laterOf(today, startOfChange(ledger, entry, today));
   return (
     lastSlots(ledger.bill, before(start)).length > 0 || hasPayments(ledger)
   );
@@ -118,7 +128,7 @@ function amendedTerms(
     const { appliesFrom, paidBefore, movedFrom = bill.firstDue } = bill;
     return { ...next, appliesFrom, paidBefore, movedFrom };
   }
-  const start = startOfChange(bill, entry, today);
+  const start = startOfChange(ledger, entry, today);
   const movedFrom = unmovedStart(old, next, entry.from);
   // A bill that ends before its planned change resumes from that end, if ever.
   const resumesOn = next.lastDue
@@ -150,7 +160,17 @@ export function billAfter(
     changedOn: today,
   };
   if (!ledger || !hasBegun(ledger, entry, today)) {
-    return withoutBlanks({ ...details, ...termsIn(entry), paidBefore });
+    // A skip, or an amount of its own, moves with its date.
+    const movedFrom =
+      ledger && liveOnShelf(ledger.shelf).length > 0
+        ? unmovedStart(termsOn(ledger.bill, entry.from), entry, entry.from)
+        : undefined;
+    return withoutBlanks({
+      ...details,
+      ...termsIn(entry),
+      movedFrom,
+      paidBefore,
+    });
   }
   const { bill } = ledger;
   return withoutBlanks({
@@ -170,7 +190,7 @@ export function repriced(ledger: Ledger, entry: BillEntry): Change[] {
     amountMinor === entry.amountMinor && currency === entry.currency;
   return !day || isSamePrice
     ? []
-    : duesIn(ledger, { from: day, to: day })
+    : duesIn(ledger, { from: afterAssumedPayments(ledger, day), to: day })
         .filter(due => due.status === 'unpaid' && due.record?.ownAmount)
         .map(withoutOwnAmount);
 }

@@ -93,6 +93,30 @@ test('lifting a last due date that lay before a planned change leaves no gap', (
   );
 });
 
+test.each([
+  ['2027-02-10', '2027-02-10', '01-10 100, 02-10 2, 03-10 2'],
+  ['2027-02-10', '2027-02-08', '01-10 100, 02-10 2, 03-08 2'],
+  ['2027-02-10', '2027-02-12', '01-10 100, 02-12 2, 03-12 2'],
+  ['2027-01-10', '2027-01-08', '01-10 100, 02-10 100, 03-08 2'],
+])(
+  'taken as paid, then unticked, %s changed to %s is owed once and alters no payment',
+  (from, firstDue, expected) => {
+    const rent = rentFrom('2027-01-10', { paidBefore: '2027-03-01' });
+    rent.mark('unpaid', from);
+    rent.edit('2027-03-01', { from, firstDue, amount: '2' });
+    expect(brief(rent, '2027-03-31')).toBe(expected);
+  },
+);
+
+test('a skip and an amount of its own move with a bill that has not begun', () => {
+  const rent = rentFrom('2027-03-12', { frequency: 'weekly' });
+  rent.apply([withOwnAmount(rent.until('2027-03-12')[0], 4200)]);
+  rent.mark('skipped', '2027-03-19');
+  rent.edit('2027-03-10', { firstDue: '2027-03-13' });
+  rent.edit('2027-03-10', { amount: '2' });
+  expect(brief(rent, '2027-03-31')).toBe('03-13 42, 03-27 2');
+});
+
 test('no change from a chosen due date alters a payment or charges a period twice', () => {
   const steps = fc.record({
     paid: fc.nat(),

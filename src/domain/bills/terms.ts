@@ -83,19 +83,25 @@ export function lastDueUnder(terms: Terms, bill: Terms): Day | undefined {
   return dateAtTurn(frequency, terms.firstDue, turn);
 }
 
-/** The terms so far, ended before `start`, or at a new last due date if nothing after it was paid. */
+/** A new last due date takes neither its own period's payment nor those taken as paid. */
+function endOf(terms: Terms, next: Terms): Day {
+  const { lastDue = ALL_TIME.to } = next;
+  const final = laterOf(lastDue, lastDueUnder(terms, next) ?? lastDue);
+  return terms.paidBefore
+    ? laterOf(final, addDays(terms.paidBefore, -1))
+    : final;
+}
+
+/** The terms so far, ended before `start` at the latest. */
 function closedTerms(bill: Draft<Bill>, next: Terms, start: Day): Terms[] {
+  const eve = addDays(start, -1);
   return allTermsOf(bill)
-    .map(terms => {
-      const wanted = earlierOf(addDays(start, -1), next.lastDue ?? start);
-      const end = terms.paidBefore
-        ? laterOf(wanted, addDays(terms.paidBefore, -1))
-        : wanted;
-      return {
-        ...termsIn(terms),
-        lastDue: earlierOf(end, terms.lastDue ?? end),
-      };
-    })
+    .map(terms => ({
+      ...termsIn(terms),
+      lastDue: [eve, terms.lastDue ?? eve, endOf(terms, next)].reduce(
+        earlierOf,
+      ),
+    }))
     .filter(terms => lastSlots(terms, ALL_TIME).length > 0);
 }
 
