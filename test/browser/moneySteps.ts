@@ -15,8 +15,8 @@ export async function startBill(page, name, amount, firstDue) {
 }
 
 /** As on a phone, no timer runs while the app is in the background. */
-export async function returnOn(page, day) {
-  await page.clock.setSystemTime(`${day}T09:00Z`);
+export async function returnOn(page, day, time = '09:00') {
+  await page.clock.setSystemTime(`${day}T${time}Z`);
   await page.evaluate(() =>
     document.dispatchEvent(new Event('visibilitychange')),
   );
