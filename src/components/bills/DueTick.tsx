@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useAppDispatch } from '../../hooks/store';
 import { markDue } from '../../store/thunks/money';
 import type { Due } from '../../types/money';
-import PaidTick from '../money/PaidTick';
+import RoundTick from '../money/RoundTick';
 
 interface Props {
   due: Due;
@@ -14,9 +14,9 @@ function DueTick({ due, name }: Props) {
   const dispatch = useAppDispatch();
   const opposite = due.status === 'paid' ? 'unpaid' : 'paid';
   return (
-    <PaidTick
+    <RoundTick
       label={`Mark ${name} ${opposite}`}
-      paid={due.status === 'paid'}
+      ticked={due.status === 'paid'}
       onPress={() => dispatch(markDue(due, opposite))}
     />
   );

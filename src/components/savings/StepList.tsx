@@ -10,7 +10,7 @@ import type { Day } from '../../types/days';
 import type { Plan, SavingsStep } from '../../types/savings';
 import ListRow from '../common/ListRow';
 import ShortList from '../common/ShortList';
-import PaidTick from '../money/PaidTick';
+import RoundTick from '../money/RoundTick';
 
 interface Props {
   plan: Plan;
@@ -35,9 +35,9 @@ function StepList({ plan, today }: Props) {
         }
         trailing={amount}
         control={
-          <PaidTick
+          <RoundTick
             label={`${step.tick ? 'Untick' : 'Tick'} ${amount} for ${day}`}
-            paid={!!step.tick}
+            ticked={!!step.tick}
             onPress={() => dispatch(toggleStep(plan, step))}
           />
         }

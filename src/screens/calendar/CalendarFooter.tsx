@@ -4,7 +4,7 @@ import { Activity, memo } from 'react';
 import Card from '../../components/common/Card';
 import IconTile from '../../components/common/IconTile';
 import ListRow from '../../components/common/ListRow';
-import DueRowCard from '../../components/money/DueRowCard';
+import DueTotalRow from '../../components/money/DueTotalRow';
 import NextFreeCard from '../../components/overlap/NextFreeCard';
 import KnownCard from '../../components/people/KnownCard';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
@@ -49,7 +49,7 @@ function CalendarFooter() {
             />
           </Card>
         )}
-        <DueRowCard />
+        <DueTotalRow />
       </Activity>
     </>
   );

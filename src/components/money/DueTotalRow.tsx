@@ -14,7 +14,7 @@ import Card from '../common/Card';
 import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
 
-function DueRowCard() {
+function DueTotalRow() {
   const navigation = useNavigation();
   const showMoney = useShowMoney();
   const hasBills = useAppSelector(selectHasBills);
@@ -46,4 +46,4 @@ function DueRowCard() {
   );
 }
 
-export default memo(DueRowCard);
+export default memo(DueTotalRow);

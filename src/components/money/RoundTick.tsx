@@ -8,25 +8,25 @@ import Touchable from '../common/Touchable';
 
 interface Props {
   label: string;
-  paid: boolean;
+  ticked: boolean;
   onPress(): void;
 }
 
-function PaidTick({ label, paid, onPress }: Props) {
+function RoundTick({ label, ticked, onPress }: Props) {
   const styles = useStyles();
   const palette = useTheme();
   return (
     <Touchable
       aria-label={label}
       onPress={() => {
-        // A second tap would land on whichever bill slides into this one's place.
+        // A second tap would land on whichever row slides into this one's place.
         shieldLatestTap();
         onPress();
       }}
       style={styles.target}
     >
-      <View style={[styles.ring, paid && styles.ticked]}>
-        {paid && (
+      <View style={[styles.ring, ticked && styles.ticked]}>
+        {ticked && (
           <Check
             size={SIZE.iconSmall}
             strokeWidth={3}
@@ -38,7 +38,7 @@ function PaidTick({ label, paid, onPress }: Props) {
   );
 }
 
-export default memo(PaidTick);
+export default memo(RoundTick);
 
 const useStyles = themedStyles(palette => ({
   target: {
