@@ -1,6 +1,7 @@
 import { memo, useMemo, useState } from 'react';
 import Card from '../../components/common/Card';
 import FormScreen from '../../components/common/FormScreen';
+import Halves from '../../components/common/Halves';
 import SwitchRow from '../../components/common/SwitchRow';
 import CycleFields from '../../components/shifts/CycleFields';
 import OverlapWarning from '../../components/shifts/OverlapWarning';
@@ -27,6 +28,7 @@ import { previewPattern } from '../../domain/shifts/patternPreview';
 import { recentDuties } from '../../domain/shifts/recentDuties';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useForm } from '../../hooks/useForm';
+import { useLayout } from '../../hooks/useLayout';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { selectPerson, selectRota } from '../../store/selectors/rotas';
 import {
@@ -44,6 +46,7 @@ function PatternEditorScreen({
 }: RootProps<'PatternEditor'>) {
   const { personId, patternId } = params;
   const dispatch = useAppDispatch();
+  const { hasTwoColumns } = useLayout();
   const today = useAppSelector(selectToday);
   const clock = useAppSelector(selectClock);
   const weekStart = useAppSelector(selectWeekStart);
@@ -71,6 +74,7 @@ function PatternEditorScreen({
 
   const { values } = form;
   const preview = previewPattern(rota, values, { patternId, replacing });
+  const canReplace = !saved && patternsAlongside(rota, values).length > 0;
   const firstChanged = saved
     ? laterOf(openedOn, values.startDate)
     : values.startDate;
@@ -108,44 +112,8 @@ function PatternEditorScreen({
     store();
   });
 
-  return (
-    <FormScreen
-      title={saved ? 'Edit pattern' : 'New pattern'}
-      eyebrow={rotaName(person)}
-      guard={guard}
-      saveLabel="Save pattern"
-      onSave={save}
-    >
-      <PresetField
-        value={presetOf(values)}
-        onChange={preset => form.patch(withPreset(values, preset, own))}
-      />
-      {!saved && patternsAlongside(rota, values).length > 0 && (
-        <Card divided>
-          <SwitchRow
-            label="Replace the current pattern"
-            detail={
-              replacing
-                ? 'It will end the day before this one starts'
-                : 'Left off, both patterns will run'
-            }
-            value={replacing}
-            onChange={setReplacing}
-          />
-        </Card>
-      )}
-      <CycleFields
-        form={values}
-        error={form.errors.duties}
-        suggestions={recent}
-        clock={clock}
-        onChange={redraw}
-      />
-      <PatternDates
-        form={values}
-        endError={form.errors.endDate}
-        onChange={form.patch}
-      />
+  const outcome = (
+    <>
       <OverlapWarning note={preview.overlapFrom(firstChanged)} />
       <PatternPreview
         from={firstChanged}
@@ -153,6 +121,50 @@ function PatternEditorScreen({
         weekStart={weekStart}
         dutiesOn={preview.dutiesOn}
       />
+    </>
+  );
+
+  return (
+    <FormScreen
+      wide={hasTwoColumns}
+      title={saved ? 'Edit pattern' : 'New pattern'}
+      eyebrow={rotaName(person)}
+      guard={guard}
+      saveLabel="Save pattern"
+      onSave={save}
+    >
+      <Halves aside={outcome}>
+        <PresetField
+          value={presetOf(values)}
+          onChange={preset => form.patch(withPreset(values, preset, own))}
+        />
+        {canReplace && (
+          <Card divided>
+            <SwitchRow
+              label="Replace the current pattern"
+              detail={
+                replacing
+                  ? 'It will end the day before this one starts'
+                  : 'Left off, both patterns will run'
+              }
+              value={replacing}
+              onChange={setReplacing}
+            />
+          </Card>
+        )}
+        <CycleFields
+          form={values}
+          error={form.errors.duties}
+          suggestions={recent}
+          clock={clock}
+          onChange={redraw}
+        />
+        <PatternDates
+          form={values}
+          endError={form.errors.endDate}
+          onChange={form.patch}
+        />
+      </Halves>
       {askingScope && (
         <ScopeSheet
           purpose="change"
