@@ -29,12 +29,9 @@ interface Props {
   onChange(changed: Partial<DutyForm>): void;
 }
 
-function lengthHint(values: DutyForm, date?: Day): string | undefined {
+function lengthHint(values: DutyForm, date?: Day): string {
   if (hasHiddenTimes(values)) {
     return 'The times weren’t shared. You can leave them blank.';
-  }
-  if (finishProblem(values)) {
-    return undefined;
   }
   const duty = dutyOfForm(values);
   const byTheClock = clockMinutes(duty);
@@ -84,7 +81,7 @@ function DutyFields({ values, errors, date, onChange }: Props) {
             options={FINISH_DAYS}
             value={finishDay(values)}
             error={errors.daysLater}
-            hint={lengthHint(values, date)}
+            hint={finishProblem(values) ?? lengthHint(values, date)}
             onChange={daysLater => onChange({ daysLater })}
           />
         </>

@@ -3,12 +3,13 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { SHIFT_TONES } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
 import { SHIFT_ICONS } from '../../constants/shiftLooks';
+import { GROWTH } from '../../constants/typography';
 import { briefHours, dutySentence } from '../../domain/shifts/dutyWords';
 import type { ClockStyle } from '../../types/conventions';
 import type { Duty } from '../../types/records/rota';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
-import { PALETTE_GROWTH, useSwatchStyles } from './swatchStyles';
+import { useSwatchStyles } from './swatchStyles';
 
 interface Props {
   duty: Duty;
@@ -37,11 +38,11 @@ function DutySwatch({ duty, clock, chosen, onPress, style }: Props) {
           variant="detailStrong"
           color={ink}
           numberOfLines={1}
-          maxFontSizeMultiplier={PALETTE_GROWTH}
+          maxFontSizeMultiplier={GROWTH.large}
         >
           {duty.dutyName}
         </Text>
-        <Text variant="cell" color={ink} maxFontSizeMultiplier={PALETTE_GROWTH}>
+        <Text variant="cell" color={ink} maxFontSizeMultiplier={GROWTH.large}>
           {briefHours(duty, clock)}
         </Text>
       </View>

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZE, SPACE } from '../../constants/layout';
+import { GROWTH } from '../../constants/typography';
 import { counted } from '../../domain/words';
 import type { Duty } from '../../types/records/rota';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
-import { PALETTE_GROWTH } from './swatchStyles';
 
 interface Props {
   guidance: string;
@@ -25,7 +25,7 @@ function PaintHint({ guidance, replaced, onKeepBoth }: Props) {
         variant="detail"
         tone="quiet"
         numberOfLines={2}
-        maxFontSizeMultiplier={PALETTE_GROWTH}
+        maxFontSizeMultiplier={GROWTH.large}
         style={styles.words}
       >
         {lost ? `Replaced ${lost}.` : guidance}
@@ -35,7 +35,7 @@ function PaintHint({ guidance, replaced, onKeepBoth }: Props) {
           <Text
             variant="detailStrong"
             tone="link"
-            maxFontSizeMultiplier={PALETTE_GROWTH}
+            maxFontSizeMultiplier={GROWTH.large}
           >
             Keep both
           </Text>

@@ -2,10 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { SIZE } from '../../constants/layout';
+import { GROWTH } from '../../constants/typography';
 import { useTheme } from '../../hooks/useTheme';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
-import { PALETTE_GROWTH, useSwatchStyles } from './swatchStyles';
+import { useSwatchStyles } from './swatchStyles';
 
 interface Props {
   icon: LucideIcon;
@@ -32,7 +33,7 @@ function ToolSwatch({ icon: Icon, label, chosen, onPress, style }: Props) {
           variant="label"
           tone="quiet"
           centred
-          maxFontSizeMultiplier={PALETTE_GROWTH}
+          maxFontSizeMultiplier={GROWTH.large}
         >
           {label}
         </Text>

@@ -1,9 +1,6 @@
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
 import { themedStyles } from '../../hooks/useTheme';
 
-/** A palette shares the screen with a month, so its text grows less than other text. */
-export const PALETTE_GROWTH = 1.35;
-
 const tile = {
   flexGrow: 1,
   minHeight: SIZE.control,

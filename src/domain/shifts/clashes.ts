@@ -4,7 +4,13 @@ import type { Rota, RotaShift } from '../../types/rota';
 import { addDays, DAY_MINUTES, daysBetween, eachDay } from '../days';
 import { shortDay } from '../dayWords';
 import { counted } from '../words';
-import { clockSpan, dutySignature, isSameDuty } from './duty';
+import {
+  clockSpan,
+  dutySignature,
+  fillsNextDay,
+  isSameDuty,
+  isWork,
+} from './duty';
 import { shiftsOn } from './rota';
 
 type DatedDuty = Duty & { date: Day };
@@ -12,12 +18,21 @@ type DatedDuty = Duty & { date: Day };
 /** No duty runs into more than two later days. */
 const LONGEST_REACH = 2;
 
-/** One that starts as another finishes shares no time with it. */
+/**
+ * One that starts as another finishes shares no time with it. A day off
+ * overlaps only a duty that runs right through it.
+ */
 export function overlapsAmong<Other extends Duty>(
   dutiesOn: (day: Day) => readonly Other[],
   duty: Duty,
   date: Day,
 ): (Other & { date: Day })[] {
+  if (!isWork(duty)) {
+    const eve = addDays(date, -1);
+    return dutiesOn(eve)
+      .filter(fillsNextDay)
+      .map(other => ({ ...other, date: eve }));
+  }
   const span = clockSpan(duty);
   if (!span) {
     return [];

@@ -59,6 +59,11 @@ export function daysToFinish({ end, midnights }: Timing): number {
   return end === '00:00' ? midnights + 1 : midnights;
 }
 
+/** It runs through the whole of the day after its date, as a 48-hour duty does. */
+export function fillsNextDay(duty: Timing): boolean {
+  return daysToFinish(duty) > 1;
+}
+
 /** The inverse of `daysToFinish`. */
 export function midnightsFor(
   end: Time | undefined,

@@ -71,6 +71,13 @@ export function lengthInWords(minutes: number): string {
     .join(' ');
 }
 
+/** "3 shifts", or "3 days off" where none of them is work. */
+export function countedDuties(duties: readonly Duty[]): string {
+  return duties.some(isWork)
+    ? counted(duties.length, 'shift')
+    : `${counted(duties.length, 'day')} off`;
+}
+
 /** "My rota", or "Partner’s rota". */
 export function rotaName(person?: { name: string }): string {
   return person ? `${person.name}’s rota` : 'My rota';

@@ -149,6 +149,14 @@ describe('overlapping shifts', () => {
     ).toBe('Overlaps Station on Thu 11 Mar and 1 other shift');
   });
 
+  test('leave in the middle of a 48-hour duty is noted, but not on its last morning', () => {
+    const { rota } = workedRota([aShift('2027-03-10', twoDays)]);
+    const note = date =>
+      overlapNote(foreseenOverlaps(rota, leave, march(date)));
+    expect(note(11)).toBe('Overlaps Station on Wed 10 Mar');
+    expect(note(12)).toBeUndefined();
+  });
+
   test('a shift does not overlap the one that it replaces', () => {
     const mine = workedRota([aShift('2027-03-10')]);
     const longer = { ...early, end: '16:00' };

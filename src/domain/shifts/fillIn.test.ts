@@ -39,6 +39,12 @@ test.each([
     '(WI)...',
     'Save 1 shift',
   ],
+  [
+    'leave is counted in days',
+    [stroke(leave, 1, 2)],
+    'LL..',
+    'Save 2 days off',
+  ],
   ['the same shift adds nothing', [stroke(early, 1)], 'W...', 'Save'],
   [
     'a second tap takes back the first',

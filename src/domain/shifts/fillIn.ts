@@ -2,9 +2,9 @@ import type { Day, Weekday } from '../../types/days';
 import type { Change } from '../../types/records';
 import type { Duty } from '../../types/records/rota';
 import type { Rota } from '../../types/rota';
-import { counted } from '../words';
 import { overlapsAmong } from './clashes';
 import { isSameDuty, missingFrom } from './duty';
+import { countedDuties } from './dutyWords';
 import { setDay, weeksMadeKnown } from './edits';
 import { shiftsOn } from './rota';
 
@@ -70,15 +70,16 @@ export function lastReplaced(rota: Rota, strokes: readonly Stroke[]): Duty[] {
     .flatMap(duties => (holds(duties, brush) ? [] : duties));
 }
 
-/** How many shifts saving the draft would add and take away. */
-export function draftTally(rota: Rota, draft: FillDraft) {
-  const tally = { added: 0, removed: 0 };
-  for (const [date, duties] of draft) {
-    const saved = shiftsOn(rota, date);
-    tally.added += missingFrom(saved, duties).length;
-    tally.removed += missingFrom(duties, saved).length;
-  }
-  return tally;
+/** The shifts that saving the draft would add and take away. */
+function difference(rota: Rota, draft: FillDraft) {
+  const days = [...draft].map(([date, drawn]) => ({
+    drawn,
+    saved: shiftsOn(rota, date),
+  }));
+  return {
+    added: days.flatMap(({ saved, drawn }) => missingFrom(saved, drawn)),
+    removed: days.flatMap(({ saved, drawn }) => missingFrom(drawn, saved)),
+  };
 }
 
 /** What the draft's new shifts would overlap. */
@@ -110,9 +111,17 @@ export function draftChanges(
 
 /** "Save 10 shifts", or "Remove 2 shifts" where the draft only clears days. */
 export function saveWording(rota: Rota, draft: FillDraft): string {
-  const { added, removed } = draftTally(rota, draft);
-  if (added > 0) {
-    return `Save ${counted(added, 'shift')}`;
+  const { added, removed } = difference(rota, draft);
+  if (added.length > 0) {
+    return `Save ${countedDuties(added)}`;
   }
-  return removed > 0 ? `Remove ${counted(removed, 'shift')}` : 'Save';
+  return removed.length > 0 ? `Remove ${countedDuties(removed)}` : 'Save';
+}
+
+/** "8 days off added, 2 shifts removed" */
+export function savedWording(rota: Rota, draft: FillDraft): string {
+  return Object.entries(difference(rota, draft))
+    .filter(([, duties]) => duties.length > 0)
+    .map(([verb, duties]) => `${countedDuties(duties)} ${verb}`)
+    .join(', ');
 }

@@ -12,7 +12,7 @@ import {
   wrap,
 } from '../days';
 import { freshId } from '../records/changes';
-import { daysToFinish } from './duty';
+import { fillsNextDay } from './duty';
 import { dayOfDutiesInWords } from './dutyWords';
 import { presetDuties, PRESETS, type Preset } from './presets';
 
@@ -142,7 +142,7 @@ export function stepOf(form: PatternForm, step: number) {
   const starting = startingOn(step);
   const continuing = starting.length
     ? undefined
-    : startingOn(step - 1).find(duty => daysToFinish(duty) > 1);
+    : startingOn(step - 1).find(fillsNextDay);
   const words = continuing
     ? `${continuing.dutyName} continues`
     : dayOfDutiesInWords(starting);

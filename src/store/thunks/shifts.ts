@@ -16,12 +16,11 @@ import {
 import {
   draftChanges,
   draftOverlaps,
-  draftTally,
+  savedWording,
   type FillDraft,
 } from '../../domain/shifts/fillIn';
 import { addPattern, editPattern } from '../../domain/shifts/patternEdits';
 import type { PatternForm } from '../../domain/shifts/patternForm';
-import { counted } from '../../domain/words';
 import type { Day } from '../../types/days';
 import type { Duty, RotaId } from '../../types/records/rota';
 import type { RotaShift, Scope } from '../../types/rota';
@@ -156,14 +155,7 @@ export function saveFillIn(personId: RotaId, draft: FillDraft): Thunk {
   return (dispatch, getState) => {
     const rota = selectRota(getState(), personId);
     const changes = draftChanges(rota, draft, selectWeekStart(getState()));
-    const { added, removed } = draftTally(rota, draft);
-    const message = [
-      added > 0 && `${counted(added, 'shift')} added`,
-      removed > 0 && `${counted(removed, 'shift')} removed`,
-    ]
-      .filter(Boolean)
-      .join(', ');
     const note = overlapNote(draftOverlaps(rota, draft));
-    dispatch(commit(changes, noted(message, note)));
+    dispatch(commit(changes, noted(savedWording(rota, draft), note)));
   };
 }
