@@ -1,10 +1,13 @@
-import QuickCrypto from 'react-native-quick-crypto';
+import { getRandomValues, subtle } from 'react-native-quick-crypto';
 import type { WebCrypto } from '../../types/webCrypto';
 
-/** Metro inlines the import, so the library loads at the first backup and not at launch. */
+/**
+ * Metro loads a named import where it is first used, and a default one at once.
+ * So this large library loads at the first backup, and not at launch.
+ */
 export const deviceCrypto: WebCrypto = {
-  getRandomValues: bytes => QuickCrypto.getRandomValues(bytes),
+  getRandomValues: bytes => getRandomValues(bytes),
   get subtle() {
-    return QuickCrypto.subtle;
+    return subtle;
   },
 };
