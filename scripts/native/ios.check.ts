@@ -82,6 +82,16 @@ test('Info.plist allows alarms, background refresh and Google sign-in', () => {
   );
 });
 
+test("the file library's reading of disk space, for which the privacy manifest has no reason, is left out", () => {
+  const [flag] = captures(
+    textOf(
+      'node_modules/react-native-file-access/ReactNativeFileAccess.podspec',
+    ),
+    /defined\?\((\$\w*Privacy\w*)\)/g,
+  );
+  assert.deepEqual(captures(textOf('ios/Podfile'), /^(\S+) = true$/gm), [flag]);
+});
+
 test('the icon and the launch screen have their pictures', () => {
   const sets = filesIn(IOS, /\.(appiconset|colorset|imageset)$/);
   assert.deepEqual(
