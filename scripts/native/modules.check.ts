@@ -47,7 +47,7 @@ function onOneLine(file: string): string {
 /** As Objective-C sees them: `cancel:String resolve:Resolve reject:Reject`. */
 function swiftMethodsIn(file: string): string[] {
   return nodesOf(syntaxOf(file), 'function_declaration')
-    .filter(method => method.text().startsWith('@objc public'))
+    .filter(method => method.text().startsWith('@objc public static'))
     .map(method =>
       nodesOf(method, 'parameter')
         .map(parameter => parameter.text().replace(/: (@escaping )?/, ':'))
@@ -72,7 +72,7 @@ for (const [module, swiftClass] of Object.entries(SWIFT_CLASSES)) {
     const glue = onOneLine(fileNamed(IOS, `${provider}.mm`));
     const inSwift = swiftMethodsIn(fileNamed(IOS, `${swiftClass}.swift`));
     for (const part of [
-      `@implementation ${provider} { ${swiftClass} *_swift; }`,
+      `@implementation ${provider} `,
       `<Native${module}Spec>`,
       `Native${module}SpecJSI>(params)`,
       `moduleName { return @"${module}"; }`,
@@ -89,7 +89,7 @@ for (const [module, swiftClass] of Object.entries(SWIFT_CLASSES)) {
     for (const method of methods) {
       assert(glue.includes(`- (void)${method} {`), `No glue for ${method}`);
       if (method.includes(':')) {
-        const call = `{ [_swift ${method.replace(/\(.*?\)/g, '')}]; }`;
+        const call = `{ [${swiftClass} ${method.replace(/\(.*?\)/g, '')}]; }`;
         assert(glue.includes(`${method} ${call}`), `No call ${call}`);
         const signature = method.replace(
           /\((.*?)\)\w+/g,
