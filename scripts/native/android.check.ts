@@ -73,6 +73,19 @@ test('the permissions are those that the manual explains', () => {
   assert.deepEqual(asked.sort(), captures(section, /`([A-Z_]+)`/g).sort());
 });
 
+test('no library adds a permission', () => {
+  const added = Object.keys(PACKAGE.dependencies)
+    .map(name => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+    .filter(file => existsSync(file))
+    .flatMap(file => readXml(file))
+    .filter(({ tag }) => tag === 'uses-permission')
+    .map(shortNameOf);
+  const removed = manifest
+    .filter(({ attributes }) => attributes['tools:node'] === 'remove')
+    .map(shortNameOf);
+  assert.deepEqual(new Set(added), new Set(removed));
+});
+
 test('opening the app schedules a refresh job that outlasts a restart', () => {
   assert.equal(
     declared('RefreshService').attributes['android:permission'],

@@ -35,6 +35,7 @@ export function nodesOf(parent: SgNode, kind: string): SgNode[] {
 
 export const PACKAGE: {
   version: string;
+  dependencies: Record<string, string>;
   codegenConfig: {
     name: string;
     android: { javaPackageName: string };

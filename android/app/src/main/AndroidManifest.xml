@@ -14,6 +14,8 @@
     <!-- The keychain library asks for these, but nothing here is behind a fingerprint. -->
     <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove" />
     <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
+    <!-- The file library asks for this for its downloads, which are not used. -->
+    <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" tools:node="remove" />
 
     <application
         android:name=".MainApplication"
