@@ -1,4 +1,5 @@
-import type { Billing, StorePurchase } from '../src/services/billing';
+import type { Billing } from '../src/services/billing';
+import type { StorePurchase } from '../src/types/premium';
 import type { Verifier } from '../src/services/verifier';
 import type { PurchaseAnswer } from '../src/types/callables';
 import {

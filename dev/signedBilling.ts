@@ -1,4 +1,4 @@
-import type { StorePurchase } from '../src/services/billing';
+import type { StorePurchase } from '../src/types/premium';
 import { browserBilling, type Product } from './billing';
 import { emulatorPorts } from './emulators/addresses';
 import { outcomes } from './standIns';

@@ -1,7 +1,5 @@
 import type { StorePurchase } from '../types/premium';
 
-export type { StorePurchase };
-
 /**
  * The app store's own billing, under the store account rather than the
  * sign-in. A call that fails rejects. Only the server judges a receipt.

@@ -1,11 +1,10 @@
-import Crown from 'lucide-react-native/icons/crown';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TONES } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
 import { useLayout } from '../../hooks/useLayout';
 import IconTile from '../common/IconTile';
 import Text from '../common/Text';
+import { PREMIUM_LOOK } from './premiumLooks';
 
 const WORDS = {
   free: ['Alarms that follow your rota', 'One payment. No subscription.'],
@@ -22,7 +21,7 @@ function PremiumHero({ standing }: Props) {
   const [claim, terms] = WORDS[standing];
   return (
     <View style={styles.line}>
-      <IconTile icon={Crown} tone={TONES.coin} size={isNarrow ? 44 : 56} />
+      <IconTile {...PREMIUM_LOOK} size={isNarrow ? 44 : 56} />
       <View accessible aria-live="polite" style={styles.words}>
         <Text variant={isNarrow ? 'row' : 'heading'} tone="onHeader">
           {claim}

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Crown from 'lucide-react-native/icons/crown';
 import { memo } from 'react';
-import { TONES } from '../../constants/colors';
 import { previewInWords } from '../../domain/premium/premiumWords';
 import { useAppSelector } from '../../hooks/store';
 import { selectIsPremium, selectPreview } from '../../store/selectors/premium';
@@ -9,6 +7,7 @@ import { selectClock, selectToday } from '../../store/selectors/surroundings';
 import type { RootState } from '../../store/state';
 import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
+import { PREMIUM_LOOK } from './premiumLooks';
 
 function selectStanding(state: RootState): string {
   const preview = selectPreview(state);
@@ -28,7 +27,7 @@ function PremiumRow() {
     <ListRow
       title="Premium"
       detail={standing}
-      leading={<IconTile icon={Crown} tone={TONES.coin} />}
+      leading={<IconTile {...PREMIUM_LOOK} />}
       onPress={() => navigation.navigate('Premium')}
     />
   );

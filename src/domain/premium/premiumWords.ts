@@ -1,8 +1,9 @@
 import type { ClockStyle } from '../../types/conventions';
 import type { Day } from '../../types/days';
 import type { Preview } from '../../types/premium';
-import { dayAt, timeAt } from '../days';
-import { clockTime, distanceInWords, shortDay } from '../dayWords';
+import { dayAndTime } from '../alarms/alarmWords';
+import { dayAt } from '../days';
+import { distanceInWords } from '../dayWords';
 
 export function previewInWords(
   preview: Preview,
@@ -16,11 +17,10 @@ export function previewInWords(
         'The preview starts with your first automatic alarm and ends by itself, with no charge.',
     };
   }
-  const lastDay = dayAt(preview.endsAt);
-  const end = `${shortDay(lastDay, today)} at ${clockTime(timeAt(preview.endsAt), clock)}`;
+  const end = dayAndTime(preview.endsAt, clock);
   return preview.stage === 'running'
     ? {
-        title: `Your preview ends ${distanceInWords(lastDay, today)}`,
+        title: `Your preview ends ${distanceInWords(dayAt(preview.endsAt), today)}`,
         detail: `Automatic alarms stop on ${end}. You won’t be charged.`,
       }
     : {

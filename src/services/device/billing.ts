@@ -1,5 +1,6 @@
 import { PREMIUM_PRODUCT_ID } from '../../types/callables';
-import type { Billing, StorePurchase } from '../billing';
+import type { StorePurchase } from '../../types/premium';
+import type { Billing } from '../billing';
 import NativeAppStoreBilling, {
   type SignedTransaction,
   type Spec,

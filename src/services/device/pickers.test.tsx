@@ -1,6 +1,8 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { Platform, Text } from 'react-native';
 import { devicePickers } from './pickers';
 
 function PickerSheet({ onDone, onClose, children }) {
@@ -13,7 +15,11 @@ function PickerSheet({ onDone, onClose, children }) {
   );
 }
 
-function turn(mode, value, hours) {
+afterEach(() => jest.restoreAllMocks());
+
+const later = (moment, hours) => new Date(+moment + hours * 3_600_000);
+
+function open(mode, value) {
   const onChange = jest.fn();
   render(
     <devicePickers.PickerTrigger
@@ -23,27 +29,36 @@ function turn(mode, value, hours) {
     />,
   );
   fireEvent.press(screen.getByRole('button', { name: 'Start' }));
-  const wheel = screen.UNSAFE_getByType(DateTimePicker);
-  fireEvent(
-    wheel,
-    'valueChange',
-    {},
-    new Date(+wheel.props.value + hours * 3_600_000),
-  );
   return onChange;
 }
 
-test.each([
+function turn(mode, value, hours) {
+  const onChange = open(mode, value);
+  const wheel = screen.UNSAFE_getByType(DateTimePicker);
+  fireEvent(wheel, 'valueChange', {}, later(wheel.props.value, hours));
+  return onChange;
+}
+
+describe.each([
   ['date', '2027-03-27', 24, '2027-03-28'],
   ['time', '23:30', 2, '01:30'],
-])(
-  'on iOS the %s %s, turned %d hours on, is %s',
-  (mode, value, hours, picked) => {
+])('the %s %s, turned %d hours on, is %s', (mode, value, hours, picked) => {
+  test('on iOS', () => {
     const onChange = turn(mode, value, hours);
     fireEvent.press(screen.getByText('Done'));
     expect(onChange.mock.calls).toEqual([[picked]]);
-  },
-);
+  });
+
+  test('on Android', () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest
+      .spyOn(DateTimePickerAndroid, 'open')
+      .mockImplementation(dialog =>
+        dialog.onValueChange({}, later(dialog.value, hours)),
+      );
+    expect(open(mode, value).mock.calls).toEqual([[picked]]);
+  });
+});
 
 test('closing the picker changes nothing', () => {
   const onChange = turn('time', '07:00', 1);

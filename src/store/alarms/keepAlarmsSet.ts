@@ -22,7 +22,7 @@ import {
   selectPlanning,
 } from '../selectors/alarms';
 import {
-  selectAlarmCutOff,
+  selectAlarmsAllowedUntil,
   selectEntitlementRead,
   selectIsPremium,
   selectPreview,
@@ -53,7 +53,7 @@ function factsIn(state: RootState, now: number): AlarmFacts {
   return {
     ...selectPlanning(state),
     now,
-    previewEnd: selectAlarmCutOff(state, now),
+    previewEnd: selectAlarmsAllowedUntil(state, now),
     isPreviewUnused:
       !selectIsPremium(state) && selectPreview(state).stage === 'unused',
   };
@@ -95,38 +95,37 @@ export function keepAlarmsSet({
       device.permission('notifications').catch(() => 'denied'),
     ]);
 
-    const isPermitted = permission === 'granted';
     const state = getState();
-    const known = factsIn(state, Date.now());
-    const asked = selectAlarmsWanted(state) && known;
-    const facts =
-      asked && isPermitted && asked.previewEnd > asked.now ? asked : undefined;
+    const facts = factsIn(state, Date.now());
+    const isWanted = selectAlarmsWanted(state);
+    const isPermitted = permission === 'granted';
+    const isOn = isWanted && isPermitted && facts.previewEnd > facts.now;
     const confirmed = before.alarms.filter(isConfirmed);
-    const planned = facts ? plannedAlarms(facts) : [];
+    const planned = isOn ? plannedAlarms(facts) : [];
     const alarms = await bringIntoLine(device, planned, confirmed);
     const warned = await leaveWarnings(
       device,
-      facts ? warningsFor(facts, alarms) : [],
+      isOn ? warningsFor(facts, alarms) : [],
     );
     // After the first pass, an alarm that is no longer planned went by an edit.
     const foundDamage = isFirstPass && state.saving.damagedKeys.length > 0;
     isFirstPass = false;
     const loss =
-      (asked && lossNotice(confirmed, asked, isPermitted)) ||
-      (foundDamage && damageNotice(confirmed, planned, known));
+      (isWanted && lossNotice(confirmed, facts, isPermitted)) ||
+      (foundDamage && damageNotice(confirmed, planned, facts));
     if (loss) {
       await device.notify(loss).catch(() => {});
     }
 
     // Until the user asks for alarms, a missing permission stands in nobody's way.
     const isBlocked =
-      permission === 'unsupported' || (permission === 'denied' && !!asked);
+      permission === 'unsupported' || (permission === 'denied' && isWanted);
     const report = {
       ...before,
       obstacle: isBlocked ? permission : undefined,
-      canWarn: !facts || (warned && notifications === 'granted'),
+      canWarn: !isOn || (warned && notifications === 'granted'),
       alarms,
-      cutoff: facts && cutoffOf(facts),
+      cutoff: isOn ? cutoffOf(facts) : undefined,
     };
     if (JSON.stringify(report) !== JSON.stringify(before)) {
       dispatch(commitAutomatic([put('scheduledAlarms', report)]));

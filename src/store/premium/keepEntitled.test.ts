@@ -3,7 +3,7 @@ import { launchStore } from '../../../test/support/services';
 import { aShop, GENUINE, refused } from '../../../test/support/shop';
 import { DAY_MS, MINUTE_MS } from '../../domain/days';
 import {
-  selectAlarmCutOff,
+  selectAlarmsAllowedUntil,
   selectCanBuy,
   selectEntitlementRead,
   selectPremiumSource,
@@ -230,7 +230,7 @@ describe('the preview', () => {
     const shop = aShop();
     await shop.launch();
     expect(shop.read(selectPreview)).toEqual({ stage: 'unused' });
-    expect(shop.read(selectAlarmCutOff, NOW)).toBe(WEEK_ON);
+    expect(shop.read(selectAlarmsAllowedUntil, NOW)).toBe(WEEK_ON);
 
     await shop.act(beginPreview());
     const running = shop.read(selectPreview);
@@ -246,14 +246,14 @@ describe('the preview', () => {
 
     await shop.launch();
     await shop.act(beginPreview());
-    expect(shop.read(selectAlarmCutOff, Date.now())).toBe(WEEK_ON);
+    expect(shop.read(selectAlarmsAllowedUntil, Date.now())).toBe(WEEK_ON);
   });
 
   test('is no longer for having begun with the clock set ahead', async () => {
     const shop = aShop({ previewStartedAt: NOW + 365 * DAY_MS });
     await shop.launch();
     await shop.act(beginPreview());
-    expect(shop.read(selectAlarmCutOff, NOW)).toBe(WEEK_ON);
+    expect(shop.read(selectAlarmsAllowedUntil, NOW)).toBe(WEEK_ON);
   });
 
   test('is not used up by someone with Premium', async () => {
@@ -261,7 +261,7 @@ describe('the preview', () => {
     await shop.launch();
     await shop.act(beginPreview());
     expect(shop.read(selectPreview)).toEqual({ stage: 'unused' });
-    expect(shop.read(selectAlarmCutOff, NOW)).toBe(Infinity);
+    expect(shop.read(selectAlarmsAllowedUntil, NOW)).toBe(Infinity);
   });
 
   test('is not among the records, so no backup or sync carries it', async () => {

@@ -11,9 +11,9 @@ import type { AlarmReport } from '../../types/records/alarms';
 import { ONLY, type Draft } from '../../types/records/kind';
 import type { ShiftType } from '../../types/records/rota';
 import type { RootState } from '../state';
-import { selectIsPremium, selectMinute, selectPreview } from './premium';
+import { selectIsPremium, selectPreview } from './premium';
 import { selectRota } from './rotas';
-import { selectClock } from './surroundings';
+import { selectClock, selectMinute } from './surroundings';
 
 /** `ended`: the preview is over, and Premium has not been bought. */
 export type AlarmState = 'on' | 'off' | 'denied' | 'ended' | 'unsupported';

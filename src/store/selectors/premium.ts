@@ -1,10 +1,9 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { instantOf } from '../../domain/days';
 import { premiumSource } from '../../domain/premium/entitlement';
 import { previewAt, previewEnd } from '../../domain/premium/preview';
 import type { RootState } from '../state';
-import { selectTime, selectToday } from './surroundings';
+import { selectMinute } from './surroundings';
 
 export const selectEntitlement = (state: RootState) =>
   state.premium.entitlement;
@@ -28,12 +27,6 @@ export const selectPremiumLeavesWithAccount = (state: RootState) =>
 const selectPreviewStart = (state: RootState) =>
   selectEntitlement(state).previewStartedAt;
 
-export const selectMinute = createSelector(
-  [selectToday, selectTime],
-  instantOf,
-  { memoize: lruMemoize },
-);
-
 export const selectPreview = createSelector(
   [selectPreviewStart, selectMinute],
   previewAt,
@@ -43,8 +36,11 @@ export const selectPreview = createSelector(
   },
 );
 
-/** No alarm may be set for later than this. An unused preview would start now. */
-export function selectAlarmCutOff(state: RootState, now: number): number {
+/** An unused preview would start now. */
+export function selectAlarmsAllowedUntil(
+  state: RootState,
+  now: number,
+): number {
   return selectIsPremium(state)
     ? Infinity
     : previewEnd(selectPreviewStart(state) ?? now);

@@ -1,9 +1,18 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { instantOf } from '../../domain/days';
 import { liveById } from '../../domain/records/tables';
 import type { RootState } from '../state';
 
 export const selectToday = (state: RootState) => state.surroundings.today;
 
 export const selectTime = (state: RootState) => state.surroundings.time;
+
+/** The instant at which the current minute began. */
+export const selectMinute = createSelector(
+  [selectToday, selectTime],
+  instantOf,
+  { memoize: lruMemoize },
+);
 
 export const selectPreferences = (state: RootState) =>
   liveById(state.records.preferences);
