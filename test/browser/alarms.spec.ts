@@ -71,6 +71,7 @@ test('acceptance 9: denying permission reverts the toggle and shows the banner',
   await expect(button(page, 'Open Settings')).toBeVisible();
   await expect(toggle(page)).not.toBeChecked();
   await expect(button(page, 'Free preview for 7 days')).toBeVisible();
+  await expectAccessible(page);
 
   await setStandIns(page, { alarms: 'allows' });
   await expect(toggle(page)).toBeChecked();
@@ -86,8 +87,10 @@ test('an alarm that the device refuses is never shown as set', async ({
   await toggle(page).click();
   await expect(page.getByRole('alert')).toContainText('3 alarms are not set');
   await expect(button(page, 'No alarm, Thu 11 Mar')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Back').click();
   await expect(button(page, 'No alarm set for tomorrow')).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('a device that cannot buy says so before the preview starts', async ({
@@ -97,7 +100,10 @@ test('a device that cannot buy says so before the preview starts', async ({
   await setStandIns(page, { store: 'none' });
   await page.reload();
   await openAlarms(page);
-  await expect(page.getByText('Buying Premium is not available')).toBeVisible();
+  await expect(page.getByText('Buying Premium is not available')).toHaveText(
+    /alarms will stop after the 7 days/,
+  );
+  await expectAccessible(page);
 });
 
 test('an unsupported device has no toggle, and still plans on the timeline, Today and the day sheet', async ({

@@ -104,6 +104,7 @@ test('Buy is offered only where there is a store that sells', async ({
   await page.reload();
   await openPremium(page);
   await expectText(page, 'Buying is not available on this device');
+  await expectAccessible(page);
   await expect(page.getByRole('button', { name: /Buy|Restore/ })).toHaveCount(
     0,
   );

@@ -1,9 +1,7 @@
-import Crown from 'lucide-react-native/icons/crown';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import { memo } from 'react';
-import { TONES } from '../../constants/colors';
 import { dayAndTime, shiftOnDay } from '../../domain/alarms/alarmWords';
 import { useAppSelector } from '../../hooks/store';
+import { useServices } from '../../hooks/useServices';
 import { selectFirstShiftWithout } from '../../store/selectors/alarms';
 import {
   selectCanBuy,
@@ -14,6 +12,7 @@ import { selectClock } from '../../store/selectors/surroundings';
 import Banner from '../common/Banner';
 import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
+import { PREMIUM_LOOK, PREVIEW_LOOKS } from '../premium/premiumLooks';
 
 interface Props {
   onPress(): void;
@@ -21,6 +20,7 @@ interface Props {
 
 /** Where the user stands with the preview and Premium, and what happens next. */
 function AccessRow({ onPress }: Props) {
+  const { cloud } = useServices();
   const clock = useAppSelector(selectClock);
   const isPremium = useAppSelector(selectIsPremium);
   const canBuy = useAppSelector(selectCanBuy);
@@ -36,13 +36,13 @@ function AccessRow({ onPress }: Props) {
       <ListRow
         title="Premium"
         detail="Automatic alarms are yours to keep"
-        leading={<IconTile icon={Crown} tone={TONES.amber} />}
+        leading={<IconTile {...PREMIUM_LOOK} />}
         onPress={onPress}
       />
     );
   }
   const row = {
-    leading: <IconTile icon={Hourglass} tone={TONES.amber} />,
+    leading: <IconTile {...PREVIEW_LOOKS[preview.stage]} />,
     onPress,
   };
   switch (preview.stage) {
@@ -56,7 +56,7 @@ function AccessRow({ onPress }: Props) {
           {!canBuy && (
             <Banner
               kind="warning"
-              message="Buying Premium is not available on this device, so alarms will stop after the 7 days unless you sign in to an account that has it."
+              message={`Buying Premium is not available on this device, so alarms will stop after the 7 days${cloud ? ' unless you sign in to an account that has it' : ''}.`}
             />
           )}
         </ListRow>

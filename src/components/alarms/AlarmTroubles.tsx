@@ -16,6 +16,7 @@ import {
 } from '../../store/thunks/alarms';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
+import Columns from '../common/Columns';
 
 /** Whatever on the device stands between the user and their alarms. */
 function AlarmTroubles() {
@@ -46,13 +47,15 @@ function AlarmTroubles() {
           title="Alarms need your permission"
           message="Nothing will ring. In your device’s Settings, allow alarms and notifications for Rotapenny. Your alarms are set as soon as you come back."
         />
-        <Button compact {...toSettings} />
-        <Button
-          compact
-          variant="outline"
-          label="Keep alarms off"
-          onPress={() => dispatch(turnAlarmsOff())}
-        />
+        <Columns>
+          <Button
+            compact
+            variant="outline"
+            label="Keep alarms off"
+            onPress={() => dispatch(turnAlarmsOff())}
+          />
+          <Button compact {...toSettings} />
+        </Columns>
       </>
     );
   }

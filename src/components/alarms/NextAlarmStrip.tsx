@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import AlarmClockCheck from 'lucide-react-native/icons/alarm-clock-check';
 import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { TONES } from '../../constants/colors';
-import { RADIUS, SIZE, SPACE } from '../../constants/layout';
 import {
   ALARM_NAMES,
   momentInWords,
@@ -15,20 +12,18 @@ import {
 } from '../../domain/alarms/alarmWords';
 import { isConfirmed } from '../../domain/alarms/standing';
 import { useAppSelector } from '../../hooks/store';
-import { useTheme } from '../../hooks/useTheme';
 import {
   selectAlarmState,
   selectComingAlarms,
   selectNextPlanned,
 } from '../../store/selectors/alarms';
 import { selectClock, selectToday } from '../../store/selectors/surroundings';
+import HeaderStrip from '../common/HeaderStrip';
 import Text from '../common/Text';
-import Touchable from '../common/Touchable';
 
 /** For Today's header: the next confirmed alarm, or else the next shift's planned times. */
 function NextAlarmStrip() {
   const navigation = useNavigation();
-  const palette = useTheme();
   const today = useAppSelector(selectToday);
   const clock = useAppSelector(selectClock);
   const state = useAppSelector(selectAlarmState);
@@ -38,62 +33,41 @@ function NextAlarmStrip() {
     return null;
   }
 
-  // A later alarm that is set must not hide a sooner one that is not.
-  const rings = next && isConfirmed(next);
-  const isAmiss = !rings && (!!next || state === 'denied');
-  const { ink, fill } = isAmiss
-    ? TONES.amber
-    : { ink: palette.onHeader, fill: palette.headerGlass };
-  const Silent = isAmiss ? TriangleAlert : AlarmClockOff;
-  const day = nearDay(planned.shift.date, today);
+  const toAlarms = () => navigation.navigate('Alarms');
 
-  return (
-    <Touchable
-      onPress={() => navigation.navigate('Alarms')}
-      style={[styles.band, { backgroundColor: fill }]}
-    >
-      {rings ? (
-        <>
-          <AlarmClockCheck size={SIZE.icon} color={palette.tabOn} />
-          <Text variant="detail" color={ink} style={styles.words}>
-            Next alarm{' '}
-            <Text variant="detailStrong" color={ink}>
-              {momentInWords(next.fireAt, today, clock)}
-            </Text>
-            {` · ${ALARM_NAMES[next.kind]}`}
+  // A later alarm that is set must not hide a sooner one that is not.
+  if (next && isConfirmed(next)) {
+    return (
+      <HeaderStrip icon={AlarmClockCheck} onPress={toAlarms}>
+        <Text variant="detail" tone="onHeader">
+          Next alarm{' '}
+          <Text variant="detailStrong" tone="onHeader">
+            {momentInWords(next.fireAt, today, clock)}
           </Text>
-        </>
-      ) : (
-        <>
-          <Silent size={SIZE.icon} color={ink} />
-          <View style={styles.words}>
-            <Text variant="detailStrong" color={ink}>
-              {state === 'unsupported'
-                ? `Planned for ${day}`
-                : `No alarm set for ${day}`}
-            </Text>
-            <Text variant="detail" color={ink}>
-              {timesInBrief(planned.times, planned.shift.date, clock)}
-            </Text>
-          </View>
-        </>
-      )}
-      <ChevronRight size={SIZE.iconSmall} color={ink} />
-    </Touchable>
+          {` · ${ALARM_NAMES[next.kind]}`}
+        </Text>
+      </HeaderStrip>
+    );
+  }
+
+  const warning = next || state === 'denied' ? TONES.amber : undefined;
+  const day = nearDay(planned.shift.date, today);
+  return (
+    <HeaderStrip
+      icon={warning ? TriangleAlert : AlarmClockOff}
+      tone={warning}
+      onPress={toAlarms}
+    >
+      <Text variant="detailStrong" tone="onHeader" color={warning?.ink}>
+        {state === 'unsupported'
+          ? `Planned for ${day}`
+          : `No alarm set for ${day}`}
+      </Text>
+      <Text variant="detail" tone="onHeader" color={warning?.ink}>
+        {timesInBrief(planned.times, planned.shift.date, clock)}
+      </Text>
+    </HeaderStrip>
   );
 }
 
 export default memo(NextAlarmStrip);
-
-const styles = StyleSheet.create({
-  band: {
-    minHeight: SIZE.touch,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.sm,
-    borderRadius: RADIUS.field,
-  },
-  words: { flex: 1 },
-});

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { SHIFT_TONES } from '../../constants/colors';
-import { SPACE } from '../../constants/layout';
+import { SIZE, SPACE } from '../../constants/layout';
 import { SHIFT_ICONS } from '../../constants/shiftLooks';
 import {
   ALARM_NAMES,
@@ -18,6 +18,9 @@ import IconTile from '../common/IconTile';
 import Text from '../common/Text';
 import { ALARM_LOOKS } from './alarmLooks';
 
+/** The narrowest screen on which four times fit side by side, at normal text size. */
+const LEAST_WIDTH = 320;
+
 interface Props {
   shift: Pick<TimedShift, 'type' | 'date' | 'start'>;
   plan: PlanTimes;
@@ -27,6 +30,15 @@ interface Props {
 function PlanTimeline({ shift, plan, clock }: Props) {
   const styles = useStyles();
   const { isNarrow } = useLayout();
+  const { width } = useWindowDimensions();
+  // The columns cannot widen. The fields below repeat each time at full size.
+  const fitted = {
+    centred: true,
+    maxFontSizeMultiplier: Math.max(
+      Math.min(width, SIZE.content) / LEAST_WIDTH,
+      1,
+    ),
+  };
   const stops = [
     ...timesBefore(shift, plan).map(({ kind, fireAt }) => ({
       ...ALARM_LOOKS[kind],
@@ -46,7 +58,7 @@ function PlanTimeline({ shift, plan, clock }: Props) {
     <View role="list" aria-label="Timeline" style={styles.stops}>
       {stops.map(({ icon, tone, name, time, note }, place) => (
         <View key={name} accessible role="listitem" style={styles.stop}>
-          <Text variant="label" tone="quiet" centred>
+          <Text variant="label" tone="quiet" {...fitted}>
             {name}
           </Text>
           <View style={styles.joint}>
@@ -56,11 +68,14 @@ function PlanTimeline({ shift, plan, clock }: Props) {
               style={[styles.rail, place < stops.length - 1 && styles.drawn]}
             />
           </View>
-          <Text variant={isNarrow ? 'row' : 'heading'} centred>
+          <Text
+            variant={isNarrow || clock === 12 ? 'row' : 'heading'}
+            {...fitted}
+          >
             {time}
           </Text>
           {!!note && (
-            <Text variant="label" tone="quiet" centred>
+            <Text variant="label" tone="quiet" {...fitted}>
               {note}
             </Text>
           )}

@@ -1,7 +1,7 @@
 import AlarmClockCheck from 'lucide-react-native/icons/alarm-clock-check';
 import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { TONES } from '../../constants/colors';
 import { RADIUS, SPACE } from '../../constants/layout';
 import {
@@ -26,12 +26,16 @@ interface Props extends ShiftTimes {
   onPress(): void;
 }
 
+/** The least room for the shift's name and for a time, at normal text size. */
+const LEAST_WIDTH = { words: 120, slot: 72 };
+
 const SET = { label: 'Confirmed', tone: TONES.green, icon: AlarmClockCheck };
 const PARTLY = { label: 'Partly set', tone: TONES.amber, icon: AlarmClockOff };
 const UNSET = { label: 'No alarm', tone: TONES.slate, icon: AlarmClockOff };
 
 function ShiftTimesRow({ shift, times, day, clock, onPress }: Props) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const ringing = times.filter(time => time.rings).length;
   const standing = ringing === times.length ? SET : ringing ? PARTLY : UNSET;
   const gapNote = (rings: boolean) =>
@@ -53,19 +57,26 @@ function ShiftTimesRow({ shift, times, day, clock, onPress }: Props) {
     >
       <View style={styles.top}>
         <ShiftTile type={shift.type} size={32} />
-        <View style={styles.words}>
-          <Text variant="row">{day ?? shiftAt(shift, clock)}</Text>
-          {!!day && (
-            <Text variant="detail" tone="quiet">
-              {shiftAt(shift, clock)}
-            </Text>
-          )}
+        <View style={styles.beside}>
+          <View
+            style={[styles.words, { flexBasis: LEAST_WIDTH.words * fontScale }]}
+          >
+            <Text variant="row">{day ?? shiftAt(shift, clock)}</Text>
+            {!!day && (
+              <Text variant="detail" tone="quiet">
+                {shiftAt(shift, clock)}
+              </Text>
+            )}
+          </View>
+          <Pill {...standing} />
         </View>
-        <Pill {...standing} />
       </View>
       <View style={styles.slots}>
         {times.map(({ kind, fireAt, rings }) => (
-          <View key={kind} style={styles.slot}>
+          <View
+            key={kind}
+            style={[styles.slot, { flexBasis: LEAST_WIDTH.slot * fontScale }]}
+          >
             <Text variant="label" tone="quiet">
               {ALARM_NAMES[kind]}
             </Text>
@@ -89,16 +100,18 @@ export default memo(ShiftTimesRow);
 
 const useStyles = themedStyles(palette => ({
   block: { gap: SPACE.md, paddingVertical: SPACE.md },
-  top: {
+  top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  beside: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACE.md,
+    gap: SPACE.xs,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
-  slots: { flexDirection: 'row', gap: SPACE.sm },
+  words: { flexGrow: 1, flexShrink: 1 },
+  slots: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   slot: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.field,

@@ -90,7 +90,7 @@ export function timesInBrief(
   return times
     .map(
       ({ kind, fireAt }) =>
-        `${BRIEF_NAMES[kind]} ${timeFor(fireAt, date, clock)}`,
+        `${BRIEF_NAMES[kind]}\u00a0${timeFor(fireAt, date, clock)}`,
     )
     .join(' · ');
 }

@@ -34,6 +34,30 @@ function AlarmsScreen({ navigation }: RootProps<'Alarms'>) {
   const openPlan = (shiftType: WorkType) =>
     navigation.navigate('AlarmPlan', { shiftType });
 
+  const fortnight = (
+    <Section title="Next 14 days">
+      <Card divided>
+        {coming.map(row => (
+          <ShiftTimesRow
+            key={row.shift.id}
+            {...row}
+            day={shortDay(row.shift.date)}
+            clock={clock}
+            onPress={() => openPlan(row.shift.type)}
+          />
+        ))}
+        {coming.length === 0 && (
+          <ListRow
+            title="Nothing to get up for"
+            detail="Add a shift, and its times appear here"
+            onPress={() =>
+              navigation.navigate('ShiftEditor', { personId: null })
+            }
+          />
+        )}
+      </Card>
+    </Section>
+  );
   return (
     <Screen
       header={
@@ -43,6 +67,7 @@ function AlarmsScreen({ navigation }: RootProps<'Alarms'>) {
           )}
         </Header>
       }
+      aside={fortnight}
     >
       <AlarmTroubles />
       {state !== 'unsupported' && <AlarmSwitchCard />}
@@ -57,28 +82,6 @@ function AlarmsScreen({ navigation }: RootProps<'Alarms'>) {
               onPress={() => openPlan(type)}
             />
           ))}
-        </Card>
-      </Section>
-      <Section title="Next 14 days">
-        <Card divided>
-          {coming.map(row => (
-            <ShiftTimesRow
-              key={row.shift.id}
-              {...row}
-              day={shortDay(row.shift.date)}
-              clock={clock}
-              onPress={() => openPlan(row.shift.type)}
-            />
-          ))}
-          {coming.length === 0 && (
-            <ListRow
-              title="Nothing to get up for"
-              detail="Add a shift, and its times appear here"
-              onPress={() =>
-                navigation.navigate('ShiftEditor', { personId: null })
-              }
-            />
-          )}
         </Card>
       </Section>
     </Screen>
