@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SIZE, SPACE } from '../../constants/layout';
 import { ALARM_NAMES, clockAt, nearDay } from '../../domain/alarms/alarmWords';
 import { dayAt } from '../../domain/days';
+import { useLayout } from '../../hooks/useLayout';
 import type { ClockStyle } from '../../types/conventions';
 import type { Day } from '../../types/days';
 import type { ScheduledAlarm } from '../../types/records/alarms';
@@ -17,11 +18,12 @@ interface Props {
 }
 
 function NextAlarmHeadline({ alarm: { kind, fireAt }, today, clock }: Props) {
+  const { isNarrow } = useLayout();
   return (
     <View accessible style={styles.beside}>
       <IconTile {...ALARM_LOOKS[kind]} size={SIZE.control} />
       <View style={styles.words}>
-        <Text tone="onHeaderQuiet">
+        <Text variant={isNarrow ? 'detail' : 'body'} tone="onHeaderQuiet">
           {`Next alarm ${nearDay(dayAt(fireAt), today)} · ${ALARM_NAMES[kind]}`}
         </Text>
         <Text variant="figure" tone="onHeader">

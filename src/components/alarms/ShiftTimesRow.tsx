@@ -83,7 +83,7 @@ function ShiftTimesRow({ shift, times, day, clock, onPress }: Props) {
             <Text variant="row">{clockAt(fireAt, clock)}</Text>
             {[dayBeforeNote(fireAt, shift.date), gapNote(rings)].map(
               note =>
-                note && (
+                !!note && (
                   <Text key={note} variant="label" tone="quiet">
                     {note}
                   </Text>

@@ -39,9 +39,13 @@ export function momentInWords(
   return `${nearDay(dayAt(instant), today)} ${clockAt(instant, clock)}`;
 }
 
-/** "Wed 17 Mar at 09:00" */
-export function dayAndTime(instant: number, clock: ClockStyle): string {
-  return `${shortDay(dayAt(instant))} at ${clockAt(instant, clock)}`;
+/** "Wed 17 Mar at 09:00", with the year if it is not `today`'s. */
+export function dayAndTime(
+  instant: number,
+  clock: ClockStyle,
+  today?: Day,
+): string {
+  return `${shortDay(dayAt(instant), today)} at ${clockAt(instant, clock)}`;
 }
 
 /** As `dayAndTime`, but midnight is "the end of Tue 23 Mar". */

@@ -16,3 +16,10 @@ test.each([
     detail: expect.stringContaining('on Wed 13 Jan at 7:30pm.'),
   });
 });
+
+test('a preview that ended in an earlier year says which', () => {
+  const preview = previewAt(STARTED, instantOf('2028-02-01', '09:00'));
+  expect(previewInWords(preview, '2028-02-01', 24).detail).toContain(
+    'on Wed 13 Jan 2027 at 19:30.',
+  );
+});

@@ -17,7 +17,7 @@ export function previewInWords(
         'The preview starts with your first automatic alarm and ends by itself, with no charge.',
     };
   }
-  const end = dayAndTime(preview.endsAt, clock);
+  const end = dayAndTime(preview.endsAt, clock, today);
   return preview.stage === 'running'
     ? {
         title: `Your preview ends ${distanceInWords(dayAt(preview.endsAt), today)}`,
