@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SIZE, SPACE } from '../../constants/layout';
+import { keepDaysWhole } from '../../domain/dayWords';
 import { useTheme } from '../../hooks/useTheme';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -53,7 +54,7 @@ function ListRow({
           </Text>
           {!!detail && (
             <Text variant="detail" tone="quiet">
-              {detail}
+              {keepDaysWhole(detail)}
             </Text>
           )}
         </View>
