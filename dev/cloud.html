@@ -12,7 +12,7 @@
       content="img-src 'self' data: blob:; connect-src 'self' data: blob: http://127.0.0.1:* ws://127.0.0.1:*"
     />
     <title>Rotapenny with test logins</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/icon.svg" />
     <style>
       #login {
         position: fixed;

@@ -7,7 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover"
     />
     <title>Rotapenny</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/icon.svg" />
   </head>
   <body>
     <div id="root"></div>

@@ -1,4 +1,5 @@
+import { PREVIEW_DATABASE } from './database';
 import { mount } from './mount';
 import { browserServices } from './services';
 
-mount(browserServices('rotapenny'));
+mount(browserServices(PREVIEW_DATABASE));

@@ -5,7 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="color-scheme" content="light dark" />
     <title>Rotapenny stand-ins</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/icon.svg" />
     <style>
       main {
         display: grid;

@@ -3,7 +3,7 @@
   <head>
     <meta charset="utf-8" />
     <title>Rotapenny storage</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/icon.svg" />
   </head>
   <body>
     <script type="module" src="./seed.ts"></script>

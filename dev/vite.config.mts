@@ -24,6 +24,7 @@ const address = {
 
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
+  publicDir: '../design',
   cacheDir: '../.cache/vite',
   envPrefix: ['VITE_', 'EMULATOR_'],
   plugins: [react()],

@@ -16,7 +16,7 @@ interface Start {
 }
 
 /** Fills the browser's storage from a page of its own, on which the app does not run. */
-export async function seedStorage(page: Page, changes: readonly Change[]) {
+async function seedStorage(page: Page, changes: readonly Change[]) {
   await page.goto('/seed.html');
   await page.evaluate(
     json => window.seedPreview(JSON.parse(json)),
