@@ -1,10 +1,12 @@
-import { useEffect, useMemo, useState } from 'react';
+import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { Animated, Easing, PanResponder, Platform } from 'react-native';
 
 const RISE = 96;
 const RISE_MS = 240;
 const CLOSING_DRAG = 90;
 const CLOSING_SPEED = 0.8;
+
+export const ReducedMotionContext = createContext(false);
 
 function settle(drop: Animated.Value) {
   Animated.timing(drop, {
@@ -17,8 +19,9 @@ function settle(drop: Animated.Value) {
 
 /** A sheet rises into place, follows a downward drag, and closes on a long one. */
 export function useSheetMotion(onClose: () => void) {
-  const [drop] = useState(() => new Animated.Value(RISE));
-  const [rising, setRising] = useState(true);
+  const from = useContext(ReducedMotionContext) ? 0 : RISE;
+  const [drop] = useState(() => new Animated.Value(from));
+  const [rising, setRising] = useState(from > 0);
 
   useEffect(() => {
     settle(drop);

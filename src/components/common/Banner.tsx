@@ -5,6 +5,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TONES } from '../../constants/colors';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -23,6 +24,8 @@ function Banner({ kind = 'info', title, message, action }: Props) {
     warning: { Icon: TriangleAlert, ...TONES.amber },
     error: { Icon: CircleAlert, ...TONES.red },
   }[kind];
+  const said = title ? `${title}. ${message}` : message;
+  useAnnouncement(kind === 'error' ? said : undefined);
   return (
     <View
       role={kind === 'error' ? 'alert' : 'note'}

@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
-import { memo, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { memo } from 'react';
+import { View } from 'react-native';
 import { TONES } from '../../constants/colors';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import IconButton from '../common/IconButton';
 import Text from '../common/Text';
@@ -12,17 +13,14 @@ interface Props {
   message: string;
   urgent?: boolean;
   action?: { label: string; onPress: () => void };
-  onDismiss?: () => void;
+  onDismiss: () => void;
 }
 
 function Snackbar({ message, urgent, action, onDismiss }: Props) {
   const styles = useStyles();
   const palette = useTheme();
   const ink = urgent ? TONES.red.ink : palette.onPrimary;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View
@@ -39,9 +37,7 @@ function Snackbar({ message, urgent, action, onDismiss }: Props) {
           </Text>
         </Touchable>
       )}
-      {onDismiss && (
-        <IconButton icon={X} label="Dismiss" color={ink} onPress={onDismiss} />
-      )}
+      <IconButton icon={X} label="Dismiss" color={ink} onPress={onDismiss} />
     </View>
   );
 }
