@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import { memo } from 'react';
 import ChoiceSheet from '../components/common/ChoiceSheet';
-import { TONES } from '../constants/colors';
+import { ADDITIONS } from '../constants/additions';
 import { useAppSelector } from '../hooks/store';
 import { selectShownRotaId } from '../store/selectors/calendar';
 
@@ -25,26 +22,11 @@ function AddMenu({ overCalendar, onClose }: Props) {
       onClose={onClose}
       choices={[
         {
-          label: 'Add shift',
-          detail: 'One day, several days or a pattern',
-          icon: CalendarPlus,
-          tone: TONES.amber,
+          ...ADDITIONS.shift,
           onPress: () => navigate('ShiftEditor', { personId }),
         },
-        {
-          label: 'Add bill',
-          detail: 'Count it towards your payday total',
-          icon: ReceiptText,
-          tone: TONES.violet,
-          onPress: () => navigate('BillEditor'),
-        },
-        {
-          label: 'Add person',
-          detail: 'See when you are free together',
-          icon: UserPlus,
-          tone: TONES.green,
-          onPress: () => navigate('AddPerson'),
-        },
+        { ...ADDITIONS.bill, onPress: () => navigate('BillEditor') },
+        { ...ADDITIONS.person, onPress: () => navigate('AddPerson') },
       ]}
     />
   );

@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { memo } from 'react';
-import { TONES } from '../../constants/colors';
+import { ADDITIONS } from '../../constants/additions';
 import { repeatInWords } from '../../domain/bills/billWords';
 import { moneyInWords } from '../../domain/money/amounts';
 import { dutyHours, dutyTitle } from '../../domain/shifts/dutyWords';
 import { useAppSelector } from '../../hooks/store';
 import { useTheme } from '../../hooks/useTheme';
 import { selectBills } from '../../store/selectors/money';
+import { selectEnteredDuties } from '../../store/selectors/setup';
 import { selectClock } from '../../store/selectors/surroundings';
-import { selectEnteredDuties } from '../../store/selectors/today';
 import BillLogo from '../bills/BillLogo';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -26,13 +24,20 @@ interface Props {
 }
 
 function FirstEntryStep({ place }: Props) {
-  const navigation = useNavigation();
+  const { navigate } = useNavigation();
   const palette = useTheme();
   const clock = useAppSelector(selectClock);
   const duties = useAppSelector(selectEnteredDuties);
   const bills = useAppSelector(selectBills);
   const started = duties.length + bills.length > 0;
   const tick = <CircleCheck color={palette.success} />;
+  const choices = [
+    {
+      ...ADDITIONS.shift,
+      onPress: () => navigate('ShiftEditor', { personId: null }),
+    },
+    { ...ADDITIONS.bill, onPress: () => navigate('BillEditor') },
+  ];
   return (
     <SetupFrame
       place={place}
@@ -44,7 +49,13 @@ function FirstEntryStep({ place }: Props) {
           ? 'Add more now, or whenever you like.'
           : 'One is enough to begin with. Start with whichever comes next.'
       }
-      footer={started && <Button label="Continue" onPress={place.onNext} />}
+      footer={
+        <Button
+          variant={started ? 'primary' : 'outline'}
+          label={started ? 'Continue' : 'Not now'}
+          onPress={place.onNext}
+        />
+      }
     >
       {started && (
         <Section title="Added">
@@ -71,24 +82,17 @@ function FirstEntryStep({ place }: Props) {
         </Section>
       )}
       <Card divided>
-        <ListRow
-          title="Add shift"
-          label="Add shift"
-          detail="One date, several, or a repeating pattern"
-          leading={<IconTile icon={CalendarPlus} tone={TONES.cyan} />}
-          onPress={() => navigation.navigate('ShiftEditor', { personId: null })}
-        />
-        <ListRow
-          title="Add bill"
-          label="Add bill"
-          detail="Rent, energy, a subscription or a one-off"
-          leading={<IconTile icon={ReceiptText} tone={TONES.amber} />}
-          onPress={() => navigation.navigate('BillEditor')}
-        />
+        {choices.map(({ label, detail, icon, tone, onPress }) => (
+          <ListRow
+            key={label}
+            title={label}
+            label={label}
+            detail={detail}
+            leading={<IconTile icon={icon} tone={tone} />}
+            onPress={onPress}
+          />
+        ))}
       </Card>
-      {!started && (
-        <Button variant="ghost" label="Not now" onPress={place.onNext} />
-      )}
     </SetupFrame>
   );
 }

@@ -1,13 +1,14 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLayout } from '../../hooks/useLayout';
 import { themedStyles } from '../../hooks/useTheme';
+import AppMark from '../common/AppMark';
 import Header from '../common/Header';
 import Screen from '../common/Screen';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
-import AppMark from './AppMark';
 
 /** Where a step stands in setup, and the ways out of it. */
 export interface SetupPlace {
@@ -33,25 +34,28 @@ function SetupFrame({ place, question, purpose, footer, children }: Props) {
   const { isNarrow, isShort } = useLayout();
   const { position, length, onBack, onSkipAll } = place;
   const progress = `Step ${position} of ${length}`;
+  const isFirst = position === 1;
+  // The steps share a route, so nothing else tells a screen reader of a new one.
+  useAnnouncement(`${progress}. ${question}`);
+
+  const brand = (
+    <View style={styles.line}>
+      <AppMark size={36} />
+      <Text
+        role="heading"
+        variant="title"
+        tone="onHeader"
+        allowFontScaling={false}
+      >
+        Rotapenny
+      </Text>
+    </View>
+  );
   const header = (
     <Header
       onBack={onBack}
-      titleNode={
-        <View style={styles.line}>
-          {!onBack && <AppMark size={36} />}
-          <Text
-            role="heading"
-            variant="title"
-            tone="onHeader"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.1}
-            style={styles.brand}
-          >
-            Rotapenny
-          </Text>
-        </View>
-      }
+      title="Setup"
+      titleNode={isFirst ? brand : undefined}
       actions={
         <Touchable onPress={onSkipAll} style={styles.exit}>
           <Text variant="detailStrong" tone="onHeader">
@@ -60,8 +64,8 @@ function SetupFrame({ place, question, purpose, footer, children }: Props) {
         </Touchable>
       }
     >
-      {!isNarrow && !isShort && (
-        <Text tone="onHeaderQuiet" numberOfLines={3}>
+      {isFirst && !isNarrow && !isShort && (
+        <Text tone="onHeaderQuiet">
           Know when you work, when you’re free together and what’s due before
           payday.
         </Text>
@@ -104,7 +108,6 @@ export default memo(SetupFrame);
 
 const useStyles = themedStyles(palette => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  brand: { flexShrink: 1 },
   exit: {
     minHeight: SIZE.touch,
     justifyContent: 'center',
@@ -119,5 +122,5 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.headerGlass,
   },
   reached: { backgroundColor: palette.tabOn },
-  opening: { gap: SPACE.xs, paddingTop: SPACE.xs },
+  opening: { gap: SPACE.xs, paddingVertical: SPACE.xs },
 }));

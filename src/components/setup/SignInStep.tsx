@@ -6,6 +6,7 @@ import SignInChoices from '../account/SignInChoices';
 import SyncCard from '../account/SyncCard';
 import WhatSyncs from '../account/WhatSyncs';
 import Button from '../common/Button';
+import Overview from './Overview';
 import SetupFrame, { type SetupPlace } from './SetupFrame';
 
 interface Props {
@@ -41,13 +42,19 @@ function SignInStep({ place }: Props) {
       question={user ? 'You’re signed in' : 'You’re ready'}
       purpose={
         user
-          ? `Use ${user.email ?? 'the same account'} on your other devices too.`
-          : 'You don’t need an account to plan.'
+          ? 'Sign in the same way on your other devices.'
+          : 'Everything you plan is saved on this device, with no account.'
       }
       footer={<Button label="Finish setup" onPress={place.onNext} />}
     >
-      {user ? <SyncCard /> : <SignInChoices />}
-      {user && <WhatSyncs />}
+      {user ? (
+        <>
+          <SyncCard />
+          <WhatSyncs />
+        </>
+      ) : (
+        <Overview />
+      )}
     </SetupFrame>
   );
 }

@@ -1,13 +1,13 @@
 import { memo } from 'react';
-import { version } from '../../../package.json';
+import AppMark from '../../components/common/AppMark';
 import Button from '../../components/common/Button';
 import Header from '../../components/common/Header';
 import Screen from '../../components/common/Screen';
 import Section from '../../components/common/Section';
 import Text from '../../components/common/Text';
 import Answers from '../../components/help/Answers';
-import AppMark from '../../components/setup/AppMark';
 import { SIZE } from '../../constants/layout';
+import { VERSION } from '../../constants/version';
 import type { RootProps } from '../../types/navigation';
 
 const YOUR_DATA = [
@@ -40,7 +40,7 @@ function AboutScreen({ navigation }: RootProps<'About'>) {
     <Screen
       header={
         <Header
-          eyebrow={`Version ${version}`}
+          eyebrow={`Version ${VERSION}`}
           title="Rotapenny"
           onBack={navigation.goBack}
           actions={<AppMark size={SIZE.touch} />}

@@ -1,6 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { liveOnPage } from '../../domain/records/tables';
-import { enteredDuties } from '../../domain/setup/entered';
 import { outlookOf } from '../../domain/today/outlook';
 import type { Shelf, Stamped } from '../../types/records/kind';
 import type { RootState } from '../state';
@@ -23,10 +22,4 @@ export const selectOutlook = createSelector(
 export const selectHasOwnShifts = createSelector(
   selectOwnRota,
   rota => holdsAny(rota.shifts) || holdsAny(rota.patterns),
-);
-
-export const selectEnteredDuties = createSelector(
-  selectOwnRota,
-  selectToday,
-  enteredDuties,
 );

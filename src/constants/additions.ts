@@ -1,0 +1,26 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { TONES } from './colors';
+
+/** What can be added, as the centre button and setup offer it. */
+export const ADDITIONS = {
+  shift: {
+    label: 'Add shift',
+    detail: 'One day, several or a pattern',
+    icon: CalendarPlus,
+    tone: TONES.amber,
+  },
+  bill: {
+    label: 'Add bill',
+    detail: 'Rent, energy or a one-off',
+    icon: ReceiptText,
+    tone: TONES.violet,
+  },
+  person: {
+    label: 'Add person',
+    detail: 'See when you are free together',
+    icon: UserPlus,
+    tone: TONES.green,
+  },
+};
