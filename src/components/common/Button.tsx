@@ -22,8 +22,6 @@ interface Props {
   busy?: boolean;
   disabled?: boolean;
   compact?: boolean;
-  /** An accessible name, where the label alone is unclear. */
-  name?: string;
   /** Each of several quick taps counts, as on Undo. */
   repeats?: boolean;
 }
@@ -36,14 +34,12 @@ function Button({
   busy,
   disabled,
   compact,
-  name,
   repeats,
 }: Props) {
   const styles = useStyles();
   const ink = useTheme()[INKS[variant]];
   return (
     <Touchable
-      aria-label={name}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => {

@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { RADIUS } from '../../constants/layout';
 import { themedStyles } from '../../hooks/useTheme';
 import Card from './Card';
-import Field, { type FieldWords } from './Field';
+import type { FieldWords } from './Field';
 import ListRow from './ListRow';
+import RadioField from './RadioField';
 
 export interface Option<Value> {
   value: Value;
@@ -17,7 +18,6 @@ export interface OneOf<Value> extends FieldWords {
   options: readonly Option<Value>[];
   value: Value | undefined;
   onChange(value: Value): void;
-  hideLabel?: boolean;
 }
 
 function ChoiceList<const Value>({
@@ -28,28 +28,26 @@ function ChoiceList<const Value>({
 }: OneOf<Value>) {
   const styles = useStyles();
   return (
-    <Field {...words}>
-      <View role="radiogroup" aria-label={words.label}>
-        <Card divided>
-          {options.map(option => (
-            <ListRow
-              key={String(option.value)}
-              role="radio"
-              checked={option.value === value}
-              title={option.label}
-              detail={option.detail}
-              leading={option.leading}
-              trailing={
-                <View
-                  style={[styles.ring, option.value === value && styles.chosen]}
-                />
-              }
-              onPress={() => onChange(option.value)}
-            />
-          ))}
-        </Card>
-      </View>
-    </Field>
+    <RadioField {...words}>
+      <Card divided>
+        {options.map(option => (
+          <ListRow
+            key={String(option.value)}
+            role="radio"
+            checked={option.value === value}
+            title={option.label}
+            detail={option.detail}
+            leading={option.leading}
+            trailing={
+              <View
+                style={[styles.ring, option.value === value && styles.chosen]}
+              />
+            }
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Card>
+    </RadioField>
   );
 }
 

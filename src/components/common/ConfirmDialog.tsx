@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import Button from './Button';
 import Sheet from './Sheet';
 import Text from './Text';
@@ -13,6 +13,8 @@ interface Props {
   danger?: boolean;
   onConfirm(): void;
   onCancel(): void;
+  /** Shown under the message. */
+  children?: ReactNode;
 }
 
 function ConfirmDialog({
@@ -24,6 +26,7 @@ function ConfirmDialog({
   danger,
   onConfirm,
   onCancel,
+  children,
 }: Props) {
   return (
     <Sheet
@@ -46,6 +49,7 @@ function ConfirmDialog({
       }
     >
       {!!message && <Text tone="quiet">{message}</Text>}
+      {children}
     </Sheet>
   );
 }

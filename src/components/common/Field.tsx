@@ -8,10 +8,11 @@ export interface FieldWords {
   label: string;
   error?: string;
   hint?: string;
+  /** Only a screen reader is given the label. */
+  hideLabel?: boolean;
 }
 
 interface Props extends FieldWords {
-  hideLabel?: boolean;
   focused?: boolean;
   children: ReactNode;
 }

@@ -15,6 +15,7 @@ interface Props {
   actions?: ReactNode;
   /** Uses a tablet's whole width. */
   wide?: boolean;
+  aside?: ReactNode;
   children: ReactNode;
 }
 
@@ -26,6 +27,7 @@ function FormScreen({
   onSave,
   actions,
   wide,
+  aside,
   children,
 }: Props) {
   const [attempt, setAttempt] = useState(0);
@@ -39,6 +41,7 @@ function FormScreen({
     <SaveAttemptContext value={attempt}>
       <Screen
         wide={wide}
+        aside={aside}
         header={
           <Header
             title={title}

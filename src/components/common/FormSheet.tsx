@@ -1,4 +1,5 @@
 import { memo, useState, type ReactNode } from 'react';
+import { SaveAttemptContext } from '../../hooks/useKeepInView';
 import Button from './Button';
 import LeaveDialog from './LeaveDialog';
 import Sheet from './Sheet';
@@ -22,13 +23,20 @@ function FormSheet({
   children,
 }: Props) {
   const [asking, setAsking] = useState(false);
+  const [attempt, setAttempt] = useState(0);
+
+  function save() {
+    setAttempt(attempt + 1);
+    onSave();
+  }
+
   return (
     <Sheet
       title={title}
       onClose={() => (dirty ? setAsking(true) : onClose())}
-      footer={<Button label={saveLabel} onPress={onSave} />}
+      footer={<Button label={saveLabel} onPress={save} />}
     >
-      {children}
+      <SaveAttemptContext value={attempt}>{children}</SaveAttemptContext>
       <LeaveDialog
         guard={{ asking, stay: () => setAsking(false), discard: onClose }}
       />

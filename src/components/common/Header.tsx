@@ -6,10 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HEADER_CIRCLES } from '../../constants/colors';
 import { SIZE, SPACE } from '../../constants/layout';
 import { GROWTH } from '../../constants/typography';
-import { useLayout } from '../../hooks/useLayout';
 import { themedStyles } from '../../hooks/useTheme';
 import IconButton from './IconButton';
 import Text, { TextGrowthContext } from './Text';
+import Title from './Title';
 
 /** The screen's body is a centred column, which the header lines up with. */
 export const CentredColumnContext = createContext(false);
@@ -26,7 +26,7 @@ interface Props {
 }
 
 function Header({
-  title,
+  title = '',
   titleNode,
   eyebrow,
   onClose,
@@ -35,7 +35,6 @@ function Header({
   children,
 }: Props) {
   const styles = useStyles();
-  const { titleGrowth } = useLayout();
   const isCentred = useContext(CentredColumnContext);
   const { top, left, right } = useSafeAreaInsets();
   const clearance = {
@@ -76,16 +75,7 @@ function Header({
                   {eyebrow}
                 </Text>
               )}
-              {titleNode ?? (
-                <Text
-                  role="heading"
-                  variant="title"
-                  tone="onHeader"
-                  maxFontSizeMultiplier={titleGrowth}
-                >
-                  {title}
-                </Text>
-              )}
+              {titleNode ?? <Title tone="onHeader">{title}</Title>}
             </View>
             {!!actions && <View style={styles.buttons}>{actions}</View>}
           </View>

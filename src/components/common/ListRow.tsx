@@ -7,7 +7,9 @@ import { useTheme } from '../../hooks/useTheme';
 import Text from './Text';
 import Touchable from './Touchable';
 
-const WORD_WIDTH = 96;
+/** The width that the words keep before what trails them drops underneath. */
+const ROOM = { short: 96, long: 150 };
+const LONG_TITLE = 24;
 
 interface Props {
   title: string;
@@ -44,11 +46,13 @@ function ListRow({
 }: Props) {
   const palette = useTheme();
   const { fontScale } = useWindowDimensions();
+  const isAmount = typeof trailing === 'string';
+  const room = isAmount && title.length > LONG_TITLE ? ROOM.long : ROOM.short;
   const face = (
     <>
       {leading}
       <View style={styles.middle}>
-        <View style={[styles.words, { flexBasis: WORD_WIDTH * fontScale }]}>
+        <View style={[styles.words, { flexBasis: room * fontScale }]}>
           <Text variant="row" tone={danger ? 'danger' : 'text'}>
             {title}
           </Text>
@@ -58,11 +62,7 @@ function ListRow({
             </Text>
           )}
         </View>
-        {typeof trailing === 'string' ? (
-          <Text variant="row">{trailing}</Text>
-        ) : (
-          trailing
-        )}
+        {isAmount ? <Text variant="row">{trailing}</Text> : trailing}
       </View>
       {chevron && <ChevronRight size={SIZE.icon} color={palette.outline} />}
     </>

@@ -10,7 +10,7 @@ import Halves from './Halves';
 import { CentredColumnContext } from './Header';
 
 /** In less height than this, at normal text size, a fixed header would crowd out the body. */
-const ROOM_FOR_FIXED_HEADER = 560;
+const ROOM_FOR_FIXED_HEADER = 600;
 
 interface Props {
   header?: ReactNode;
@@ -79,7 +79,7 @@ function Screen({
         <View style={[styles.rest, sides]}>{children}</View>
       )}
       {!!footer && (
-        <View style={[sides, { marginBottom: bottom }]}>
+        <View style={[styles.edged, sides, { marginBottom: bottom }]}>
           <View style={[styles.column, styles.capped, styles.foot]}>
             {footer}
           </View>
@@ -111,5 +111,6 @@ const useStyles = themedStyles(palette => ({
   },
   capped: { maxWidth: SIZE.content },
   grown: { flexGrow: 1 },
+  edged: { borderTopWidth: 1, borderTopColor: palette.hairline },
   foot: { paddingTop: SPACE.md },
 }));

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
+import Spread from './Spread';
 import Text from './Text';
 
 interface Props {
@@ -12,12 +13,12 @@ interface Props {
 function Section({ title, trailing, children }: Props) {
   return (
     <View style={styles.block}>
-      <View style={styles.line}>
+      <Spread>
         <Text role="heading" variant="caps" tone="quiet" style={styles.words}>
           {title}
         </Text>
         {trailing}
-      </View>
+      </Spread>
       {children}
     </View>
   );
@@ -27,6 +28,5 @@ export default memo(Section);
 
 const styles = StyleSheet.create({
   block: { gap: SPACE.md, paddingTop: SPACE.xxs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  words: { flex: 1 },
+  words: { flexShrink: 1 },
 });

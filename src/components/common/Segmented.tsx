@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
 import { themedStyles } from '../../hooks/useTheme';
 import type { OneOf } from './ChoiceList';
-import Field from './Field';
+import RadioField from './RadioField';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -15,32 +15,30 @@ function Segmented<const Value>({
 }: OneOf<Value>) {
   const styles = useStyles();
   return (
-    <Field {...words}>
-      <View role="radiogroup" aria-label={words.label} style={styles.groove}>
-        {options.map(option => {
-          const chosen = option.value === value;
-          return (
-            <Touchable
-              key={String(option.value)}
-              role="radio"
-              aria-checked={chosen}
-              onPress={() => onChange(option.value)}
-              style={styles.target}
-            >
-              <View style={[styles.part, chosen && styles.chosen]}>
-                <Text
-                  variant="detailStrong"
-                  tone={chosen ? 'onPrimary' : 'quiet'}
-                  centred
-                >
-                  {option.label}
-                </Text>
-              </View>
-            </Touchable>
-          );
-        })}
-      </View>
-    </Field>
+    <RadioField {...words} style={styles.groove}>
+      {options.map(option => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.part, chosen && styles.chosen]}>
+              <Text
+                variant="detailStrong"
+                tone={chosen ? 'onPrimary' : 'quiet'}
+                centred
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </RadioField>
   );
 }
 

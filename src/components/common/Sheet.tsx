@@ -24,7 +24,8 @@ import { themedStyles } from '../../hooks/useTheme';
 import FieldScroller from './FieldScroller';
 import IconButton from './IconButton';
 import TapShield from './TapShield';
-import Text, { TextGrowthContext } from './Text';
+import { TextGrowthContext } from './Text';
+import Title from './Title';
 import TopLayer from './TopLayer';
 
 /** What must stay usable over an open sheet, such as the Undo toast. */
@@ -42,7 +43,7 @@ function OpenSheet({ title, onClose, children, footer }: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const overlay = useContext(SheetOverlayContext);
-  const { isTablet, titleGrowth } = useLayout();
+  const { isTablet } = useLayout();
   const { motion, panHandlers, rising } = useSheetMotion(onClose);
   const noteTap = useShieldOnceGone();
 
@@ -74,14 +75,9 @@ function OpenSheet({ title, onClose, children, footer }: Props) {
           <View {...panHandlers} style={styles.head}>
             {!isTablet && <View style={styles.grip} />}
             <View style={styles.line}>
-              <Text
-                role="heading"
-                variant="title"
-                maxFontSizeMultiplier={titleGrowth}
-                style={styles.words}
-              >
-                {title}
-              </Text>
+              <View style={styles.words}>
+                <Title>{title}</Title>
+              </View>
               <IconButton icon={X} label="Close" onPress={onClose} />
             </View>
           </View>
@@ -161,7 +157,7 @@ const useStyles = themedStyles(palette => ({
     paddingLeft: SPACE.lg,
     paddingRight: SPACE.xs,
   },
-  words: { flex: 1 },
+  words: { flex: 1, paddingVertical: SPACE.sm },
   foot: { paddingTop: SPACE.sm },
   scroller: { flexGrow: 0 },
   block: {

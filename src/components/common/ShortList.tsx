@@ -58,5 +58,5 @@ function ShortList<Item>({
 export default memo(ShortList) as typeof ShortList;
 
 const styles = StyleSheet.create({
-  sum: { maxWidth: '60%', textAlign: 'right' },
+  sum: { flexShrink: 1 },
 });

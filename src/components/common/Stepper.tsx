@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState } from 'react';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 import { SIZE, SPACE } from '../../constants/layout';
-import { TYPE } from '../../constants/typography';
+import { GROWTH, TYPE } from '../../constants/typography';
 import { themedStyles } from '../../hooks/useTheme';
 import Field, { type FieldWords } from './Field';
 import FieldBox from './FieldBox';
@@ -27,10 +27,9 @@ function Stepper({
   max,
   step = 1,
   unit,
-  label,
-  error,
-  hint,
+  ...words
 }: Props) {
+  const { label, error } = words;
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const [typed, setTyped] = useState<string>();
@@ -52,12 +51,7 @@ function Stepper({
   }
 
   return (
-    <Field
-      label={label}
-      error={fault}
-      hint={hint}
-      focused={typed !== undefined}
-    >
+    <Field {...words} error={fault} focused={typed !== undefined}>
       <FieldBox focused={typed !== undefined} invalid={!!fault}>
         <View style={styles.line}>
           <IconButton
@@ -72,6 +66,7 @@ function Stepper({
               aria-label={label}
               inputMode="numeric"
               selectTextOnFocus
+              maxFontSizeMultiplier={GROWTH.full}
               value={
                 typed === undefined || +typed > max ? String(value) : typed
               }

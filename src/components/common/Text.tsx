@@ -48,8 +48,6 @@ const useTones = themedStyles(palette => ({
   quiet: { color: palette.quiet },
   link: { color: palette.link },
   danger: { color: palette.danger },
-  success: { color: palette.success },
-  accentText: { color: palette.accentText },
   onHeader: { color: palette.onHeader },
   onHeaderQuiet: { color: palette.onHeaderQuiet },
   onPrimary: { color: palette.onPrimary },

@@ -20,6 +20,7 @@ function TextField({
   label,
   error,
   hint,
+  hideLabel,
   value = '',
   onChange,
   prefix,
@@ -31,7 +32,13 @@ function TextField({
   const palette = useTheme();
   const [typing, setTyping] = useState(false);
   return (
-    <Field label={label} error={error} hint={hint} focused={typing}>
+    <Field
+      label={label}
+      error={error}
+      hint={hint}
+      hideLabel={hideLabel}
+      focused={typing}
+    >
       <FieldBox focused={typing} invalid={!!error}>
         {!!prefix && (
           <Text tone="quiet" style={styles.sign}>
