@@ -31,8 +31,10 @@ test('settings follow the device until chosen, and survive a reload', async ({
     await expect(row(setting)).toContainText(name);
   }
   await expect(page.getByText('Pay schedule')).toHaveCSS('color', LIGHT_INK);
+  await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
 
   await row('Clock').click();
+  await expectAccessible(page);
   await page.getByRole('radio', { name: 'Follow device' }).click();
   await expect(row('Clock')).toContainText('Follow device · 24-hour');
 });

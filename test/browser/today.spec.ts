@@ -1,5 +1,13 @@
+import { aBill, easterPay } from '../support/money';
 import { aPerson, aShift, early, night } from '../support/records';
-import { expect, expectAccessible, openApp, test } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  openApp,
+  tap,
+  test,
+} from './support';
 
 const shifts = page => page.getByRole('button', { name: /\d to \d/ });
 
@@ -40,4 +48,30 @@ test('at 01:55 Today shows my own night as still running, and opens its day', as
   await expect(
     page.getByRole('dialog', { name: 'Sunday 14 March' }),
   ).toContainText('ICU');
+});
+
+test('with only a payday, Today names it and the centre button offers a start', async ({
+  page,
+}) => {
+  await openApp(page, { changes: [easterPay] });
+  await expect(
+    page.getByText('before payday on Thursday 25 March'),
+  ).toBeVisible();
+  await tap(page, /^Add$/);
+  await expect(button(page.getByRole('dialog'), /^Add/)).toContainText([
+    'Add shift',
+    'Add bill',
+    'Add person',
+  ]);
+  await expectAccessible(page);
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a tablet shows the bills beside the rest of Today', async ({ page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await openApp(page, { changes: [easterPay, aBill('Gym', '2027-03-11')] });
+  const tick = await button(page, 'Mark Gym paid').boundingBox();
+  const add = await button(page, 'Add shift').boundingBox();
+  expect(tick.x + tick.width).toBeLessThan(add.x);
 });

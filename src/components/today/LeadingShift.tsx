@@ -29,9 +29,9 @@ export interface OutlookProps {
 /** The shift that matters most, large, in the header. */
 function LeadingShift({ entry, today, clock, onOpen }: OutlookProps) {
   const palette = useTheme();
-  const { isNarrow, isTablet } = useLayout();
+  const { isNarrow, isWide } = useLayout();
   const { shift } = entry;
-  const roomy = isTablet || (clock === 24 && !isNarrow);
+  const roomy = isWide || (clock === 24 && !isNarrow);
   const stage = [stageInWords(entry, today), finishInWords(entry, today)];
   // The stage says which day it ends, which keeps the large times short.
   const bareHours = dutyHours({ ...shift, midnights: 0 }, clock);
@@ -48,9 +48,7 @@ function LeadingShift({ entry, today, clock, onOpen }: OutlookProps) {
             {stage.filter(Boolean).join(' · ')}
           </Text>
         )}
-        <Text tone="onHeaderQuiet" numberOfLines={2}>
-          {dutyTitle(shift)}
-        </Text>
+        <Text tone="onHeaderQuiet">{dutyTitle(shift)}</Text>
         <Text variant={roomy ? 'figure' : 'title'} tone="onHeader">
           {isWork(shift) ? bareHours : 'Day off'}
         </Text>
@@ -60,7 +58,7 @@ function LeadingShift({ entry, today, clock, onOpen }: OutlookProps) {
             <Text
               variant="detail"
               tone="onHeaderQuiet"
-              numberOfLines={1}
+              numberOfLines={2}
               style={styles.words}
             >
               {shift.location}

@@ -23,6 +23,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useShowInCalendar } from '../../hooks/useShowInCalendar';
 import { selectHasBills } from '../../store/selectors/money';
 import { selectNextFreeRows } from '../../store/selectors/overlap';
+import { selectNextPayday } from '../../store/selectors/pay';
 import { selectStepsDue } from '../../store/selectors/savings';
 import { selectClock, selectToday } from '../../store/selectors/surroundings';
 import { selectHasOwnShifts, selectOutlook } from '../../store/selectors/today';
@@ -37,6 +38,7 @@ function TodayScreen({ navigation }: TabbedProps<'Today'>) {
   const [leading, ...further] = useAppSelector(selectOutlook);
   const freeRows = useAppSelector(selectNextFreeRows);
   const stepsDue = useAppSelector(selectStepsDue);
+  const payday = useAppSelector(selectNextPayday);
   const started = useAppSelector(
     state => selectHasOwnShifts(state) || selectHasBills(state),
   );
@@ -45,7 +47,7 @@ function TodayScreen({ navigation }: TabbedProps<'Today'>) {
   const addBill = () => navigation.navigate('BillEditor');
   const onOpen = (date: Day) => show({ date, openDay: true, personId: null });
 
-  // The header does not scroll, so it holds two shifts at most.
+  // The header holds two shifts at most, so that the total stays in view.
   const inHeader = isNarrow || isShort ? 0 : 1;
   const shared = { today, clock, onOpen };
   const furtherRows = further.map((entry, place) => (
@@ -82,12 +84,13 @@ function TodayScreen({ navigation }: TabbedProps<'Today'>) {
   );
 
   if (!started) {
+    const when = payday ? ` on ${longDay(payday.date)}` : '';
     return (
-      <Screen header={header}>
+      <Screen wide header={header}>
         <EmptyState
           icon={CalendarHeart}
           title="No shifts or bills yet"
-          message="Add your next shift or a bill, and see what is due before payday."
+          message={`Add your next shift or a bill, and see what is due before payday${when}.`}
         >
           <Button label="Add shift" onPress={addShift} />
           <Button variant="outline" label="Add bill" onPress={addBill} />
