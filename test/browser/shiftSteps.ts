@@ -22,8 +22,13 @@ export async function openNewShift(page: Page) {
   await button(page.getByRole('dialog'), /^Add shift/).click();
 }
 
-export async function openShift(page: Page, date: number, title: RegExp) {
-  await cell(page, date).click();
+export async function openShift(
+  page: Page,
+  date: number,
+  title: RegExp,
+  month?: string,
+) {
+  await cell(page, date, month).click();
   // The shift's alarm times follow it, under the same name.
   await button(page.getByRole('dialog'), title).first().click();
 }
