@@ -34,6 +34,9 @@ test('acceptance 12: an existing shift assigned to 5 dates has 5 occurrences', a
   await openCalendar(page);
   await openShift(page, 11, /Ward A/);
   await assignTo(page, [11, 12, 16, 22, 31]);
+  await expect(
+    page.getByText('11 Mar – 12 Mar, 16 Mar, 22 Mar and 31 Mar'),
+  ).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Save shift').click();
   await expectDatesWith(page, 'Ward A, Early, 07:00 to 15:00').toEqual([

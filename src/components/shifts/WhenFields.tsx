@@ -1,8 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { memo, useState, type ReactNode } from 'react';
 import { monthOf } from '../../domain/days';
-import { dayAndMonth } from '../../domain/dayWords';
-import { listed } from '../../domain/words';
+import { datesInWords } from '../../domain/shifts/dutyWords';
 import type { Day, Weekday } from '../../types/days';
 import type { Rota } from '../../types/rota';
 import Chip from '../common/Chip';
@@ -44,10 +43,7 @@ function WhenFields({
   return (
     <>
       {dates.length > 1 ? (
-        <Field
-          label="Dates"
-          hint={listed(dates.map(date => dayAndMonth(date, today)))}
-        >
+        <Field label="Dates" hint={datesInWords(dates, today)}>
           <Touchable aria-label={`${dates.length} dates`} onPress={assign}>
             <FieldFace
               wording={`${dates.length} dates`}

@@ -2,8 +2,8 @@ import type { ClockStyle } from '../../types/conventions';
 import type { Day } from '../../types/days';
 import type { Duty, ShiftType } from '../../types/records/rota';
 import type { Scope } from '../../types/rota';
-import { DAY_MINUTES } from '../days';
-import { clockTime, shortDay } from '../dayWords';
+import { addDays, DAY_MINUTES } from '../days';
+import { clockTime, dayAndMonth, shortDay } from '../dayWords';
 import { counted, listed } from '../words';
 import { clockMinutes, daysToFinish, isWork } from './duty';
 
@@ -94,4 +94,17 @@ export function scopeInWords(scope: Scope, date: Day): string {
 /** "Ward A, Early and ICU, Night", or "No shift". */
 export function dayOfDutiesInWords(duties: readonly Duty[]): string {
   return listed(duties.map(duty => dutyTitle(duty, ', '))) || 'No shift';
+}
+
+/** "3 Apr and 13 Apr – 17 Apr", from dates in order. */
+export function datesInWords(dates: readonly Day[], today: Day): string {
+  const firsts = dates.filter(date => !dates.includes(addDays(date, -1)));
+  const lasts = dates.filter(date => !dates.includes(addDays(date, 1)));
+  return listed(
+    firsts.map((first, run) =>
+      [...new Set([first, lasts[run]!])]
+        .map(date => dayAndMonth(date, today))
+        .join(' – '),
+    ),
+  );
 }
