@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { ALARM_NAMES } from '../../domain/alarms/alarmWords';
 import { USUAL_PLAN } from '../../domain/alarms/plans';
+import { useLayout } from '../../hooks/useLayout';
 import type { AlarmKind } from '../../types/alarms';
 import { LONGEST_OFFSET } from '../../types/records/alarms';
 import IconTile from '../common/IconTile';
@@ -20,6 +21,7 @@ interface Props {
 }
 
 function OffsetField({ kind, time, value, onChange, error }: Props) {
+  const { isNarrow } = useLayout();
   const [setAside, keep] = useState<number | null>(USUAL_PLAN[`${kind}Min`]);
 
   function include(on: boolean) {
@@ -45,7 +47,8 @@ function OffsetField({ kind, time, value, onChange, error }: Props) {
           min={0}
           max={LONGEST_OFFSET}
           step={5}
-          unit="min"
+          unit={isNarrow ? 'min' : 'min before'}
+          hideLabel
         />
       )}
     </View>
