@@ -21,19 +21,19 @@ const NOTHING_COPIED: Incoming = {
   nudge: 'Copy the message with their rota code first, then tap Paste.',
 };
 
-function fromText(text: string): Incoming {
-  return {
-    text: text.length > SHOWN_LIMIT ? '' : text,
-    reading: text.trim() ? readRotaCode(text) : undefined,
-  };
+function shown(text: string, reading: Result<RotaCode>): Incoming {
+  return { text: text.length > SHOWN_LIMIT ? '' : text, reading };
+}
+
+function fromField(text: string): Incoming {
+  return text.trim() ? shown(text, readRotaCode(text)) : { text: '' };
 }
 
 /** Whatever else is on the clipboard is private, and stays off the screen. */
 function fromClipboard(text: string): Incoming {
-  const incoming = fromText(text);
-  const { reading } = incoming;
-  return reading && (reading.ok || reading.reason !== NO_CODE)
-    ? incoming
+  const reading = readRotaCode(text);
+  return reading.ok || reading.reason !== NO_CODE
+    ? shown(text, reading)
     : NOTHING_COPIED;
 }
 
@@ -43,7 +43,7 @@ function fromBadFile(reason: string): Incoming {
 
 function fromFile(text: string): Incoming {
   const reading = readRotaCode(text);
-  return reading.ok ? fromText(text) : fromBadFile(reading.reason);
+  return reading.ok ? shown(text, reading) : fromBadFile(reading.reason);
 }
 
 /** A rota code on its way in, whether typed, pasted or in a file. */
@@ -69,7 +69,7 @@ export function useIncomingCode(pasteOnOpening: boolean) {
         setIncoming(fromFile(file.text));
       } else if (file.outcome === 'tooLarge') {
         setIncoming(
-          fromBadFile('That file is over 1 MB, so it is no rota file.'),
+          fromBadFile('That file is over 1 MB, so it is not a rota file.'),
         );
       }
     } catch {
@@ -77,7 +77,7 @@ export function useIncomingCode(pasteOnOpening: boolean) {
     }
   }
 
-  const type = (text: string) => setIncoming(fromText(text));
+  const type = (text: string) => setIncoming(fromField(text));
 
   return { ...incoming, type, paste, chooseFile };
 }

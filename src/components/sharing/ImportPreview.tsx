@@ -5,7 +5,9 @@ import type { ImportPlan } from '../../domain/rotaCode/importPlan';
 import {
   arrivalInWords,
   differenceInWords,
+  type DayWording,
 } from '../../domain/rotaCode/importWords';
+import type { Replacement } from '../../domain/rotaCode/replacement';
 import { counted } from '../../domain/words';
 import type { ClockStyle } from '../../types/conventions';
 import type { Day, DayRange } from '../../types/days';
@@ -14,7 +16,8 @@ import Banner from '../common/Banner';
 import Card from '../common/Card';
 import ListRow from '../common/ListRow';
 import Pill from '../common/Pill';
-import DayLines from './DayLines';
+import ShiftTile from '../common/ShiftTile';
+import ShortList from '../common/ShortList';
 import ImportNotices from './ImportNotices';
 
 interface Props {
@@ -24,6 +27,16 @@ interface Props {
   clock: ClockStyle;
   /** The questions about a new sender. */
   children?: ReactNode;
+}
+
+function dayRow({ date, after }: Replacement, wording: DayWording) {
+  return (
+    <ListRow
+      key={date}
+      {...wording}
+      leading={<ShiftTile type={after[0]?.type ?? 'off'} />}
+    />
+  );
 }
 
 function ImportPreview({ plan, range, today, clock, children }: Props) {
@@ -46,15 +59,15 @@ function ImportPreview({ plan, range, today, clock, children }: Props) {
       </Card>
       <ImportNotices plan={plan} range={range} />
       {children}
-      <DayLines
+      <ShortList
         title={counted(differences.length, 'change')}
-        days={differences}
-        inWords={day => differenceInWords(day, range, clock)}
+        items={differences}
+        rowFor={day => dayRow(day, differenceInWords(day, range, clock))}
       />
-      <DayLines
+      <ShortList
         title="New shifts"
-        days={arrivals}
-        inWords={day => arrivalInWords(day, range, clock)}
+        items={arrivals}
+        rowFor={day => dayRow(day, arrivalInWords(day, range, clock))}
       />
       {differences.length + arrivals.length === 0 && (
         <Banner

@@ -16,7 +16,7 @@ import {
   type PictureBar,
   type PictureDay,
   type WeekWording,
-} from '../../domain/rotaCode/picture';
+} from '../../domain/rotaCode/shareWords';
 
 const WIDTH = 360;
 const MARGIN = 16;

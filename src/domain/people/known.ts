@@ -1,6 +1,6 @@
 import type { Day, DayRange, Month, Weekday } from '../../types/days';
 import type { Page, Shelf, Stamped } from '../../types/records/kind';
-import type { Pattern, Person } from '../../types/records/rota';
+import type { KnownRange, Pattern, Person } from '../../types/records/rota';
 import type { Rota } from '../../types/rota';
 import {
   addDays,
@@ -39,7 +39,7 @@ function patternSpans(rota: Rota): DayRange[] {
 }
 
 /** A range is filed under the year in which it starts, and lasts 366 days at most. */
-function rangesReaching(rota: Rota, year: number): DayRange[] {
+export function rangesReaching(rota: Rota, year: number): KnownRange[] {
   return liveOnPage(rota.known?.[year - 1]).concat(
     liveOnPage(rota.known?.[year]),
   );

@@ -18,6 +18,8 @@ const WEEK = { from: '2027-03-08', to: '2027-03-14' };
 const NEXT_WEEK = { from: '2027-03-15', to: '2027-03-21' };
 const LATER = { sentAt: '2027-03-07T09:00:00Z' };
 
+const line = ({ title, detail }) => (detail ? `${title} (${detail})` : title);
+
 /** One device, whose clock moves on with each change. */
 function aPhone(...initial) {
   let now = 0;
@@ -42,7 +44,7 @@ function aPhone(...initial) {
     preview: (code, choice) =>
       phone
         .plan(code, choice)
-        .differences.map(day => differenceInWords(day, code, 24)),
+        .differences.map(day => line(differenceInWords(day, code, 24))),
   };
   return phone.save(initial);
 }
@@ -54,8 +56,11 @@ test('a first code adds its sender, known for its range but not for its lead-in'
   ]);
   const phone = aPhone();
   expect(
-    phone.plan(code).arrivals.map(day => arrivalInWords(day, code, 24)),
-  ).toEqual(['Sun 7: Night 20:00 – 07:30 next day', 'Tue 9: Late (no times)']);
+    phone.plan(code).arrivals.map(day => line(arrivalInWords(day, code, 24))),
+  ).toEqual([
+    'Sun 7: Night (20:00 – 07:30 next day)',
+    'Tue 9: Late (Times not shared)',
+  ]);
   phone.take(code);
   expect(phone.people()).toMatchObject([{ name: 'Sister' }]);
   expect(phone.march()).toEqual(['07 Night 07:30', '09 Late undefined']);
@@ -89,14 +94,21 @@ test('a second code replaces only its own range, under the name I gave', () => {
 test.each([
   [[], ['Tue 9: Late → Off']],
   [[{ date: '2027-03-09', type: 'off' }], ['Tue 9: Late → Off']],
-  [[lateOn('2027-03-09'), nightOn('2027-03-10')], ['Wed 10: Off → Night']],
+  [
+    [lateOn('2027-03-09'), nightOn('2027-03-10')],
+    ['Wed 10: Off → Night (20:00 – 07:30 next day)'],
+  ],
   [
     [{ ...lateOn('2027-03-09'), end: '23:00' }],
-    ['Tue 9: Late 14:00 – 22:00 → Late 14:00 – 23:00'],
+    ['Tue 9: Late (14:00 – 22:00 → 14:00 – 23:00)'],
   ],
   [
     [{ date: '2027-03-09', type: 'late' }],
-    ['Tue 9: Late 14:00 – 22:00 → Late (no times)'],
+    ['Tue 9: Late (14:00 – 22:00 → Times not shared)'],
+  ],
+  [
+    [lateOn('2027-03-09'), { date: '2027-03-10', type: 'off' }],
+    ['Wed 10: Off (Blank → Off)'],
   ],
   [[lateOn('2027-03-09')], []],
 ])('the preview of %j lists %j', (shifts, lines) => {
@@ -152,7 +164,7 @@ test('a new sender attached to a person replaces their pattern in its range only
   const choice = { attachTo: 'Partner' };
   expect(phone.preview(code, choice)).toEqual([
     'Mon 8: Early → Off',
-    'Tue 9: Off → Late',
+    'Tue 9: Off → Late (14:00 – 22:00)',
   ]);
   expect(phone.plan(code, choice).handEdits).toEqual(['2027-03-08']);
   expect(phone.take(code, choice).march()).toEqual([
@@ -220,6 +232,16 @@ describe('a lead-in', () => {
     const phone = aPhone().take(longerNight);
     expect(phone.plan(aCode()).newerSentAt).toBe(Date.parse(LATER.sentAt));
     expect(phone.plan(aCode(longerNight.shifts)).newerSentAt).toBeUndefined();
+  });
+
+  test('goes when the next code for its week lacks it, unless its own day was shared', () => {
+    const cancelled = aCode([], { ...NEXT_WEEK, ...LATER });
+    const phone = aPhone().take(longerNight);
+    expect(phone.preview(cancelled)).toEqual(['Sun 14: Night → Off']);
+    expect(phone.take(cancelled).march()).toEqual([]);
+    expect(
+      phone.take(aCode(longerNight.shifts)).take(cancelled).march(),
+    ).toEqual(['14 Night 09:00']);
   });
 
   test('replaces a copy that was entered by hand', () => {

@@ -4,10 +4,10 @@ import type { Draft } from '../../types/records/kind';
 import type { KnownRange, Person } from '../../types/records/rota';
 import type { Rota } from '../../types/rota';
 import { addDays, isWithin, monthOf, yearOf } from '../days';
-import { isKnown } from '../people/known';
+import { isKnown, rangesReaching } from '../people/known';
 import { cutName, newPerson, unusedName } from '../people/people';
 import { put } from '../records/changes';
-import { liveById, liveInTable, liveOnPage } from '../records/tables';
+import { liveById, liveInTable } from '../records/tables';
 import { isIdenticalDuty, missingFrom } from '../shifts/duty';
 import { holdRestDays } from '../shifts/edits';
 import { rotaIn } from '../shifts/rota';
@@ -75,11 +75,11 @@ function recipientOf(
       };
 }
 
-/** The codes imported before that cover a day. Each is filed under the year it starts in. */
+/** The codes imported before that cover a day. */
 function codesCovering(rota: Rota, day: Day): KnownRange[] {
-  return [yearOf(day) - 1, yearOf(day)]
-    .flatMap(year => liveOnPage(rota.known?.[year]))
-    .filter(range => range.sentAt !== undefined && isWithin(day, range));
+  return rangesReaching(rota, yearOf(day)).filter(
+    range => range.sentAt !== undefined && isWithin(day, range),
+  );
 }
 
 /** A night that is taken away may have come as the lead-in of a code for later days. */

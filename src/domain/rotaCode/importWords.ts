@@ -10,6 +10,13 @@ import type { Replacement } from './replacement';
 
 const FORTNIGHT = 14;
 const DAYS_NAMED = 4;
+/** All that tells the length of a shift with hidden times. */
+const NIGHTS = ['', ', overnight', ', over two nights'];
+
+export interface DayWording {
+  title: string;
+  detail: string;
+}
 
 /** "Tue 9", with the month where the range is long enough to need it. */
 function dayLabel(day: Day, { from, to }: DayRange): string {
@@ -18,44 +25,55 @@ function dayLabel(day: Day, { from, to }: DayRange): string {
     : shortDay(day);
 }
 
-function withHours(duty: Duty, clock: ClockStyle): string {
-  const name = TYPE_NAMES[duty.type];
-  if (duty.start) {
-    return `${name} ${dutyHours(duty, clock)}`;
-  }
-  const length = ['', ' overnight', ' over two nights'][duty.midnights];
-  return isWork(duty) ? `${name}${length} (no times)` : name;
+function typesOf(duties: readonly Duty[]): string {
+  return (
+    duties.map(({ type }) => TYPE_NAMES[type]).join(' + ') || TYPE_NAMES.off
+  );
 }
 
-/** "Tue 9: Late → Off", in the fewest words that tell the two apart. */
-export function differenceInWords(
-  { date, before, after }: Replacement,
-  range: DayRange,
-  clock: ClockStyle,
-): string {
-  const sides = (word: (duty: Duty) => string, blank: string) =>
-    [before, after].map(shifts => shifts.map(word).join(' + ') || blank);
-  const wordings = [
-    sides(duty => TYPE_NAMES[duty.type], TYPE_NAMES.off),
-    sides(duty => withHours(duty, clock), TYPE_NAMES.off),
-  ];
-  const telling =
-    wordings.find(([was, now]) => was !== now) ??
-    sides(
-      duty => dutyTitle(duty) + (duty.location ? ` at ${duty.location}` : ''),
-      'Blank',
-    );
-  return `${dayLabel(date, range)}: ${telling.join(' → ')}`;
+function hoursOf(duties: readonly Duty[], clock: ClockStyle): string {
+  return duties
+    .filter(isWork)
+    .map(
+      duty =>
+        dutyHours(duty, clock) + (duty.start ? '' : NIGHTS[duty.midnights]),
+    )
+    .join(' + ');
 }
 
-/** "Tue 9: Early 06:00 – 14:00", for a day that had not been shared before. */
+function namesOf(duties: readonly Duty[]): string {
+  const names = duties.map(
+    duty => dutyTitle(duty) + (duty.location ? ` at ${duty.location}` : ''),
+  );
+  return names.join(' + ') || 'Blank';
+}
+
+/** "Tue 9: Early" over "06:00 – 14:00", for a day that had not been shared before. */
 export function arrivalInWords(
   { date, after }: Replacement,
   range: DayRange,
   clock: ClockStyle,
-): string {
-  const shifts = after.map(duty => withHours(duty, clock));
-  return `${dayLabel(date, range)}: ${shifts.join(' + ')}`;
+): DayWording {
+  return {
+    title: `${dayLabel(date, range)}: ${typesOf(after)}`,
+    detail: hoursOf(after, clock),
+  };
+}
+
+/** "Tue 9: Late → Off". Where the type stays, the line under it says what does not. */
+export function differenceInWords(
+  { date, before, after }: Replacement,
+  range: DayRange,
+  clock: ClockStyle,
+): DayWording {
+  const changeIn = (words: (duties: readonly Duty[]) => string) =>
+    words(before) === words(after) ? '' : `${words(before)} → ${words(after)}`;
+  const hours = (duties: readonly Duty[]) => hoursOf(duties, clock);
+  const newType = changeIn(typesOf);
+  return {
+    title: `${dayLabel(date, range)}: ${newType || typesOf(after)}`,
+    detail: newType ? hours(after) : changeIn(hours) || changeIn(namesOf),
+  };
 }
 
 /** "Tue 9 and Wed 10", or "12 days". */

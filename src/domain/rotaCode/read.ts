@@ -2,6 +2,7 @@ import { base64nopad, utf8 } from '@scure/base';
 import { Inflate } from 'pako';
 import * as v from 'valibot';
 import type { Result } from '../../types/result';
+import { parsedJson } from '../json';
 import { rotaCodeSchema, type RotaCode } from './format';
 
 export const TEXT_LIMIT = 1024 * 1024;
@@ -20,16 +21,21 @@ const NOT_A_ROTA = 'What it holds is not a complete rota.';
 const TOO_MUCH_TEXT = 'The text is too long: over 1 MB. Paste just the code.';
 const TOO_LARGE = 'It is too large: over 64 KB once unpacked.';
 
-/** What chat and e-mail add: spaces, line breaks, quote marks and invisible characters. */
-// eslint-disable-next-line no-control-regex
-const FILLER = /[\s>\x00\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]+/g;
-const WHOLE_CODE = /RP1:([A-Za-z0-9+/]+)=*;/g;
+/**
+ * What chat and e-mail add: spaces, line breaks, quote marks and invisible
+ * characters. Padding goes too, as a saved e-mail spells it "=3D" and also
+ * ends its lines with "=".
+ */
+const FILLER =
+  /[\s>|\0\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]+|=(?:3D)?/g;
+/** An app that takes the code for a link may put its first letters in lower case. */
+const WHOLE_CODE = /RP1:([a-z0-9+/]+);/gi;
 
 function refused(reason: string): Result<never> {
   return { ok: false, reason };
 }
 
-function unpack(payload: string): Result<Uint8Array> {
+function unpack(payload: string): Result<string> {
   // One chunk holds any rota, so a full chunk is the signal to stop.
   const inflater = new Inflate({
     windowBits: 15,
@@ -44,18 +50,10 @@ function unpack(payload: string): Result<Uint8Array> {
   };
   try {
     return inflater.push(base64nopad.decode(payload), true)
-      ? { ok: true, value: bytes }
+      ? { ok: true, value: utf8.encode(bytes) }
       : refused(DAMAGED);
   } catch {
     return refused(bytes.length > INFLATED_LIMIT ? TOO_LARGE : DAMAGED);
-  }
-}
-
-function jsonIn(bytes: Uint8Array): unknown {
-  try {
-    return JSON.parse(utf8.encode(bytes));
-  } catch {
-    return undefined;
   }
 }
 
@@ -64,7 +62,7 @@ function readPayload(payload: string): Result<RotaCode> {
   if (!unpacked.ok) {
     return unpacked;
   }
-  const checked = v.safeParse(rotaCodeSchema, jsonIn(unpacked.value), {
+  const checked = v.safeParse(rotaCodeSchema, parsedJson(unpacked.value), {
     abortEarly: true,
     message: NOT_A_ROTA,
   });
@@ -80,7 +78,7 @@ function whyNoCode(text: string): string {
   if (/RP[2-9]:/.test(text)) {
     return NEWER;
   }
-  return /[A-Za-z0-9+/=]{16};$/.test(text.slice(-17)) ? CUT_OFF : NO_CODE;
+  return /[A-Za-z0-9+/]{16};$/.test(text.slice(-17)) ? CUT_OFF : NO_CODE;
 }
 
 /** Finds the rota code in whatever was pasted, and reads it. Never throws. */

@@ -1,7 +1,9 @@
 import type { Day } from '../../types/days';
 import type { Change } from '../../types/records';
 import type { Rota, RotaShift } from '../../types/rota';
-import { eachDay } from '../days';
+import { addDays, eachDay } from '../days';
+import { LOOKBACK_DAYS } from '../overlap/stints';
+import { isKnown } from '../people/known';
 import { put } from '../records/changes';
 import { isSameDuty } from '../shifts/duty';
 import { removeShifts } from '../shifts/edits';
@@ -21,7 +23,7 @@ export interface Replacement {
  * the id that it has in the code for its own week.
  */
 function incomingByDay(code: RotaCode, personId: Rota['personId']) {
-  const days = new Map<Day, RotaShift[]>(eachDay(code).map(day => [day, []]));
+  const days = new Map<Day, RotaShift[]>();
   for (const shift of code.shifts) {
     const { date } = shift;
     const duty = sharedDuty(shift);
@@ -58,16 +60,31 @@ function copiesOf(
   );
 }
 
-/** In its range a code replaces everything. Before it, only the stored copies of its lead-ins. */
+/** An imported shift on a day that is not known came as a lead-in, and goes when a code lacks it. */
+function replacedBefore(
+  from: Day,
+  rota: Rota,
+  date: Day,
+  leadIns: readonly RotaShift[],
+): RotaShift[] {
+  const copies = copiesOf(leadIns, shiftsOn(rota, date), from);
+  return leadIns.length > 0
+    ? copies
+    : copies.filter(shift => shift.imported && !isKnown(rota, date));
+}
+
+/** In its range a code replaces everything. Before it, only the stored copies of lead-ins. */
 export function replacementsBy(code: RotaCode, rota: Rota): Replacement[] {
-  return Array.from(incomingByDay(code, rota.personId), ([date, after]) => ({
-    date,
-    before:
-      date >= code.from
-        ? shiftsOn(rota, date)
-        : copiesOf(after, shiftsOn(rota, date), code.from),
-    after,
-  })).sort((a, b) => (a.date < b.date ? -1 : 1));
+  const { from, to } = code;
+  const incoming = incomingByDay(code, rota.personId);
+  return eachDay({ from: addDays(from, -LOOKBACK_DAYS), to }).flatMap(date => {
+    const after = incoming.get(date) ?? [];
+    if (date >= from) {
+      return { date, before: shiftsOn(rota, date), after };
+    }
+    const before = replacedBefore(from, rota, date, after);
+    return before.length + after.length > 0 ? { date, before, after } : [];
+  });
 }
 
 function isSameImport(a: RotaShift, b: RotaShift): boolean {

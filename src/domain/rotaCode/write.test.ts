@@ -10,7 +10,7 @@ import {
 } from '../../../test/support/records';
 import { addDays, timeFromMinutes } from '../days';
 import { rotaIn } from '../shifts/rota';
-import { coveringNote, weekWording } from './picture';
+import { coveringNote, weekWording } from './shareWords';
 import { readRotaCode } from './read';
 import { blankWeeks, sharedRota, whyTooFull, writeRotaCode } from './write';
 

@@ -2,7 +2,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Users from 'lucide-react-native/icons/users';
 import { memo, useMemo, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
 import Columns from '../../components/common/Columns';
@@ -11,7 +11,6 @@ import FormScreen from '../../components/common/FormScreen';
 import TextField from '../../components/common/TextField';
 import ImportPreview from '../../components/sharing/ImportPreview';
 import NewSenderFields from '../../components/sharing/NewSenderFields';
-import { TYPE } from '../../constants/typography';
 import { isWithin } from '../../domain/days';
 import { namesakeOf, unusedName } from '../../domain/people/people';
 import {
@@ -36,12 +35,14 @@ function ImportRotaScreen({ navigation, route }: RootProps<'ImportRota'>) {
   const today = useAppSelector(selectToday);
   const clock = useAppSelector(selectClock);
   const incoming = useIncomingCode(route.params?.paste ?? false);
-  const [chosen, setChosen] = useState<NewSenderChoice>();
+  const [answer, setAnswer] = useState<NewSenderChoice & { sender: string }>();
   const [triedEmpty, setTriedEmpty] = useState(false);
 
   const { reading } = incoming;
   const code = reading?.ok ? reading.value : undefined;
   const likely = route.params?.personId ?? namesakeOf(people, code?.name)?.id;
+  // What was said of one sender is not carried over to another's code.
+  const chosen = answer?.sender === code?.sender ? answer : undefined;
   const choice = useMemo(
     () => chosen ?? { attachTo: likely },
     [chosen, likely],
@@ -78,11 +79,11 @@ function ImportRotaScreen({ navigation, route }: RootProps<'ImportRota'>) {
           triedEmpty && !reading ? 'Paste a code or choose a file' : undefined
         }
         placeholder="The whole message will do"
-        multiline
+        selectTextOnFocus
+        returnKeyType="done"
         autoCapitalize="none"
         autoCorrect={false}
         spellCheck={false}
-        style={styles.code}
       />
       <Columns>
         <Button
@@ -122,7 +123,9 @@ function ImportRotaScreen({ navigation, route }: RootProps<'ImportRota'>) {
               people={people}
               suggestion={unusedName(people, suggestedName(code))}
               value={choice}
-              onChange={setChosen}
+              onChange={changed =>
+                setAnswer({ ...changed, sender: code.sender })
+              }
             />
           )}
         </ImportPreview>
@@ -132,8 +135,3 @@ function ImportRotaScreen({ navigation, route }: RootProps<'ImportRota'>) {
 }
 
 export default memo(ImportRotaScreen);
-
-const styles = StyleSheet.create({
-  // Nobody reads a code, so the preview gets the room.
-  code: { height: 76, fontSize: TYPE.detail.fontSize },
-});

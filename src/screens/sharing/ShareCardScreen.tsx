@@ -16,7 +16,7 @@ import ShareOptions from '../../components/sharing/ShareOptions';
 import WeekPicture from '../../components/sharing/WeekPicture';
 import { SPACE } from '../../constants/layout';
 import { rangeTitle } from '../../domain/dayWords';
-import { weekWording } from '../../domain/rotaCode/picture';
+import { weekWording } from '../../domain/rotaCode/shareWords';
 import { useAppSelector } from '../../hooks/store';
 import { useLayout } from '../../hooks/useLayout';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';

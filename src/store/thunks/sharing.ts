@@ -5,7 +5,7 @@ import {
   planImport,
   type NewSenderChoice,
 } from '../../domain/rotaCode/importPlan';
-import { coveringNote, rotaFileStem } from '../../domain/rotaCode/picture';
+import { coveringNote, rotaFileStem } from '../../domain/rotaCode/shareWords';
 import { writeRotaCode, type SharedRota } from '../../domain/rotaCode/write';
 import type { Picture } from '../../services/sharing';
 import { ONLY } from '../../types/records/kind';
