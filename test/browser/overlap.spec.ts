@@ -5,12 +5,13 @@ import { countTaps, expect, expectAccessible, openApp, test } from './support';
 
 const office = { ...early, dutyName: 'Office', start: '09:00', end: '17:00' };
 
-// I work weekdays. Partner works Friday night, and has shared up to the 21st.
+// I work weekdays. Partner works Friday morning and night, and has shared up to the 21st.
 const household = [
   aCycle(null, 'xxxxx--', '2027-03-01', { endDate: '2027-04-02' }),
   aPerson('Partner'),
   aKnownRange('Partner', '2027-03-08', '2027-03-21'),
   aShift('2027-03-10', office, 'Partner'),
+  aShift('2027-03-12', early, 'Partner'),
   aShift('2027-03-12', night, 'Partner'),
   aPerson('Sister', { colour: 1, addedAt: 2 }),
   aKnownRange('Sister', '2027-03-08', '2027-03-21'),
@@ -56,6 +57,7 @@ test('neither the morning after a night nor an unshared day is free', async ({
   page,
 }) => {
   await openOverlap(page);
+  await expect(day(page, 12)).toContainText('+1');
   await expect(day(page, 13)).toHaveAccessibleName(/Off together/);
   await expect(day(page, 14)).toHaveAccessibleName(/Free together/);
   await expect(day(page, 27)).toHaveAccessibleName(/Not shared by Partner/);
@@ -64,6 +66,7 @@ test('neither the morning after a night nor an unshared day is free', async ({
   await expect(page.getByRole('dialog')).toContainText(
     'Partner finishes at 08:00.',
   );
+  await expectAccessible(page);
 });
 
 test('the week and the day give the hours together', async ({ page }) => {
@@ -71,8 +74,10 @@ test('the week and the day give the hours together', async ({ page }) => {
   await page.getByRole('radio', { name: 'Week' }).click();
   await expect(day(page, 13)).toContainText('Off together');
   await expect(day(page, 14)).toContainText('Both free all day');
-  await expect(page.getByText('Wed 09:00–15:00')).toBeVisible();
-  await expect(page.getByText('Sat from 08:00')).toBeVisible();
+  await expect(page.getByRole('group', { name: /^Wednesday/ })).toHaveAccessibleName(
+    'Wednesday. Both free: until 07:00 and from 17:00. Both at work: 09:00–15:00.',
+  );
+  await expect(page.getByRole('group', { name: /^Saturday/ })).toContainText('From 08:00');
   await expectAccessible(page);
 
   await page.getByRole('radio', { name: 'Day' }).click();

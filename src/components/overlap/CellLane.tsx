@@ -27,7 +27,10 @@ function CellLane({ person, type, label, slot }: Props) {
   return (
     <>
       {badge && (
-        <Text allowFontScaling={false} style={[slot.initial, badge.edge]}>
+        <Text
+          maxFontSizeMultiplier={CELL_TEXT_GROWTH}
+          style={[slot.initial, badge.edge]}
+        >
           {badge.initial}
         </Text>
       )}
@@ -64,6 +67,8 @@ function slotAt(top: number, height: number, large: boolean) {
     ...(large ? TYPE.detailStrong : TYPE.cellStrong),
     position: 'absolute',
     top,
+    // Large text makes the line taller, but must not push the lane over the next.
+    height,
     lineHeight: height,
   } as const;
   return StyleSheet.create({
@@ -95,7 +100,7 @@ function slotAt(top: number, height: number, large: boolean) {
   });
 }
 
-export type LaneSlot = ReturnType<typeof slotAt>;
+type LaneSlot = ReturnType<typeof slotAt>;
 
 /** A phone's rows are lower than a rota's, to leave the next free days in view. */
 export function overlapRowHeight({ large, rowHeight }: CellFormat): number {

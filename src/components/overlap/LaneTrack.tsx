@@ -3,8 +3,12 @@ import { View } from 'react-native';
 import { SHIFT_TONES } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
 import { SHIFT_LETTERS } from '../../constants/shiftLooks';
-import { clockTime } from '../../domain/dayWords';
-import { stintHours, VERDICT_NAMES } from '../../domain/overlap/overlapWords';
+import { GROWTH } from '../../constants/typography';
+import {
+  stintHours,
+  stintLabels,
+  VERDICT_NAMES,
+} from '../../domain/overlap/overlapWords';
 import { spanOf } from '../../domain/overlap/stints';
 import { inTiers } from '../../domain/overlap/tiers';
 import { themedStyles } from '../../hooks/useTheme';
@@ -12,7 +16,7 @@ import type { ClockStyle } from '../../types/conventions';
 import type { Lane, Stint } from '../../types/overlap';
 import { hatching } from '../calendar/cellStyles';
 import Text from '../common/Text';
-import TimeTrack, { TRACK, TRACK_TEXT_SCALE, type Bar } from './TimeTrack';
+import TimeTrack, { TRACK, type Bar } from './TimeTrack';
 
 interface Props {
   lane: Lane;
@@ -20,23 +24,15 @@ interface Props {
 }
 
 function barFor(stint: Stint, clock: ClockStyle): Bar | undefined {
-  const { dutyName, type, start, end } = stint.shift;
+  const { type } = stint.shift;
   const span = spanOf(stint);
-  const edge = stint.daysIn > 0 ? end : start;
-  if (!span || !edge) {
-    return undefined;
-  }
-  const hours = stintHours(stint, clock, '–');
-  return {
-    span,
-    tone: SHIFT_TONES[type],
-    labels: [
-      `${dutyName} ${hours}`,
-      hours,
-      clockTime(edge, clock),
-      SHIFT_LETTERS[type],
-    ],
-  };
+  return (
+    span && {
+      span,
+      tone: SHIFT_TONES[type],
+      labels: [...stintLabels(stint, clock), SHIFT_LETTERS[type]],
+    }
+  );
 }
 
 /** One person's day. What has no hours is said in words, and never drawn as a bar. */
@@ -56,7 +52,7 @@ function LaneTrack({ lane, clock }: Props) {
           <Text
             variant="label"
             tone="quiet"
-            maxFontSizeMultiplier={TRACK_TEXT_SCALE}
+            maxFontSizeMultiplier={GROWTH.tight}
           >
             {remarks.join(' · ')}
           </Text>

@@ -1,14 +1,18 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TONES } from '../../constants/colors';
-import { SIZE, SPACE } from '../../constants/layout';
-import { rangeTitle, shortDay } from '../../domain/dayWords';
+import { RADIUS, SIZE, SPACE } from '../../constants/layout';
+import { weekdayOf } from '../../domain/days';
+import {
+  dayAndMonth,
+  rangeTitle,
+  shortWeekdayName,
+} from '../../domain/dayWords';
 import { nextFreeTogether } from '../../domain/overlap/nextFree';
 import { searchNote } from '../../domain/overlap/searchWords';
 import type { Day } from '../../types/days';
 import type { Comparison } from '../../types/overlap';
 import Card from '../common/Card';
-import Pill from '../common/Pill';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 
@@ -24,13 +28,15 @@ function NextFreeCard({ comparison, onPressDay }: Props) {
   const note = searchNote(comparison);
   const finds = days.map(day => ({
     day,
-    label: shortDay(day, comparison.today),
+    name: shortWeekdayName(weekdayOf(day)),
+    dates: dayAndMonth(day),
     tone: TONES.free,
   }));
   if (weekend) {
     finds.push({
       day: weekend.from,
-      label: `Weekend ${rangeTitle(weekend)}`,
+      name: 'Weekend',
+      dates: rangeTitle(weekend),
       tone: TONES.freeStrong,
     });
   }
@@ -39,19 +45,26 @@ function NextFreeCard({ comparison, onPressDay }: Props) {
       <Text role="heading" variant="caps" tone="quiet">
         {HEADING}
       </Text>
-      <View role="group" aria-label={HEADING} style={styles.finds}>
-        {finds.map(({ day, label, tone }) => (
-          <Touchable
-            key={label}
-            onPress={() => onPressDay(day)}
-            style={styles.find}
-          >
-            <Pill label={label} tone={tone} />
-          </Touchable>
-        ))}
-      </View>
+      {finds.length > 0 && (
+        <View role="group" aria-label={HEADING} style={styles.finds}>
+          {finds.map(({ day, name, dates, tone }) => (
+            <Touchable
+              key={dates}
+              onPress={() => onPressDay(day)}
+              style={[styles.find, { backgroundColor: tone.fill }]}
+            >
+              <Text variant="label" color={tone.ink} centred>
+                {`${name}\n`}
+                <Text variant="detailStrong" color={tone.ink}>
+                  {dates}
+                </Text>
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      )}
       {!!note && (
-        <Text variant="detail" tone="quiet" style={styles.why}>
+        <Text variant="detail" tone="quiet">
           {note}
         </Text>
       )}
@@ -62,13 +75,14 @@ function NextFreeCard({ comparison, onPressDay }: Props) {
 export default memo(NextFreeCard);
 
 const styles = StyleSheet.create({
-  snug: { gap: 0, paddingTop: SPACE.md, paddingBottom: SPACE.xxs },
-  finds: {
-    minHeight: SPACE.xs,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: SPACE.sm,
+  snug: { gap: SPACE.xs, paddingVertical: SPACE.md },
+  finds: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  find: {
+    flexGrow: 1,
+    minWidth: SIZE.control,
+    minHeight: SIZE.touch,
+    justifyContent: 'center',
+    padding: SPACE.xs,
+    borderRadius: RADIUS.field,
   },
-  find: { minHeight: SIZE.touch, justifyContent: 'center' },
-  why: { paddingBottom: SPACE.md },
 });

@@ -16,7 +16,7 @@ import Avatar from '../common/Avatar';
 import Card from '../common/Card';
 import IconTile from '../common/IconTile';
 import Text from '../common/Text';
-import HoursCard from './HoursCard';
+import DayHours from './DayHours';
 import LaneTrack from './LaneTrack';
 import OverlapNote from './OverlapNote';
 import TimeAxis from './TimeAxis';
@@ -75,7 +75,7 @@ function OverlapDay({ comparison, day }: Props) {
         </View>
       </Card>
       {together.verdict !== 'free' && (
-        <HoursCard comparison={comparison} days={[together]} />
+        <DayHours together={together} clock={clock} />
       )}
     </View>
   );

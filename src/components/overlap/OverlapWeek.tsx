@@ -5,23 +5,24 @@ import { daysTogether } from '../../domain/overlap/verdict';
 import type { Day, DayRange } from '../../types/days';
 import type { Comparison } from '../../types/overlap';
 import Card from '../common/Card';
-import HoursCard from './HoursCard';
 import TimeAxis from './TimeAxis';
+import WeekHours from './WeekHours';
 import WeekRow, { TRACK_INSETS } from './WeekRow';
 
 interface Props {
   comparison: Comparison;
   week: DayRange;
+  selectedDay?: Day;
   onPressDay(day: Day): void;
 }
 
-function OverlapWeek({ comparison, week, onPressDay }: Props) {
+function OverlapWeek({ comparison, week, selectedDay, onPressDay }: Props) {
   const { party, today, clock } = comparison;
   const days = daysTogether(party, week);
   return (
     <View style={styles.cards}>
-      <Card style={styles.timeline}>
-        <View style={TRACK_INSETS}>
+      <Card divided style={styles.timeline}>
+        <View style={styles.axis}>
           <TimeAxis clock={clock} />
         </View>
         {days.map((together, place) => (
@@ -29,12 +30,13 @@ function OverlapWeek({ comparison, week, onPressDay }: Props) {
             key={place}
             together={together}
             isToday={together.day === today}
+            selected={together.day === selectedDay}
             clock={clock}
             onPress={onPressDay}
           />
         ))}
       </Card>
-      <HoursCard comparison={comparison} days={days} />
+      <WeekHours comparison={comparison} days={days} />
     </View>
   );
 }
@@ -43,5 +45,6 @@ export default memo(OverlapWeek);
 
 const styles = StyleSheet.create({
   cards: { gap: SPACE.md },
-  timeline: { gap: SPACE.xxs, padding: SPACE.sm },
+  timeline: { paddingHorizontal: SPACE.sm },
+  axis: { ...TRACK_INSETS, paddingVertical: SPACE.xxs },
 });

@@ -2,16 +2,16 @@ import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Tone } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
+import { GROWTH } from '../../constants/typography';
 import { DAY_MINUTES } from '../../domain/days';
 import { themedStyles } from '../../hooks/useTheme';
 import type { Span } from '../../types/overlap';
 import Text from '../common/Text';
 
 export const TRACK = { minHeight: 22, borderRadius: 6 };
-export const TRACK_TEXT_SCALE = 1.3;
 
 // Estimates, so that a label is chosen without waiting for a layout pass.
-const WIDEST_CARD = 560;
+const WIDEST_CARD = 640;
 const BESIDE_TRACK = 104;
 const LETTER_WIDTH = 6.2;
 
@@ -35,7 +35,7 @@ function TimeTrack({ bars }: Props) {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const trackWidth = Math.min(width, WIDEST_CARD) - BESIDE_TRACK;
-  const letterWidth = LETTER_WIDTH * Math.min(fontScale, TRACK_TEXT_SCALE);
+  const letterWidth = LETTER_WIDTH * Math.min(fontScale, GROWTH.tight);
   return (
     <View style={styles.track}>
       {bars.map(({ span, tone, labels }, place) => {
@@ -58,7 +58,7 @@ function TimeTrack({ bars }: Props) {
               color={tone.ink}
               centred
               numberOfLines={1}
-              maxFontSizeMultiplier={TRACK_TEXT_SCALE}
+              maxFontSizeMultiplier={GROWTH.tight}
             >
               {labels.find(label => label.length * letterWidth <= room)}
             </Text>
@@ -72,7 +72,13 @@ function TimeTrack({ bars }: Props) {
 export default memo(TimeTrack);
 
 const useStyles = themedStyles(palette => ({
-  track: { ...TRACK, backgroundColor: palette.raised },
+  track: {
+    ...TRACK,
+    backgroundColor: palette.raised,
+    // A line at each mark of the axis.
+    backgroundImage: `linear-gradient(90deg, ${palette.hairline} 1px, transparent 1px)`,
+    backgroundSize: '25% 100%',
+  },
   bar: {
     ...TRACK,
     position: 'absolute',

@@ -1,91 +1,82 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TONES } from '../../constants/colors';
-import { RADIUS, SIZE, SPACE } from '../../constants/layout';
-import { dayOfMonth, weekdayOf } from '../../domain/days';
-import { shortWeekdayName } from '../../domain/dayWords';
+import { RADIUS, SPACE } from '../../constants/layout';
+import { GROWTH } from '../../constants/typography';
 import {
   daySentence,
   everyoneIn,
   VERDICT_NAMES,
 } from '../../domain/overlap/overlapWords';
-import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { isFreeAllDay } from '../../domain/overlap/verdict';
+import { useTheme } from '../../hooks/useTheme';
 import type { ClockStyle } from '../../types/conventions';
 import type { Day } from '../../types/days';
 import type { DayTogether } from '../../types/overlap';
 import Avatar from '../common/Avatar';
+import DateTile, { DATE_TILE_WIDTH } from '../common/DateTile';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 import LaneTrack from './LaneTrack';
-import { TRACK_TEXT_SCALE } from './TimeTrack';
 import { useVerdictGrounds, VERDICT_ICONS } from './verdictLooks';
 
-const DATE_WIDTH = 34;
 const AVATAR_SIZE = 18;
+const BORDER = 1;
+const EDGE = BORDER + SPACE.xxs;
 /** In a larger party, those who are free all day get no lane. */
 const LANES_ALWAYS_DRAWN = 4;
 
 /** Where the tracks begin and end, for the axis above them. */
 export const TRACK_INSETS = {
-  paddingLeft: 1 + SPACE.xs + DATE_WIDTH + SPACE.xs + AVATAR_SIZE + SPACE.xs,
-  paddingRight: 1 + SPACE.xs,
+  paddingLeft: EDGE + DATE_TILE_WIDTH + SPACE.xs + AVATAR_SIZE + SPACE.xs,
+  paddingRight: EDGE,
 };
 
 interface Props {
   together: DayTogether;
   isToday: boolean;
+  selected: boolean;
   clock: ClockStyle;
   onPress(day: Day): void;
 }
 
-function WeekRow({ together, isToday, clock, onPress }: Props) {
-  const styles = useStyles();
+function WeekRow({ together, isToday, selected, clock, onPress }: Props) {
   const grounds = useVerdictGrounds();
   const palette = useTheme();
   const { day, verdict, lanes } = together;
-  const onGreen = verdict === 'free' ? TONES.free.ink : undefined;
-  const ink = onGreen ?? palette.success;
-  const Icon =
-    (verdict === 'free' || verdict === 'off') && VERDICT_ICONS[verdict];
-  const drawsAll = verdict !== 'free' && lanes.length <= LANES_ALWAYS_DRAWN;
+  const isFree = verdict === 'free';
+  const isMarked = isFree || verdict === 'off';
+  const ink = isFree ? TONES.free.ink : palette.success;
+  const Icon = isMarked && VERDICT_ICONS[verdict];
+  const drawsAll = !isMarked && lanes.length <= LANES_ALWAYS_DRAWN;
   return (
     <Touchable
       aria-label={daySentence(together, clock)}
       onPress={() => onPress(day)}
-      style={[styles.day, grounds[verdict]]}
+      style={[styles.day, isMarked && grounds[verdict]]}
     >
-      <View style={styles.date}>
-        <Text
-          variant="label"
-          tone="quiet"
-          color={onGreen}
-          maxFontSizeMultiplier={TRACK_TEXT_SCALE}
-        >
-          {shortWeekdayName(weekdayOf(day))}
-        </Text>
-        <View style={isToday && styles.today}>
-          <Text
-            variant="row"
-            color={isToday ? palette.onAccent : onGreen}
-            maxFontSizeMultiplier={TRACK_TEXT_SCALE}
-          >
-            {dayOfMonth(day)}
-          </Text>
-        </View>
-      </View>
+      <DateTile
+        day={day}
+        isToday={isToday}
+        selected={selected}
+        color={isFree ? ink : undefined}
+      />
       <View style={styles.lanes}>
         {Icon && (
           <View style={styles.lane}>
             <Icon size={AVATAR_SIZE} color={ink} />
-            <Text variant="detailStrong" color={ink} style={styles.verdict}>
-              {onGreen
-                ? `${everyoneIn(lanes)} free all day`
-                : VERDICT_NAMES.off}
+            <Text
+              variant="detailStrong"
+              color={ink}
+              maxFontSizeMultiplier={GROWTH.large}
+              style={styles.verdict}
+            >
+              {isFree ? `${everyoneIn(lanes)} free all day` : VERDICT_NAMES.off}
             </Text>
           </View>
         )}
         {lanes
-          .filter(lane => drawsAll || !lane.known || lane.stints.length > 0)
+          .filter(lane => drawsAll || !isFreeAllDay(lane))
           .map(lane => (
             <View key={lane.person?.id ?? ''} style={styles.lane}>
               <Avatar person={lane.person} size={AVATAR_SIZE} />
@@ -99,28 +90,17 @@ function WeekRow({ together, isToday, clock, onPress }: Props) {
 
 export default memo(WeekRow);
 
-const useStyles = themedStyles(palette => ({
+const styles = StyleSheet.create({
   day: {
-    minHeight: SIZE.control,
     flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACE.xs,
-    paddingHorizontal: SPACE.xs,
-    paddingVertical: SPACE.xxs,
-    borderWidth: 1,
-    borderColor: palette.hairline,
-    borderRadius: RADIUS.field,
+    marginVertical: SPACE.xxs,
+    padding: SPACE.xxs,
+    borderWidth: BORDER,
+    borderColor: 'transparent',
+    borderRadius: RADIUS.button,
   },
-  date: { width: DATE_WIDTH, alignItems: 'center' },
-  today: {
-    minWidth: 26,
-    minHeight: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.round,
-    backgroundColor: palette.accent,
-  },
-  lanes: { flex: 1, gap: SPACE.xxs },
+  lanes: { flex: 1, justifyContent: 'center', gap: SPACE.xxs },
   lane: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   verdict: { flexShrink: 1 },
-}));
+});

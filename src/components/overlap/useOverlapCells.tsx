@@ -29,10 +29,13 @@ const LOOKS = {
 /** Up to this many people each keep their own line in every cell. */
 const FIXED_LANES = 3;
 
+/** Each worker's first shift of the day, and how many they have. */
 function atWork(lanes: readonly Lane[]) {
   return lanes.flatMap(({ person, stints }, line) => {
-    const stint = stints.find(each => !endsInMorning(each));
-    return stint ? { person, line, shift: stint.shift } : [];
+    const own = stints.filter(stint => !endsInMorning(stint));
+    return own[0]
+      ? { person, line, shift: own[0].shift, count: own.length }
+      : [];
   });
 }
 
@@ -44,13 +47,13 @@ export function useOverlapCells(format: CellFormat) {
   const crowdLanes = format.large ? FIXED_LANES : 2;
 
   function labelOf(duty: Duty): string {
-    if (format.large) {
-      return dutyTitle(duty);
-    }
-    if (isNarrow) {
+    if (isNarrow && !format.large) {
       return SHIFT_LETTERS[duty.type];
     }
-    return duty.type === 'custom' ? duty.dutyName : TYPE_NAMES[duty.type];
+    if (duty.type === 'custom') {
+      return duty.dutyName;
+    }
+    return format.large ? dutyTitle(duty) : TYPE_NAMES[duty.type];
   }
 
   function cellOf(together: DayTogether): DayCell {
@@ -68,21 +71,21 @@ export function useOverlapCells(format: CellFormat) {
     const isCrowd = lanes.length > FIXED_LANES;
     const slots = laneSlots(format)(isCrowd ? crowdLanes : lanes.length);
     const workers = atWork(lanes);
-    const more = workers.length - slots.length;
+    const drawn = workers.slice(0, slots.length);
+    const more =
+      workers.reduce((sum, { count }) => sum + count, 0) - drawn.length;
     return {
       words,
       look,
-      content: workers
-        .slice(0, slots.length)
-        .map(({ person, line, shift }, place) => (
-          <CellLane
-            key={place}
-            person={person}
-            type={shift.type}
-            label={labelOf(shift)}
-            slot={slots[isCrowd ? place : line]!}
-          />
-        )),
+      content: drawn.map(({ person, line, shift }, place) => (
+        <CellLane
+          key={place}
+          person={person}
+          type={shift.type}
+          label={labelOf(shift)}
+          slot={slots[isCrowd ? place : line]!}
+        />
+      )),
       marks: more > 0 && (
         <Text
           maxFontSizeMultiplier={CELL_TEXT_GROWTH}

@@ -6,10 +6,8 @@ import { themedStyles } from '../../hooks/useTheme';
 
 export const VERDICT_ICONS = { free: Heart, off: Bed, notShared: EyeOff };
 
-/** The ground of a marked day, the same in a month cell, a week row and the key. */
+/** The ground of a marked day, in a week row and in the key. */
 export const useVerdictGrounds = themedStyles(palette => ({
   free: { backgroundColor: TONES.free.fill, borderColor: TONES.free.fill },
   off: { borderStyle: 'dashed', borderColor: palette.success },
-  notShared: {},
-  working: {},
 }));

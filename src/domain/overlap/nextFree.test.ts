@@ -79,3 +79,14 @@ test.each([
   expect(nextFreeTogether(comparison).days).toEqual(days);
   expect(searchNote(comparison)).toBe(note);
 });
+
+test.each([
+  [[weekdays], 'Their rota has no days yet.'],
+  [[sharedUpTo('2027-03-31')], 'Your rota has no shifts yet.'],
+  [
+    [weekdays, sharedUpTo('2027-03-12')],
+    'No day so far. Their rota is known up to Fri 12 Mar.',
+  ],
+])('Today says why there is no day with someone, case %#', (changes, words) => {
+  expect(nextFreeInWords(withPartner(changes))).toBe(words);
+});

@@ -8,7 +8,7 @@ import type {
 } from '../../types/overlap';
 import { DAY_MINUTES, timeFromMinutes } from '../days';
 import { clockTime, longDayWithYear } from '../dayWords';
-import { dutyTitle } from '../shifts/dutyWords';
+import { briefHours, dutyTitle } from '../shifts/dutyWords';
 import { listed } from '../words';
 import { fillsDay } from './stints';
 
@@ -38,11 +38,7 @@ export function spanInWords({ from, to }: Span, clock: ClockStyle): string {
 }
 
 /** "19:30 to 08:00" on a shift's own day, and "until 08:00" on the next. */
-export function stintHours(
-  stint: Stint,
-  clock: ClockStyle,
-  joiner = ' to ',
-): string {
+export function stintHours(stint: Stint, clock: ClockStyle): string {
   const { start, end } = stint.shift;
   if (fillsDay(stint)) {
     return 'all day';
@@ -52,7 +48,21 @@ export function stintHours(
   }
   return stint.daysIn > 0
     ? `until ${clockTime(end, clock)}`
-    : `${clockTime(start, clock)}${joiner}${clockTime(end, clock)}`;
+    : `${clockTime(start, clock)} to ${clockTime(end, clock)}`;
+}
+
+/** What a stint's bar may say, longest first. A time by itself is always a start. */
+export function stintLabels(stint: Stint, clock: ClockStyle): string[] {
+  const { shift, daysIn } = stint;
+  const { dutyName, start, end } = shift;
+  if (!start || !end) {
+    return [];
+  }
+  const [hours, edge] =
+    daysIn > 0
+      ? [stintHours(stint, clock), `to ${clockTime(end, clock)}`]
+      : [briefHours(shift, clock), clockTime(start, clock)];
+  return [`${dutyName} ${hours}`, hours, edge];
 }
 
 /** A day's verdict, then who works when. */

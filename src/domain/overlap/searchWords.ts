@@ -2,6 +2,7 @@ import type { Day } from '../../types/days';
 import type { Comparison } from '../../types/overlap';
 import { distanceInWords, shortDay } from '../dayWords';
 import { filledInUntil, OPEN_ENDED } from '../people/known';
+import { rotaName } from '../shifts/dutyWords';
 import { nextFreeTogether, SEARCH_WEEKS } from './nextFree';
 
 /** Says how far the user's rota is filled in, where `day` lies past that. */
@@ -18,7 +19,11 @@ export function filledInNote(
     : undefined;
 }
 
-function stopInWords(comparison: Comparison): string | undefined {
+/** `theirs` stands in for a name that has been given already. */
+function stopInWords(
+  comparison: Comparison,
+  theirs?: string,
+): string | undefined {
   const { stoppedBy } = nextFreeTogether(comparison);
   if (!stoppedBy) {
     return undefined;
@@ -27,9 +32,10 @@ function stopInWords(comparison: Comparison): string | undefined {
   if (!person) {
     return filledInNote(comparison, OPEN_ENDED);
   }
+  const rota = theirs ?? rotaName(person);
   return until
-    ? `${person.name}’s rota is known up to ${shortDay(until, comparison.today)}.`
-    : `${person.name}’s rota has no days yet.`;
+    ? `${rota} is known up to ${shortDay(until, comparison.today)}.`
+    : `${rota} has no days yet.`;
 }
 
 /** What the search did not find and why it stopped, and how far the user's rota goes. */
@@ -54,12 +60,16 @@ export function searchNote(comparison: Comparison): string {
 /** "Mon 22 Mar · in 12 days", or why there is no such day. */
 export function nextFreeInWords(comparison: Comparison): string {
   const { today } = comparison;
-  const [day] = nextFreeTogether(comparison).days;
+  const {
+    days: [day],
+    stoppedBy,
+  } = nextFreeTogether(comparison);
   if (day) {
     return `${shortDay(day, today)} · ${distanceInWords(day, today)}`;
   }
-  const stop = stopInWords(comparison);
-  return stop
-    ? `No day so far. ${stop}`
-    : `No day in the next ${SEARCH_WEEKS} weeks`;
+  const stop = stopInWords(comparison, 'Their rota');
+  if (!stop) {
+    return `No day in the next ${SEARCH_WEEKS} weeks`;
+  }
+  return stoppedBy?.until ? `No day so far. ${stop}` : stop;
 }

@@ -8,7 +8,13 @@ import {
 } from '../../../test/support/records';
 import { eachDay } from '../days';
 import { hoursAllAtWork, hoursAllFree } from './hours';
-import { daySentence, spanInWords, verdictReason } from './overlapWords';
+import { hoursInWords } from './hoursWords';
+import {
+  daySentence,
+  spanInWords,
+  stintLabels,
+  verdictReason,
+} from './overlapWords';
 import { dayTogether } from './verdict';
 
 const [MON, TUE, , THU] = eachDay({ from: '2027-03-08', to: '2027-03-11' });
@@ -160,3 +166,32 @@ test.each([
   expect(words(hoursAllFree(day))).toEqual(free);
   expect(words(hoursAllAtWork(day))).toEqual(atWork);
 });
+
+test.each([
+  [[aShift(TUE, timed('00:00', '00:00', 0))], 'None', 'None'],
+  [[theirs(TUE, hiddenNight)], 'Not known', 'None'],
+  [[aShift(TUE), theirs(TUE, hiddenNight)], 'Not known', 'Not known'],
+])(
+  'no hours are told from hours that are not known, case %#',
+  (changes, free, atWork) => {
+    expect(hoursInWords(together(changes, TUE), 24)).toEqual({
+      free: { spans: [], otherwise: free },
+      atWork: { spans: [], otherwise: atWork },
+    });
+  },
+);
+
+test.each([
+  [night, 0, ['ICU 19:30–08:00', '19:30–08:00', '19:30']],
+  [night, 1, ['ICU until 08:00', 'until 08:00', 'to 08:00']],
+  [
+    timed('08:00', '08:00', 2),
+    0,
+    ['Ward A 08:00, 48 h', '08:00, 48 h', '08:00'],
+  ],
+])(
+  'a bar tells a finish from a start, and 48 hours from 24, case %#',
+  (shift, daysIn, labels) => {
+    expect(stintLabels({ shift, daysIn }, 24)).toEqual(labels);
+  },
+);

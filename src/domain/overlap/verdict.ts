@@ -14,11 +14,15 @@ import {
   type Lookback,
 } from './stints';
 
+export function isFreeAllDay({ known, stints }: Lane): boolean {
+  return known && stints.length === 0;
+}
+
 function verdictOn(lanes: readonly Lane[]): Verdict {
   if (lanes.some(lane => !lane.known)) {
     return 'notShared';
   }
-  if (lanes.every(lane => lane.stints.length === 0)) {
+  if (lanes.every(isFreeAllDay)) {
     return 'free';
   }
   return lanes.every(lane => lane.stints.every(endsInMorning))
