@@ -56,8 +56,8 @@ type RootRoutes = {
   PersonDetail: { personId: string };
 
   ShareCard: { date: Day };
-  /** With `paste`, starts from the clipboard. */
-  ImportRota: { personId?: string; paste?: boolean } | undefined;
+  /** With `paste`, starts from the clipboard. `name` is offered for a new sender. */
+  ImportRota: { personId?: string; name?: string; paste?: boolean } | undefined;
 
   PaySchedule: undefined;
 

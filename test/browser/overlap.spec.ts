@@ -1,7 +1,14 @@
 import { aCycle, aKnownRange } from '../support/overlap';
 import { aPerson, aShift, early, night } from '../support/records';
 import { button } from './shiftSteps';
-import { countTaps, expect, expectAccessible, openApp, test } from './support';
+import {
+  countTaps,
+  expect,
+  expectAccessible,
+  openApp,
+  openTab,
+  test,
+} from './support';
 
 const office = { ...early, dutyName: 'Office', start: '09:00', end: '17:00' };
 
@@ -23,7 +30,7 @@ const nextFree = page =>
   page.getByRole('group', { name: 'Next free together' }).getByRole('button');
 
 async function openOverlap(page) {
-  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await openTab(page, 'Calendar');
   await button(page, 'Overlap').click();
 }
 
@@ -74,10 +81,14 @@ test('the week and the day give the hours together', async ({ page }) => {
   await page.getByRole('radio', { name: 'Week' }).click();
   await expect(day(page, 13)).toContainText('Off together');
   await expect(day(page, 14)).toContainText('Both free all day');
-  await expect(page.getByRole('group', { name: /^Wednesday/ })).toHaveAccessibleName(
+  await expect(
+    page.getByRole('group', { name: /^Wednesday/ }),
+  ).toHaveAccessibleName(
     'Wednesday. Both free: until 07:00 and from 17:00. Both at work: 09:00–15:00.',
   );
-  await expect(page.getByRole('group', { name: /^Saturday/ })).toContainText('From 08:00');
+  await expect(page.getByRole('group', { name: /^Saturday/ })).toContainText(
+    'From 08:00',
+  );
   await expectAccessible(page);
 
   await page.getByRole('radio', { name: 'Day' }).click();

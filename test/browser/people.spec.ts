@@ -1,7 +1,7 @@
 import { aCycle, aKnownRange } from '../support/overlap';
 import { aPerson, aShift, night } from '../support/records';
 import { button } from './shiftSteps';
-import { expect, expectAccessible, openApp, test } from './support';
+import { expect, expectAccessible, openApp, openTab, test } from './support';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
@@ -15,13 +15,13 @@ const sister = [
 const nameField = page => page.getByRole('textbox', { name: 'Name' });
 
 async function openPeople(page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await button(page, /^People/).click();
 }
 
 async function openSistersRota(page) {
   await openApp(page, { changes: sister });
-  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await openTab(page, 'Calendar');
   await button(page, 'Sister').click();
 }
 
@@ -31,6 +31,7 @@ test('a person added by name opens in the calendar, with no day shared', async (
   await openApp(page);
   await openPeople(page);
   await expect(page.getByText('No people yet')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Add person').click();
   await nameField(page).fill('   ');
   await button(page, 'Add person').click();
@@ -58,6 +59,7 @@ test('a new name and colour survive a restart, and no two people share a name', 
   await expect(
     page.getByText('You already have someone with this name'),
   ).toBeVisible();
+  await expectAccessible(page);
   await nameField(page).fill('Big sister');
   await button(page, 'Save name').click();
   await expect(page.getByRole('heading', { name: 'Big sister' })).toBeVisible();
@@ -75,6 +77,7 @@ test('removing a person asks first, and Undo brings back their whole rota', asyn
   await button(page, /Known up to Sun 14 Mar/).click();
   await button(page, 'Remove person').click();
   await expect(page.getByText('Remove Sister?')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Remove').click();
   await expect(button(page, 'My rota')).toHaveAttribute('aria-pressed', 'true');
   await expect(button(page, 'Sister')).toHaveCount(0);
@@ -89,6 +92,7 @@ test('Ask for more shares a request that says how far the rota goes', async ({
   page,
 }) => {
   await openSistersRota(page);
+  await expectAccessible(page);
   await button(page, 'Ask for more').click();
   await expect
     .poll(() => page.evaluate('navigator.clipboard.readText()'))

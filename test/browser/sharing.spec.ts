@@ -2,7 +2,14 @@ import { readFile } from 'node:fs/promises';
 import { aPerson, aShift, early, night } from '../support/records';
 import { codeText, lateOn } from '../support/rotaCodes';
 import { button } from './shiftSteps';
-import { countTaps, expect, expectAccessible, openApp, test } from './support';
+import {
+  countTaps,
+  expect,
+  expectAccessible,
+  openApp,
+  openTab,
+  test,
+} from './support';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
@@ -12,16 +19,19 @@ const copy = (page, text) =>
   page.evaluate(copied => navigator.clipboard.writeText(copied), text);
 
 async function openShareCard(page) {
-  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await openTab(page, 'Calendar');
   await button(page, 'Share my rota').click();
 }
 
-async function pasteRotaCode(page) {
+async function pasteRotaCode(page, name = '') {
   await button(page, 'Add').click();
   await page
     .getByRole('dialog')
     .getByRole('button', { name: 'Add person' })
     .click();
+  if (name) {
+    await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  }
   await button(page, /^Paste rota code/).click();
 }
 
@@ -113,13 +123,16 @@ test('a rota file with hidden times is attached to a person entered by hand', as
   await expect(page.getByRole('textbox', { name: 'Rota code' })).toHaveValue(
     '',
   );
+  await expectAccessible(page);
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Choose file').click();
   await (await chooser).setFiles(file);
   await page.getByLabel('Whose rota is this?').click();
+  await expectAccessible(page);
   await page.getByRole('radio', { name: 'Partner' }).click();
   await expect(page.getByText('Wed 10: Early → Night')).toBeVisible();
   await expect(page.getByText('This replaces your own edits')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Import rota').click();
   await expect(march(page, 10)).toHaveAccessibleName(/2027, Night\D*$/);
   await expect(march(page, 15)).toHaveAccessibleName(/Not shared/);
@@ -128,7 +141,7 @@ test('a rota file with hidden times is attached to a person entered by hand', as
   await expect(march(page, 10)).toHaveAccessibleName(/Ward A/);
 });
 
-test('three weekly codes from one sender build up one person', async ({
+test('three weekly codes from one sender build up one person, under the name typed first', async ({
   page,
   otherPhone,
 }) => {
@@ -147,11 +160,8 @@ test('three weekly codes from one sender build up one person', async ({
     );
     await button(otherPhone, 'Next week').click();
     await copy(page, code);
-    await pasteRotaCode(page);
+    await pasteRotaCode(page, name);
     await expect(page.getByText('New shifts')).toBeVisible();
-    if (name) {
-      await page.getByRole('textbox', { name: 'Name' }).fill(name);
-    }
     await button(page, 'Import rota').click();
   }
   await expect(button(page, 'Sis')).toHaveAttribute('aria-pressed', 'true');
@@ -174,8 +184,9 @@ test('a cut-off code is refused with its cause, and adds nobody', async ({
   await expect(page.getByRole('alert')).toContainText(
     /This rota code couldn't be read.*cut off/,
   );
+  await expectAccessible(page);
   await page.reload();
-  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await openTab(page, 'Calendar');
   await expect(button(page, 'My rota')).toBeVisible();
   await expect(button(page, 'Sister')).toHaveCount(0);
 });
@@ -211,7 +222,14 @@ test('a first code is offered to the person entered by hand under its name', asy
   await expect(whose).toContainText('sister');
   await whose.click();
   await page.getByRole('radio', { name: 'Somebody new' }).click();
-  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue(
-    'Sister 2',
-  );
+  const name = page.getByRole('textbox', { name: 'Name' });
+  await expect(name).toHaveValue('Sister 2');
+
+  await name.fill('Big sister');
+  await copy(page, codeText([], { sender: 'another', name: 'Dad' }));
+  await button(page, 'Paste').click();
+  await expect(name).toHaveValue('Dad');
+  await name.fill('Pa');
+  await button(page, 'Import rota').click();
+  await expect(button(page, 'Pa')).toHaveAttribute('aria-pressed', 'true');
 });

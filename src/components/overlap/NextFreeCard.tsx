@@ -51,7 +51,11 @@ function NextFreeCard({ comparison, onPressDay }: Props) {
             <Touchable
               key={dates}
               onPress={() => onPressDay(day)}
-              style={[styles.find, { backgroundColor: tone.fill }]}
+              style={[
+                styles.find,
+                finds.length > 1 && styles.spread,
+                { backgroundColor: tone.fill },
+              ]}
             >
               <Text variant="label" color={tone.ink} centred>
                 {`${name}\n`}
@@ -78,11 +82,12 @@ const styles = StyleSheet.create({
   snug: { gap: SPACE.xs, paddingVertical: SPACE.md },
   finds: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   find: {
-    flexGrow: 1,
     minWidth: SIZE.control,
     minHeight: SIZE.touch,
     justifyContent: 'center',
-    padding: SPACE.xs,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.field,
   },
+  spread: { flexGrow: 1 },
 });

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { knownUntil, OPEN_ENDED } from '../../domain/people/known';
 import { knownInWords, updatedInWords } from '../../domain/people/knownWords';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useLayout } from '../../hooks/useLayout';
 import { selectRota } from '../../store/selectors/rotas';
 import { selectToday } from '../../store/selectors/surroundings';
 import { askForMore } from '../../store/thunks/people';
@@ -20,6 +21,7 @@ interface Props {
 function KnownCard({ person }: Props) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const { isNarrow } = useLayout();
   const rota = useAppSelector(state => selectRota(state, person.id));
   const today = useAppSelector(selectToday);
   const until = knownUntil(rota);
@@ -27,6 +29,14 @@ function KnownCard({ person }: Props) {
   const hint = until
     ? 'Hatched days are not shared'
     : 'Tap a day to add their shifts';
+  const request = runsOut && (
+    <Button
+      compact
+      variant="ghost"
+      label={until ? 'Ask for more' : 'Ask for it'}
+      onPress={() => dispatch(askForMore(person.id))}
+    />
+  );
   return (
     <Card divided>
       <ListRow
@@ -36,17 +46,9 @@ function KnownCard({ person }: Props) {
         onPress={() =>
           navigation.navigate('PersonDetail', { personId: person.id })
         }
-        control={
-          runsOut && (
-            <Button
-              compact
-              variant="ghost"
-              label={until ? 'Ask for more' : 'Ask for it'}
-              onPress={() => dispatch(askForMore(person.id))}
-            />
-          )
-        }
+        control={!isNarrow && request}
       />
+      {isNarrow && request}
     </Card>
   );
 }

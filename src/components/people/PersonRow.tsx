@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { knownInWords, updatedInWords } from '../../domain/people/knownWords';
+import { standingInWords } from '../../domain/people/knownWords';
 import { useAppSelector } from '../../hooks/store';
 import { selectRota } from '../../store/selectors/rotas';
 import { selectToday } from '../../store/selectors/surroundings';
@@ -9,18 +9,16 @@ import ListRow from '../common/ListRow';
 
 interface Props {
   person: Person;
-  onPress?(): void;
+  onPress(): void;
 }
 
 function PersonRow({ person, onPress }: Props) {
   const rota = useAppSelector(state => selectRota(state, person.id));
   const today = useAppSelector(selectToday);
-  const known = knownInWords(rota, today);
-  const updated = updatedInWords(person, rota, today);
   return (
     <ListRow
       title={person.name}
-      detail={updated ? `${known}\n${updated}` : known}
+      detail={standingInWords(person, rota, today)}
       leading={<Avatar person={person} size={40} />}
       onPress={onPress}
     />

@@ -1,10 +1,8 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { nameFormSchema } from '../../domain/people/people';
 import { useForm } from '../../hooks/useForm';
 import type { Person } from '../../types/records/rota';
-import Button from '../common/Button';
-import LeaveDialog from '../common/LeaveDialog';
-import Sheet from '../common/Sheet';
+import FormSheet from '../common/FormSheet';
 import NameField from './NameField';
 
 interface Props {
@@ -17,24 +15,20 @@ interface Props {
 function RenameSheet({ person, people, onRename, onClose }: Props) {
   const others = people.filter(other => other.id !== person.id);
   const form = useForm(nameFormSchema(others), { name: person.name });
-  const [asking, setAsking] = useState(false);
   const save = form.submit(({ name }) => {
     onRename(name);
     onClose();
   });
   return (
-    <>
-      <Sheet
-        title="Rename"
-        onClose={form.dirty ? () => setAsking(true) : onClose}
-        footer={<Button label="Save name" onPress={save} />}
-      >
-        <NameField autoFocus {...form.field('name')} onSubmitEditing={save} />
-      </Sheet>
-      <LeaveDialog
-        guard={{ asking, stay: () => setAsking(false), discard: onClose }}
-      />
-    </>
+    <FormSheet
+      title="Rename"
+      saveLabel="Save name"
+      dirty={form.dirty}
+      onSave={save}
+      onClose={onClose}
+    >
+      <NameField autoFocus {...form.field('name')} onSubmitEditing={save} />
+    </FormSheet>
   );
 }
 

@@ -4,7 +4,6 @@ import { memo } from 'react';
 import Card from '../common/Card';
 import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
-import Section from '../common/Section';
 
 interface Props {
   onSend(way: 'code' | 'file'): void;
@@ -12,22 +11,20 @@ interface Props {
 
 function OtherWays({ onSend }: Props) {
   return (
-    <Section title="Other ways to send it">
-      <Card divided>
-        <ListRow
-          title="Send the code alone"
-          detail="If a chat app keeps only the picture"
-          leading={<IconTile icon={MessageSquareText} />}
-          onPress={() => onSend('code')}
-        />
-        <ListRow
-          title="Send a rota file"
-          detail="For e-mail, or a nearby phone"
-          leading={<IconTile icon={FileText} />}
-          onPress={() => onSend('file')}
-        />
-      </Card>
-    </Section>
+    <Card divided>
+      <ListRow
+        title="Send the code alone"
+        detail="If a chat app keeps only the picture"
+        leading={<IconTile icon={MessageSquareText} />}
+        onPress={() => onSend('code')}
+      />
+      <ListRow
+        title="Send a rota file"
+        detail="For e-mail, or a nearby phone"
+        leading={<IconTile icon={FileText} />}
+        onPress={() => onSend('file')}
+      />
+    </Card>
   );
 }
 

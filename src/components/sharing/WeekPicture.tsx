@@ -1,6 +1,7 @@
 import { memo, useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Rect, Text } from 'react-native-svg';
+import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
+import { APP_MARK } from '../../constants/appMark';
 import {
   HEADER_CIRCLES,
   PALETTES,
@@ -20,10 +21,10 @@ import {
 
 const WIDTH = 360;
 const MARGIN = 16;
-const HEAD = 80;
-const FOOT = 30;
-const BAR = { left: 80, height: 34, gap: 3, inset: 12, baseline: 22 };
-const DAY_GAP = 4;
+const HEAD = 72;
+const FOOT = 28;
+const BAR = { left: 80, height: 32, gap: 3, inset: 12, baseline: 21 };
+const DAY_GAP = 3;
 /** The most characters that fit at full size. SVG text does not wrap, so longer text shrinks. */
 const ROOM = { owner: 36, hours: 23 };
 
@@ -107,13 +108,29 @@ function Head({ owner, dates }: WeekWording) {
       <Circle cx={280} cy={102} r={48} fill={HEADER_CIRCLES.cyan} />
       <Text
         x={MARGIN}
-        y={32}
+        y={29}
         {...lettering('body', INKS.onHeaderQuiet, ROOM.owner / owner.length)}
       >
         {owner}
       </Text>
-      <Text x={MARGIN} y={60} {...lettering('title', INKS.onHeader)}>
+      <Text x={MARGIN} y={55} {...lettering('title', INKS.onHeader)}>
         {dates}
+      </Text>
+    </G>
+  );
+}
+
+function Foot({ top }: { top: number }) {
+  return (
+    <G transform={`translate(${MARGIN} ${top})`}>
+      <Rect width={18} height={18} rx={5} fill={INKS.header} />
+      <G transform="scale(0.25) translate(-18 -18)">
+        {APP_MARK.map(({ fill, d }) => (
+          <Path key={d} d={d} fill={fill} fillRule="evenodd" />
+        ))}
+      </G>
+      <Text x={24} y={13} {...lettering('label', INKS.quiet)}>
+        Rotapenny
       </Text>
     </G>
   );
@@ -149,14 +166,7 @@ function WeekPicture({ wording, ref }: Props) {
             top={HEAD + MARGIN + heightOf(days.slice(0, place))}
           />
         ))}
-        <Circle cx={MARGIN + 6} cy={height - 18} r={6} fill={TONES.coin.fill} />
-        <Text
-          x={MARGIN + 18}
-          y={height - 14}
-          {...lettering('label', INKS.quiet)}
-        >
-          Rotapenny
-        </Text>
+        <Foot top={height - FOOT} />
       </Svg>
     </View>
   );
@@ -165,11 +175,5 @@ function WeekPicture({ wording, ref }: Props) {
 export default memo(WeekPicture);
 
 const styles = StyleSheet.create({
-  mount: {
-    width: '100%',
-    maxWidth: 460,
-    alignSelf: 'center',
-    borderRadius: RADIUS.card,
-    overflow: 'hidden',
-  },
+  mount: { borderRadius: RADIUS.card, overflow: 'hidden' },
 });

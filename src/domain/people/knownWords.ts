@@ -31,6 +31,17 @@ export function updatedInWords(
   return `Updated ${(isRecent ? distanceInWords : dayAndMonth)(day, today)}`;
 }
 
+/** How far a rota goes and how fresh it is, on a line each. */
+export function standingInWords(
+  person: Person,
+  rota: Rota,
+  today: Day,
+): string {
+  const known = knownInWords(rota, today);
+  const updated = updatedInWords(person, rota, today);
+  return updated ? `${known}\n${updated}` : known;
+}
+
 /** The message behind "Ask for more". It leaves out the name, which is the user's own for them. */
 export function requestForMore(rota: Rota, today: Day): string {
   const until = knownUntil(rota);

@@ -5,7 +5,7 @@ import type { KnownRange, Person } from '../../types/records/rota';
 import type { Rota } from '../../types/rota';
 import { addDays, isWithin, monthOf, yearOf } from '../days';
 import { isKnown, rangesReaching } from '../people/known';
-import { cutName, newPerson, unusedName } from '../people/people';
+import { cutName, namesakeOf, newPerson, unusedName } from '../people/people';
 import { put } from '../records/changes';
 import { liveById, liveInTable } from '../records/tables';
 import { isIdenticalDuty, missingFrom } from '../shifts/duty';
@@ -44,6 +44,18 @@ export interface ImportPlan {
 export function suggestedName(code: RotaCode): string {
   const oneLine = (code.name ?? '').replace(/\s+/g, ' ').trim();
   return cutName(oneLine) || NAMELESS;
+}
+
+/** The first guess at a new sender: the person whom the user came from, or else one of that name. */
+export function likelyChoice(
+  code: RotaCode | undefined,
+  people: readonly Person[],
+  { personId, name = '' }: { personId?: string; name?: string } = {},
+): NewSenderChoice {
+  return {
+    attachTo: personId ?? namesakeOf(people, name || code?.name)?.id,
+    name: cutName(name) || undefined,
+  };
 }
 
 /** The same on every device, so that one sender never becomes two people. */

@@ -32,6 +32,9 @@ function AddPersonScreen({ navigation }: RootProps<'AddPerson'>) {
     guard.leave(() => showInCalendar({ personId }));
   });
 
+  const importRota = (paste: boolean) =>
+    navigation.navigate('ImportRota', { paste, name: form.values.name.trim() });
+
   return (
     <FormScreen
       title="New person"
@@ -52,13 +55,13 @@ function AddPersonScreen({ navigation }: RootProps<'AddPerson'>) {
             title="Paste rota code"
             detail="Copy their whole message first"
             leading={<IconTile icon={ClipboardPaste} tone={TONES.violet} />}
-            onPress={() => navigation.navigate('ImportRota', { paste: true })}
+            onPress={() => importRota(true)}
           />
           <ListRow
             title="Import rota"
             detail="From a rota file or a code"
             leading={<IconTile icon={FileDown} tone={TONES.cyan} />}
-            onPress={() => navigation.navigate('ImportRota')}
+            onPress={() => importRota(false)}
           />
         </Card>
       </Section>

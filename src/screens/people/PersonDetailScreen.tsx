@@ -1,20 +1,16 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Download from 'lucide-react-native/icons/download';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
 import { memo, useState } from 'react';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import ConfirmDialog from '../../components/common/ConfirmDialog';
-import Header from '../../components/common/Header';
-import IconButton from '../../components/common/IconButton';
 import IconTile from '../../components/common/IconTile';
 import ListRow from '../../components/common/ListRow';
 import Screen from '../../components/common/Screen';
 import Section from '../../components/common/Section';
-import Text from '../../components/common/Text';
 import ColourChoice from '../../components/people/ColourChoice';
-import PersonRow from '../../components/people/PersonRow';
+import PersonHeader from '../../components/people/PersonHeader';
 import RenameSheet from '../../components/people/RenameSheet';
 import { TONES } from '../../constants/colors';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
@@ -53,32 +49,13 @@ function PersonDetailScreen({ navigation, route }: RootProps<'PersonDetail'>) {
   return (
     <Screen
       header={
-        <Header
-          titleNode={
-            <Text
-              role="heading"
-              variant="title"
-              tone="onHeader"
-              numberOfLines={1}
-            >
-              {person.name}
-            </Text>
-          }
+        <PersonHeader
+          person={person}
           onBack={navigation.goBack}
-          actions={
-            <IconButton
-              icon={Pencil}
-              label="Rename"
-              variant="header"
-              onPress={() => setQuestion('rename')}
-            />
-          }
+          onRename={() => setQuestion('rename')}
         />
       }
     >
-      <Card divided>
-        <PersonRow person={person} />
-      </Card>
       <Card divided>
         <ListRow
           title="View rota"

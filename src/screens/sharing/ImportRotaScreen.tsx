@@ -12,8 +12,9 @@ import TextField from '../../components/common/TextField';
 import ImportPreview from '../../components/sharing/ImportPreview';
 import NewSenderFields from '../../components/sharing/NewSenderFields';
 import { isWithin } from '../../domain/days';
-import { namesakeOf, unusedName } from '../../domain/people/people';
+import { unusedName } from '../../domain/people/people';
 import {
+  likelyChoice,
   planImport,
   suggestedName,
   type NewSenderChoice,
@@ -40,12 +41,13 @@ function ImportRotaScreen({ navigation, route }: RootProps<'ImportRota'>) {
 
   const { reading } = incoming;
   const code = reading?.ok ? reading.value : undefined;
-  const likely = route.params?.personId ?? namesakeOf(people, code?.name)?.id;
-  // What was said of one sender is not carried over to another's code.
-  const chosen = answer?.sender === code?.sender ? answer : undefined;
   const choice = useMemo(
-    () => chosen ?? { attachTo: likely },
-    [chosen, likely],
+    // What was said of one sender is not carried over to another's code.
+    () =>
+      answer && answer.sender === code?.sender
+        ? answer
+        : likelyChoice(code, people, route.params),
+    [answer, code, people, route.params],
   );
   const plan = useMemo(
     () => code && planImport(code, records, choice, Date.now()),

@@ -3,7 +3,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
 import Columns from '../../components/common/Columns';
@@ -14,7 +13,6 @@ import FreeWeeksQuestion from '../../components/sharing/FreeWeeksQuestion';
 import OtherWays from '../../components/sharing/OtherWays';
 import ShareOptions from '../../components/sharing/ShareOptions';
 import WeekPicture from '../../components/sharing/WeekPicture';
-import { SPACE } from '../../constants/layout';
 import { rangeTitle } from '../../domain/dayWords';
 import { weekWording } from '../../domain/rotaCode/shareWords';
 import { useAppSelector } from '../../hooks/store';
@@ -26,8 +24,9 @@ import type { RootProps } from '../../types/navigation';
 
 function ShareCardScreen({ route }: RootProps<'ShareCard'>) {
   const clock = useAppSelector(selectClock);
-  const { isShort, isTablet } = useLayout();
-  const sideBySide = isTablet || isShort;
+  const { isTablet, isWide } = useLayout();
+  // An upright tablet has the height for a large picture, with the options under it.
+  const isUpright = isTablet && !isWide;
   const { close } = useLeaveGuard(false);
   const { choices, choose, shared, send, ...outgoing } = useOutgoingRota(
     route.params.date,
@@ -72,30 +71,20 @@ function ShareCardScreen({ route }: RootProps<'ShareCard'>) {
     </>
   );
 
-  const picture = (
-    <WeekPicture ref={outgoing.drawing} wording={weekWording(shared, clock)} />
-  );
-
   const options = (
-    <View style={styles.stack}>
+    <>
       <ShareOptions value={choices} lastDay={shared.to} onChange={choose} />
       <OtherWays onSend={send} />
-    </View>
+    </>
   );
 
   return (
-    <Screen header={header} footer={footer} wide={sideBySide}>
-      {sideBySide ? (
-        <Columns>
-          {picture}
-          {options}
-        </Columns>
-      ) : (
-        <>
-          {picture}
-          {options}
-        </>
-      )}
+    <Screen header={header} footer={footer} aside={!isUpright && options}>
+      <WeekPicture
+        ref={outgoing.drawing}
+        wording={weekWording(shared, clock)}
+      />
+      {isUpright && options}
       {outgoing.question && (
         <FreeWeeksQuestion from={shared.from} {...outgoing.question} />
       )}
@@ -104,7 +93,3 @@ function ShareCardScreen({ route }: RootProps<'ShareCard'>) {
 }
 
 export default memo(ShareCardScreen);
-
-const styles = StyleSheet.create({
-  stack: { gap: SPACE.md },
-});
