@@ -84,7 +84,7 @@ test('the week and the day give the hours together', async ({ page }) => {
   await expect(
     page.getByRole('group', { name: /^Wednesday/ }),
   ).toHaveAccessibleName(
-    'Wednesday. Both free: until 07:00 and from 17:00. Both at work: 09:00–15:00.',
+    'Wednesday. Both free: Until 07:00 and from 17:00. Both at work: 09:00–15:00.',
   );
   await expect(page.getByRole('group', { name: /^Saturday/ })).toContainText(
     'From 08:00',

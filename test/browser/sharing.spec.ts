@@ -64,9 +64,8 @@ test('acceptance 10: a code from another phone adds its sender, and Overlap mark
   await copy(page, message);
   const taps = await countTaps(page, async () => {
     await pasteRotaCode(page);
-    await expect(page.getByText('Wed 10: Early')).toBeVisible();
     await expect(
-      page.getByText('07:00 – 15:00', { exact: true }),
+      page.getByText(/^Wed 10: Early07:00\s–\s15:00$/),
     ).toBeVisible();
     await expectAccessible(page);
     await button(page, 'Import rota').click();

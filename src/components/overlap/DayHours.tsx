@@ -1,12 +1,8 @@
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import { memo } from 'react';
 import { TONES } from '../../constants/colors';
-import {
-  hoursInWords,
-  type HoursWording,
-} from '../../domain/overlap/hoursWords';
+import { hoursInWords } from '../../domain/overlap/hoursWords';
 import { everyoneIn } from '../../domain/overlap/overlapWords';
-import { listed } from '../../domain/words';
 import type { ClockStyle } from '../../types/conventions';
 import type { DayTogether } from '../../types/overlap';
 import Card from '../common/Card';
@@ -19,10 +15,6 @@ interface Props {
   clock: ClockStyle;
 }
 
-function sentence({ spans, otherwise }: HoursWording): string {
-  return listed(spans).replace(/^./, first => first.toUpperCase()) || otherwise;
-}
-
 function DayHours({ together, clock }: Props) {
   const everyone = everyoneIn(together.lanes);
   const { free, atWork } = hoursInWords(together, clock);
@@ -30,12 +22,12 @@ function DayHours({ together, clock }: Props) {
     <Card divided>
       <ListRow
         title={`${everyone} free`}
-        detail={sentence(free)}
+        detail={free.phrase}
         leading={<IconTile icon={VERDICT_ICONS.free} tone={TONES.free} />}
       />
       <ListRow
         title={`${everyone} at work`}
-        detail={sentence(atWork)}
+        detail={atWork.phrase}
         leading={<IconTile icon={Briefcase} tone={TONES.violet} />}
       />
     </Card>

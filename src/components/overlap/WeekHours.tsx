@@ -9,7 +9,7 @@ import {
   type HoursWording,
 } from '../../domain/overlap/hoursWords';
 import { everyoneIn } from '../../domain/overlap/overlapWords';
-import { listed } from '../../domain/words';
+import { useTheme } from '../../hooks/useTheme';
 import type { Comparison, DayTogether } from '../../types/overlap';
 import Card from '../common/Card';
 import Text, { TextGrowthContext } from '../common/Text';
@@ -19,25 +19,21 @@ interface Props {
   days: readonly DayTogether[];
 }
 
-function spoken({ spans, otherwise }: HoursWording): string {
-  return listed(spans) || otherwise;
-}
-
-function Hours({ spans, otherwise }: HoursWording) {
-  const hasHours = spans.length > 0;
-  return (
-    <Text
-      variant={hasHours ? 'detailStrong' : 'detail'}
-      tone={hasHours ? 'text' : 'quiet'}
-      style={styles.column}
-    >
-      {hasHours ? spans.join('\n') : otherwise}
+function Hours({ lines, phrase }: HoursWording) {
+  return lines.length > 0 ? (
+    <Text variant="detailStrong" style={styles.column}>
+      {lines.join('\n')}
+    </Text>
+  ) : (
+    <Text variant="detail" tone="quiet" style={styles.column}>
+      {phrase}
     </Text>
   );
 }
 
 /** A table of the hours together, with a row for each day. */
 function WeekHours({ comparison: { party, clock }, days }: Props) {
+  const palette = useTheme();
   const allFree = `${everyoneIn(party)} free`;
   const allAtWork = `${everyoneIn(party)} at work`;
   return (
@@ -45,10 +41,10 @@ function WeekHours({ comparison: { party, clock }, days }: Props) {
       <Card divided>
         <View aria-hidden style={styles.row}>
           <View style={styles.weekday} />
-          <Text variant="caps" tone="success" style={styles.column}>
+          <Text variant="caps" color={palette.success} style={styles.column}>
             {allFree}
           </Text>
-          <Text variant="caps" tone="accentText" style={styles.column}>
+          <Text variant="caps" color={palette.accentText} style={styles.column}>
             {allAtWork}
           </Text>
         </View>
@@ -60,7 +56,7 @@ function WeekHours({ comparison: { party, clock }, days }: Props) {
               key={weekday}
               accessible
               role="group"
-              aria-label={`${weekdayName(weekday)}. ${allFree}: ${spoken(free)}. ${allAtWork}: ${spoken(atWork)}.`}
+              aria-label={`${weekdayName(weekday)}. ${allFree}: ${free.phrase}. ${allAtWork}: ${atWork.phrase}.`}
               style={styles.row}
             >
               <Text variant="detail" tone="quiet" style={styles.weekday}>

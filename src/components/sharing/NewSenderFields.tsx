@@ -1,6 +1,11 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { memo } from 'react';
-import type { NewSenderChoice } from '../../domain/rotaCode/importPlan';
+import { unusedName } from '../../domain/people/people';
+import type { RotaCode } from '../../domain/rotaCode/format';
+import {
+  suggestedName,
+  type NewSenderChoice,
+} from '../../domain/rotaCode/importPlan';
 import { NAME_LIMIT } from '../../types/records/fields';
 import type { Person } from '../../types/records/rota';
 import Avatar from '../common/Avatar';
@@ -13,12 +18,14 @@ const SOMEBODY_NEW = '';
 
 interface Props {
   people: readonly Person[];
-  suggestion: string;
+  code: RotaCode;
   value: NewSenderChoice;
   onChange(choice: NewSenderChoice): void;
 }
 
-function NewSenderFields({ people, suggestion, value, onChange }: Props) {
+function NewSenderFields({ people, code, value, onChange }: Props) {
+  const signature = suggestedName(code);
+  const suggestion = unusedName(people, signature);
   const options = [
     {
       value: SOMEBODY_NEW,
@@ -37,6 +44,7 @@ function NewSenderFields({ people, suggestion, value, onChange }: Props) {
       {people.length > 0 && (
         <SelectField
           label="Whose rota is this?"
+          hint={code.name?.trim() && `It was sent as “${signature}”.`}
           options={options}
           value={value.attachTo ?? SOMEBODY_NEW}
           onChange={id => onChange({ ...value, attachTo: id || undefined })}

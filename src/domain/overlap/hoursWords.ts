@@ -1,21 +1,31 @@
 import type { ClockStyle } from '../../types/conventions';
 import type { DayTogether, Span } from '../../types/overlap';
+import { listed } from '../words';
 import { hoursAllAtWork, hoursAllFree } from './hours';
 import { spanInWords } from './overlapWords';
 import { isFreeAllDay } from './verdict';
 
 export interface HoursWording {
-  spans: string[];
-  /** What to say where there are no spans. */
-  otherwise: 'None' | 'Not known';
+  /** A line for each span. */
+  lines: string[];
+  /** The spans as one phrase, or else "None" or "Not known". */
+  phrase: string;
+}
+
+function capitalised(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** The hours of a day when everyone is free, and when everyone is at work. */
 export function hoursInWords(together: DayTogether, clock: ClockStyle) {
-  const worded = (spans: Span[], isCertain: boolean): HoursWording => ({
-    spans: spans.map(span => spanInWords(span, clock)),
-    otherwise: isCertain ? 'None' : 'Not known',
-  });
+  function worded(spans: Span[], isCertain: boolean): HoursWording {
+    const hours = spans.map(span => spanInWords(span, clock));
+    return {
+      lines: hours.map(capitalised),
+      phrase: capitalised(listed(hours)) || (isCertain ? 'None' : 'Not known'),
+    };
+  }
+
   const free = hoursAllFree(together);
   const isSomeoneOff = together.lanes.some(isFreeAllDay);
   return {

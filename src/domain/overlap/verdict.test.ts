@@ -172,11 +172,11 @@ test.each([
   [[theirs(TUE, hiddenNight)], 'Not known', 'None'],
   [[aShift(TUE), theirs(TUE, hiddenNight)], 'Not known', 'Not known'],
 ])(
-  'no hours are told from hours that are not known, case %#',
+  'a day without hours says whether that is certain, case %#',
   (changes, free, atWork) => {
     expect(hoursInWords(together(changes, TUE), 24)).toEqual({
-      free: { spans: [], otherwise: free },
-      atWork: { spans: [], otherwise: atWork },
+      free: { lines: [], phrase: free },
+      atWork: { lines: [], phrase: atWork },
     });
   },
 );

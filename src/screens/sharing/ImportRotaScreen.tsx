@@ -12,11 +12,9 @@ import TextField from '../../components/common/TextField';
 import ImportPreview from '../../components/sharing/ImportPreview';
 import NewSenderFields from '../../components/sharing/NewSenderFields';
 import { isWithin } from '../../domain/days';
-import { unusedName } from '../../domain/people/people';
 import {
   likelyChoice,
   planImport,
-  suggestedName,
   type NewSenderChoice,
 } from '../../domain/rotaCode/importPlan';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
@@ -81,7 +79,7 @@ function ImportRotaScreen({ navigation, route }: RootProps<'ImportRota'>) {
           triedEmpty && !reading ? 'Paste a code or choose a file' : undefined
         }
         placeholder="The whole message will do"
-        selectTextOnFocus
+        selectTextOnFocus={!!reading}
         returnKeyType="done"
         autoCapitalize="none"
         autoCorrect={false}
@@ -123,7 +121,7 @@ function ImportRotaScreen({ navigation, route }: RootProps<'ImportRota'>) {
           {plan.sender !== 'known' && (
             <NewSenderFields
               people={people}
-              suggestion={unusedName(people, suggestedName(code))}
+              code={code}
               value={choice}
               onChange={changed =>
                 setAnswer({ ...changed, sender: code.sender })
