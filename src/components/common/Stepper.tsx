@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 import { SIZE, SPACE } from '../../constants/layout';
 import { GROWTH, TYPE } from '../../constants/typography';
@@ -9,6 +9,8 @@ import Field, { type FieldWords } from './Field';
 import FieldBox from './FieldBox';
 import IconButton from './IconButton';
 import Text from './Text';
+
+const WHOLE = /^\d+$/;
 
 interface Props extends FieldWords {
   value: number;
@@ -33,21 +35,27 @@ function Stepper({
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const [typed, setTyped] = useState<string>();
+  const beforeTyping = useRef(value);
   const within = (wanted: number) => Math.min(Math.max(wanted, min), max);
   const isUnusable =
-    !!typed && !(/^\d+$/.test(typed) && within(+typed) === +typed);
+    !!typed && !(WHOLE.test(typed) && within(+typed) === +typed);
   const fault = isUnusable ? `Use a whole number from ${min} to ${max}` : error;
+
+  function begin() {
+    beforeTyping.current = value;
+    setTyped(String(value));
+  }
 
   function type(text: string) {
     setTyped(text.trim());
-    if (/^\d+$/.test(text.trim())) {
-      onChange(within(Number(text)));
-    }
+    // "1:30" begins as a number, and that 1 must not be what is saved.
+    onChange(WHOLE.test(text.trim()) ? within(+text) : beforeTyping.current);
   }
 
   function nudge(by: number) {
     setTyped(undefined);
-    onChange(within(value + by));
+    beforeTyping.current = within(value + by);
+    onChange(beforeTyping.current);
   }
 
   return (
@@ -70,7 +78,7 @@ function Stepper({
               value={
                 typed === undefined || +typed > max ? String(value) : typed
               }
-              onFocus={() => setTyped(String(value))}
+              onFocus={begin}
               onChangeText={type}
               onBlur={() => setTyped(undefined)}
               style={[
