@@ -3,11 +3,14 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { configureStore } from '@reduxjs/toolkit';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
 import * as v from 'valibot';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { toastSlice } from '../../store/slices/toast';
 import { nameField } from '../../types/records/fields';
 import FormScreen from './FormScreen';
 import SelectField from './SelectField';
@@ -54,6 +57,10 @@ function showEditor() {
   const save = jest.fn();
   const router = createNavigationContainerRef();
   const routes = ['First', 'Second', 'Editor'].map(name => ({ name }));
+  const toast = configureStore({
+    reducer: toastSlice.reducer,
+    preloadedState: { message: 'Ward A added', reversal: [] },
+  });
   render(
     <SafeAreaProvider initialMetrics={PHONE}>
       <NavigationContainer ref={router} initialState={{ routes }}>
@@ -66,8 +73,9 @@ function showEditor() {
         </Routes.Navigator>
       </NavigationContainer>
     </SafeAreaProvider>,
+    { wrapper: props => <Provider store={toast} {...props} /> },
   );
-  return { save, where: () => router.getCurrentRoute().name };
+  return { save, toast, where: () => router.getCurrentRoute().name };
 }
 
 const tap = (name, role = 'button') =>
@@ -127,4 +135,21 @@ test('a stepper keeps to its limits and says what they are', () => {
   type('Days', '140');
   expect(screen.getByLabelText('Days')).toHaveDisplayValue('56');
   expect(screen.getByText('Use a whole number from 2 to 56')).toBeOnTheScreen();
+});
+
+test.each([[['5', '5:', '5:30']], [['5', '5.', '5.5']], [['45', '4', '']]])(
+  'a stepper saves no part of %j',
+  keys => {
+    const { save } = showEditor();
+    type('Name', 'ICU');
+    tap('Increase Days');
+    fireEvent(screen.getByLabelText('Days'), 'focus');
+    keys.forEach(text => type('Days', text));
+    tap('Save');
+    expect(save.mock.calls[0][0].days).toBe(3);
+  },
+);
+
+test('the last change’s Undo does not follow into a form', () => {
+  expect(showEditor().toast.getState()).toBeNull();
 });

@@ -1,6 +1,8 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
+import { useAppDispatch } from '../../hooks/store';
 import { SaveAttemptContext } from '../../hooks/useKeepInView';
 import type { LeaveGuard } from '../../hooks/useLeaveGuard';
+import { toastDismissed } from '../../store/slices/toast';
 import Button from './Button';
 import Header from './Header';
 import LeaveDialog from './LeaveDialog';
@@ -31,6 +33,12 @@ function FormScreen({
   children,
 }: Props) {
   const [attempt, setAttempt] = useState(0);
+  const dispatch = useAppDispatch();
+
+  // An earlier Undo would seem to undo what is being edited here.
+  useEffect(() => {
+    dispatch(toastDismissed());
+  }, [dispatch]);
 
   function save() {
     setAttempt(attempt + 1);

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Change, Entry } from '../../types/records';
 import { recordsCommitted } from './records';
+import { foregrounded } from './surroundings';
 
 interface Toast {
   message: string;
@@ -36,6 +37,8 @@ export const toastSlice = createSlice({
       // Undoing after a later edit to the same record would lose that edit.
       return toast && touches(payload.entries, toast.reversal) ? null : toast;
     });
+    // Timers stop in the background, so an Undo could otherwise wait for days.
+    builder.addCase(foregrounded, toast => (toast?.reversal ? null : toast));
   },
 });
 
