@@ -17,6 +17,11 @@ export function ordinal(value: number): string {
   return `${value}${ending ?? 'th'}`;
 }
 
+/** "Early for Good Friday", from "early for Good Friday". */
+export function capitalised(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** The first character of a name, for an avatar or a logo. */
 export function initialOf(name: string): string {
   return (Array.from(name)[0] ?? '').toUpperCase();

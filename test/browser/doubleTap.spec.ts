@@ -6,6 +6,7 @@ import {
   button,
   doubleTap,
   expect,
+  expectAccessible,
   field,
   heading,
   openApp,
@@ -47,6 +48,7 @@ test.describe('a double tap acts once, and reaches nothing underneath', () => {
     await tap(page, /^Repeat$/);
     await radio(page, '2 days 2 nights 4 off').click();
     await tapTwice(page, 'Close');
+    await expectAccessible(page);
     await tapTwice(page, 'Keep editing');
     await tapTwice(page, 'Save pattern');
     await expectSaved(page, 'patterns', 1);

@@ -2,13 +2,16 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TONES } from '../../constants/colors';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import Text from './Text';
 import Touchable from './Touchable';
+
+/** The width that the words keep before the action drops underneath. */
+const WORDS_ROOM = 200;
 
 interface Props {
   kind?: 'info' | 'warning' | 'error';
@@ -19,6 +22,7 @@ interface Props {
 
 function Banner({ kind = 'info', title, message, action }: Props) {
   const palette = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { Icon, ink, fill } = {
     info: { Icon: Info, ink: palette.text, fill: palette.tint },
     warning: { Icon: TriangleAlert, ...TONES.amber },
@@ -31,7 +35,7 @@ function Banner({ kind = 'info', title, message, action }: Props) {
       role={kind === 'error' ? 'alert' : 'note'}
       style={[styles.strip, { backgroundColor: fill }]}
     >
-      <View style={styles.told}>
+      <View style={[styles.told, { flexBasis: WORDS_ROOM * fontScale }]}>
         <Icon size={SIZE.icon} color={ink} />
         <View style={styles.words}>
           {!!title && (
@@ -71,7 +75,6 @@ const styles = StyleSheet.create({
   told: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 200,
     flexDirection: 'row',
     gap: SPACE.md,
     paddingVertical: SPACE.md,

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { TONES } from '../../constants/colors';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
+import { GROWTH } from '../../constants/typography';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import IconButton from '../common/IconButton';
@@ -32,7 +33,12 @@ function Snackbar({ message, urgent, action, onDismiss }: Props) {
       </Text>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="row" color={ink} style={styles.underlined}>
+          <Text
+            variant="row"
+            color={ink}
+            maxFontSizeMultiplier={GROWTH.large}
+            style={styles.underlined}
+          >
             {action.label}
           </Text>
         </Touchable>

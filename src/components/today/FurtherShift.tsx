@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { SHIFT_ICONS } from '../../constants/shiftLooks';
-import { dutyHours, dutyTitle } from '../../domain/shifts/dutyWords';
+import { briefHours, dutyTitle } from '../../domain/shifts/dutyWords';
 import { shiftAloud, stageInWords } from '../../domain/today/outlookWords';
 import HeaderStrip from '../common/HeaderStrip';
 import ListRow from '../common/ListRow';
@@ -16,7 +16,7 @@ interface Props extends OutlookProps {
 function FurtherShift({ entry, today, clock, onOpen, onHeader }: Props) {
   const { shift } = entry;
   const stage = stageInWords(entry, today);
-  const hours = dutyHours(shift, clock);
+  const hours = briefHours(shift, clock);
   const aloud = shiftAloud(entry, today, clock);
   const open = () => onOpen(shift.date);
   return onHeader ? (
@@ -31,7 +31,7 @@ function FurtherShift({ entry, today, clock, onOpen, onHeader }: Props) {
   ) : (
     <ListRow
       title={dutyTitle(shift)}
-      detail={`${stage} · ${hours}`}
+      detail={`${stage}\n${hours}`}
       label={aloud}
       leading={<ShiftTile type={shift.type} />}
       onPress={open}
