@@ -22,6 +22,7 @@ const TWO_ROWS = { width: 350, height: 720 };
 const DUTIES_IN_VIEW = 6;
 
 interface Props {
+  besideMonth: boolean;
   duties: readonly Duty[];
   brush?: Brush;
   clock: ClockStyle;
@@ -29,16 +30,23 @@ interface Props {
   onNewDuty(): void;
 }
 
-function DutyPalette({ duties, brush, clock, onPick, onNewDuty }: Props) {
+function DutyPalette({
+  besideMonth,
+  duties,
+  brush,
+  clock,
+  onPick,
+  onNewDuty,
+}: Props) {
   const { width, height, fontScale } = useWindowDimensions();
-  const { isShort, isTablet, isWide } = useLayout();
-  const besideMonth = isWide || isShort;
+  const { isTablet, isWide } = useLayout();
   const oneRow =
     !besideMonth &&
+    duties.length > 0 &&
     (width / fontScale < TWO_ROWS.width ||
       height / fontScale < TWO_ROWS.height);
-  const onTablet = isWide ? styles.half : styles.eighth;
-  const share = isTablet ? onTablet : styles.quarter;
+  const usual = isTablet ? styles.eighth : styles.quarter;
+  const share = isWide || duties.length === 0 ? styles.half : usual;
   const swatches = duties.map(duty => (
     <DutySwatch
       key={dutySignature(duty)}

@@ -1,20 +1,17 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo, useEffect, useState } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { rotaCell } from '../../components/calendar/rotaCell';
-import Button from '../../components/common/Button';
 import Header from '../../components/common/Header';
 import IconButton from '../../components/common/IconButton';
 import LeaveDialog from '../../components/common/LeaveDialog';
 import Screen from '../../components/common/Screen';
 import DutyPalette from '../../components/shifts/DutyPalette';
 import DutySheet from '../../components/shifts/DutySheet';
+import FillInTray from '../../components/shifts/FillInTray';
 import PaintableMonth from '../../components/shifts/PaintableMonth';
 import PaintHint from '../../components/shifts/PaintHint';
-import { RADIUS, SPACE } from '../../constants/layout';
 import { addMonths, monthOf, yearOf } from '../../domain/days';
 import { monthTitle, shortMonthName } from '../../domain/dayWords';
 import { rotaName } from '../../domain/shifts/dutyWords';
@@ -26,7 +23,6 @@ import { useCellFormat } from '../../hooks/useCellFormat';
 import { useFillIn } from '../../hooks/useFillIn';
 import { useLayout } from '../../hooks/useLayout';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { themedStyles } from '../../hooks/useTheme';
 import { selectPerson, selectRota } from '../../store/selectors/rotas';
 import {
   selectToday,
@@ -43,13 +39,11 @@ function guidanceFor(brush?: Brush): string {
   }
   return brush
     ? 'Pick a duty, then tap or drag across its dates.'
-    : 'Make a duty with New duty, then tap its dates.';
+    : 'Start with New duty, then tap its dates.';
 }
 
 function FillInScreen({ route: { params } }: RootProps<'FillIn'>) {
-  const styles = useStyles();
   const dispatch = useAppDispatch();
-  const { bottom } = useSafeAreaInsets();
   const { isNarrow, isShort, isWide } = useLayout();
   const trayBeside = isWide || isShort;
   const format = useCellFormat();
@@ -72,13 +66,6 @@ function FillInScreen({ route: { params } }: RootProps<'FillIn'>) {
     dispatch(saveFillIn(params.personId, fill.draft));
     guard.leave();
   }
-
-  const undo = {
-    icon: Undo2,
-    label: 'Undo',
-    disabled: !fill.canUndo,
-    onPress: fill.undo,
-  };
 
   const header = (
     <Header
@@ -124,12 +111,13 @@ function FillInScreen({ route: { params } }: RootProps<'FillIn'>) {
           onLift={fill.lift}
           onPaint={fill.brush ? fill.paint : setNewDutyDates}
         />
-        <View
-          style={[
-            trayBeside ? styles.sideTray : styles.tray,
-            isWide && styles.slimTray,
-            { paddingBottom: Math.max(bottom, SPACE.md) },
-          ]}
+        <FillInTray
+          besideMonth={trayBeside}
+          saveLabel={saveWording(rota, fill.draft)}
+          canSave={fill.draft.size > 0}
+          canUndo={fill.canUndo}
+          onSave={save}
+          onUndo={fill.undo}
         >
           <PaintHint
             guidance={guidanceFor(fill.brush)}
@@ -137,30 +125,14 @@ function FillInScreen({ route: { params } }: RootProps<'FillIn'>) {
             onKeepBoth={fill.keepBoth}
           />
           <DutyPalette
+            besideMonth={trayBeside}
             duties={fill.duties}
             brush={fill.brush}
             clock={format.clock}
             onPick={fill.setBrush}
             onNewDuty={() => setNewDutyDates([])}
           />
-          <View style={styles.buttons}>
-            {isNarrow ? (
-              <IconButton {...undo} variant="tinted" />
-            ) : (
-              <View style={styles.undo}>
-                <Button {...undo} variant="outline" repeats />
-              </View>
-            )}
-            <View style={styles.save}>
-              <Button
-                label={saveWording(rota, fill.draft)}
-                compact={isNarrow}
-                disabled={fill.draft.size === 0}
-                onPress={save}
-              />
-            </View>
-          </View>
-        </View>
+        </FillInTray>
       </View>
       {newDutyDates && (
         <DutySheet
@@ -176,36 +148,7 @@ function FillInScreen({ route: { params } }: RootProps<'FillIn'>) {
 
 export default memo(FillInScreen);
 
-const useStyles = themedStyles(palette => {
-  const tray = {
-    paddingHorizontal: SPACE.md,
-    backgroundColor: palette.card,
-    boxShadow: `0 0 0 1px ${palette.hairline}`,
-  };
-  return {
-    body: { flex: 1 },
-    sideBySide: { flexDirection: 'row' },
-    tray: {
-      ...tray,
-      borderTopLeftRadius: RADIUS.sheet,
-      borderTopRightRadius: RADIUS.sheet,
-    },
-    sideTray: {
-      ...tray,
-      width: 390,
-      maxWidth: '48%',
-      margin: SPACE.sm,
-      borderRadius: RADIUS.card,
-    },
-    slimTray: { width: 300 },
-    buttons: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: SPACE.md,
-      paddingTop: SPACE.sm,
-      paddingHorizontal: SPACE.xs,
-    },
-    undo: { flex: 2 },
-    save: { flex: 3 },
-  };
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
 });
