@@ -1,5 +1,5 @@
 import { addPattern } from '../../src/domain/shifts/patternEdits';
-import { early } from '../support/records';
+import { aShift, early, leave } from '../support/records';
 import { presetForm } from '../support/rotas';
 import {
   button,
@@ -146,6 +146,26 @@ test('leave over a pattern’s shifts asks whether it replaces them', async ({
   }
   await expectDatesWith(page, 'Leave').toEqual([16, 17, 18, 25]);
   await expectDatesWith(page, 'Ward A').toEqual([1, 2, 9, 10, 25, 26]);
+});
+
+test('a second pattern is warned of its overlap until it replaces the first', async ({
+  page,
+}) => {
+  await openApp(page, { changes: [...running(), aShift('2027-03-15', leave)] });
+  await openCalendar(page);
+  await openNewShift(page);
+  await button(page, 'Repeat').click();
+  await radio(page, 'Mon–Fri').click();
+  await field(page, 'End date').fill('2027-03-17');
+  const warning = page.getByText('Overlaps Ward A on Wed 10 Mar');
+  await expect(warning).toBeVisible();
+  await page
+    .getByRole('switch', { name: 'Replace the current pattern' })
+    .click();
+  await expect(warning).toBeHidden();
+  await button(page, 'Save pattern').click();
+  await expectDatesWith(page, 'Ward A').toEqual([1, 2, 9]);
+  await expectDatesWith(page, 'Day, 09:00').toEqual([10, 11, 12, 16, 17]);
 });
 
 test('the second day of a 48-hour duty never looks free while it is drawn', async ({

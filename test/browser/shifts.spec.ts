@@ -50,6 +50,7 @@ test('a new shift goes on just the dates and the rota that were chosen', async (
   await openApp(page, { changes: [aPerson('Partner')] });
   await openNewShift(page);
   await button(page, /^Whose shift/).click();
+  await expectAccessible(page);
   await radio(page, /Partner/).click();
   await expect(page.getByText('Partner’s rota', { exact: true })).toBeVisible();
   await typeDuty(page, 'Depot', 'Late');

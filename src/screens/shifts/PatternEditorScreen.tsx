@@ -145,7 +145,7 @@ function PatternEditorScreen({
               detail={
                 replacing
                   ? 'It will end the day before this one starts'
-                  : 'Left off, both patterns will run'
+                  : 'Otherwise both patterns will run'
               }
               value={replacing}
               onChange={setReplacing}
