@@ -73,7 +73,7 @@ export const GUIDES: Record<HelpTopic, Guide> = {
       {
         question: 'What does my code give away?',
         answer:
-          'Your dates and shift types, and times only if Show times is on. Never duty names, locations, bills or anyone else’s shifts.',
+          'The name you give, your dates and shift types, and times only if Show times is on. Never duty names, locations, bills or anyone else’s shifts.',
       },
     ],
   },
