@@ -46,7 +46,7 @@ function ImportPreview({ plan, range, today, clock, children }: Props) {
       <Card divided>
         <ListRow
           title={person.name}
-          detail={`${dayAndMonth(range.from, today)} to ${dayAndMonth(range.to, today)}`}
+          detail={`${dayAndMonth(range.from, range.to)} to ${dayAndMonth(range.to, today)}`}
           leading={<Avatar person={person} size={40} />}
           trailing={
             plan.sender === 'new' ? (

@@ -26,7 +26,7 @@ const FOOT = 28;
 const BAR = { left: 80, height: 32, gap: 3, inset: 12, baseline: 21 };
 const DAY_GAP = 3;
 /** The most characters that fit at full size. SVG text does not wrap, so longer text shrinks. */
-const ROOM = { owner: 36, hours: 23 };
+const ROOM = { owner: 33, hours: 23 };
 
 // The picture is for somebody else, so it does not follow the sender's theme.
 const INKS = PALETTES.light;

@@ -3,7 +3,7 @@ import type { Day } from '../../types/days';
 import type { ShiftType } from '../../types/records/rota';
 import { addDays, daysBetween, eachDay, yearOf } from '../days';
 import { clockTime, longDay, rangeTitle } from '../dayWords';
-import { daysToFinish, isWork } from '../shifts/duty';
+import { clockSpan, daysToFinish, isWork } from '../shifts/duty';
 import { dutyHours } from '../shifts/dutyWords';
 import { runsInto, sharedDuty, type SharedShift } from './format';
 import type { SharedRota } from './write';
@@ -28,10 +28,12 @@ export interface WeekWording {
 
 function startingBar(shift: SharedShift, clock: ClockStyle): PictureBar {
   const duty = sharedDuty(shift);
-  if (duty.start && duty.start === duty.end) {
+  const span = clockSpan(duty);
+  const length = span ? (span.to - span.from) / 60 : 0;
+  if (duty.start && length >= 24) {
     return {
       tone: duty.type,
-      title: `${24 * daysToFinish(duty)}-hour shift`,
+      title: `${Math.round(length)}-hour shift`,
       hours: `from ${clockTime(duty.start, clock)}`,
     };
   }

@@ -74,6 +74,18 @@ describe('the picture', () => {
     ]);
   });
 
+  test('names any duty of a day or more by its length', () => {
+    const long = aShift('2027-03-08', {
+      ...twoDays,
+      end: '19:00',
+      midnights: 1,
+    });
+    expect(rows(share([long])).slice(0, 2)).toEqual([
+      '36-hour shift from 07:00',
+      'Finishing a shift until 19:00',
+    ]);
+  });
+
   test('follows the 12-hour clock', () => {
     expect(rows(share(changes), 12)[1]).toBe('Finishing a night until 8:00am');
   });
