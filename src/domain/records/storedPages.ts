@@ -6,9 +6,19 @@ import { decodeEntry, FORMAT_VERSION, isKind } from './decode';
 export const FORMAT_KEY = 'format';
 
 const PAGE_PREFIX = 'page/';
+const SET_ASIDE_PREFIX = 'damaged/';
 
 export function isPageKey(key: string): boolean {
   return key.startsWith(PAGE_PREFIX);
+}
+
+/** Where a copy of a damaged page's text is kept. */
+export function setAsideKey(pageKey: string, now: number): string {
+  return `${SET_ASIDE_PREFIX}${now}/${pageKey}`;
+}
+
+export function isSetAsideKey(key: string): boolean {
+  return key.startsWith(SET_ASIDE_PREFIX);
 }
 
 function changedIn<T>(

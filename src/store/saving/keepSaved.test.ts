@@ -7,7 +7,11 @@ import {
 import { addDays } from '../../domain/days';
 import { liveInTable } from '../../domain/records/tables';
 import { commit } from '../commit';
-import { openRequested, saveRequested } from '../slices/saving';
+import {
+  damageAcknowledged,
+  openRequested,
+  saveRequested,
+} from '../slices/saving';
 
 const MARCH = 'page/shifts/me/2027-03';
 
@@ -101,6 +105,24 @@ test.each([
     '2027-03-20',
     '2027-04-01',
   ]);
+});
+
+test('damage is reported at each launch until it is dismissed, and again if it is new', async () => {
+  const storage = memoryStorage({ format: '1', [MARCH]: '[{"id' });
+  const reported = async () =>
+    (await launchStore({ storage })).getState().saving.damagedKeys;
+  expect(await reported()).toEqual([MARCH]);
+  expect(await reported()).toEqual([MARCH]);
+
+  (await launchStore({ storage })).dispatch(damageAcknowledged());
+  await settled();
+  expect(await reported()).toEqual([]);
+  expect(storage.texts[MARCH]).toBe('[{"id');
+
+  storage.texts['page/bills/all/a'] = '[{"id';
+  expect(await reported()).toEqual(['page/bills/all/a']);
+  storage.texts[MARCH] = '[';
+  expect(await reported()).toEqual([MARCH, 'page/bills/all/a']);
 });
 
 test('data from a newer version is never written to', async () => {

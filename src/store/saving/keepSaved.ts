@@ -1,8 +1,13 @@
-import { pagesToWrite } from '../../domain/records/storedPages';
+import {
+  isSetAsideKey,
+  pagesToWrite,
+  setAsideKey,
+} from '../../domain/records/storedPages';
 import type { Records } from '../../types/records';
 import { oneAtATime } from '../oneAtATime';
 import { recordsErased, recordsOpened } from '../slices/records';
 import {
+  damageAcknowledged,
   opened,
   openFailed,
   openRequested,
@@ -15,7 +20,6 @@ import type { ListenerKit } from '../state';
 import { readDevice } from './readDevice';
 
 const RETRY_MS = 5000;
-const SET_ASIDE = 'damaged/';
 
 /**
  * Opens the device's records, then writes every change to them. Nothing is
@@ -47,22 +51,22 @@ export function keepSaved({
     dispatch(recordsOpened({ entries: contents.entries }));
     onDevice = getState().records;
     damaged = contents.damaged;
-    dispatch(opened([...damaged.keys()]));
+    dispatch(opened(contents.newlyDamaged));
   });
 
-  /** A damaged page is set aside in the same write that replaces it. */
-  const setAside = (texts: Record<string, string>) =>
+  /** A damaged page is copied once the user knows of it, and in any write that replaces it. */
+  const setAside = (pageKeys: string[]) =>
     Object.fromEntries(
       [...damaged]
-        .filter(([key]) => key in texts)
-        .map(([key, text]) => [`${SET_ASIDE}${Date.now()}/${key}`, text]),
+        .filter(([key]) => pageKeys.includes(key))
+        .map(([key, text]) => [setAsideKey(key, Date.now()), text]),
     );
 
   /** Damaged text is the user's too, so it goes with the rest. */
   const damageBlanked = async () =>
     Object.fromEntries(
       (await services.storage.getAllKeys())
-        .filter(key => key.startsWith(SET_ASIDE) || damaged.has(key))
+        .filter(key => isSetAsideKey(key) || damaged.has(key))
         .map(key => [key, '[]']),
     );
 
@@ -75,7 +79,9 @@ export function keepSaved({
     const texts = pagesToWrite(onDevice, records);
     const erasing = [...erasures];
     try {
-      const extra = erasing.length ? await damageBlanked() : setAside(texts);
+      const extra = erasing.length
+        ? await damageBlanked()
+        : setAside(Object.keys(texts));
       const written = { ...extra, ...texts };
       await services.storage.setMany(written);
       Object.keys(written).forEach(key => damaged.delete(key));
@@ -101,6 +107,12 @@ export function keepSaved({
   });
 
   listen({ actionCreator: openRequested, effect: open });
+  listen({
+    actionCreator: damageAcknowledged,
+    // If this fails, the next launch warns again.
+    effect: () =>
+      services.storage.setMany(setAside([...damaged.keys()])).catch(() => {}),
+  });
   listen({
     actionCreator: recordsErased,
     effect: ({ payload }) => {

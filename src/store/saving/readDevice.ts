@@ -2,6 +2,7 @@ import { FORMAT_VERSION } from '../../domain/records/decode';
 import {
   FORMAT_KEY,
   isPageKey,
+  isSetAsideKey,
   readPage,
 } from '../../domain/records/storedPages';
 import type { DeviceStorage } from '../../services/storage';
@@ -14,6 +15,8 @@ interface DeviceContents {
   entries: Entry[];
   /** The text of each page that could not be read whole, by its key. */
   damaged: Map<string, string>;
+  /** The keys of those whose text has not been set aside yet. */
+  newlyDamaged: string[];
 }
 
 async function readPages(storage: DeviceStorage, keys: string[]) {
@@ -39,12 +42,20 @@ export async function readDevice(
   while (keys.length > 0) {
     reads.push(readPages(storage, keys.splice(0, KEYS_PER_READ)));
   }
-  const contents: DeviceContents = { entries: [], damaged: new Map() };
-  for (const page of (await Promise.all(reads)).flat()) {
-    contents.entries.push(...page.entries);
-    if (!page.whole) {
-      contents.damaged.set(page.key, page.text);
-    }
-  }
-  return contents;
+  const pages = (await Promise.all(reads)).flat();
+  const damaged = pages.filter(page => !page.whole);
+  const copies = damaged.length
+    ? Object.entries(await storage.getMany(allKeys.filter(isSetAsideKey)))
+    : [];
+  return {
+    entries: pages.flatMap(page => page.entries),
+    damaged: new Map(damaged.map(({ key, text }) => [key, text])),
+    newlyDamaged: damaged
+      .filter(page =>
+        copies.every(
+          ([key, text]) => !key.endsWith(page.key) || text !== page.text,
+        ),
+      )
+      .map(page => page.key),
+  };
 }
