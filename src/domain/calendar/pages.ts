@@ -4,8 +4,8 @@ import { addMonths } from '../days';
 const OTHER_ROTAS = 3;
 
 /**
- * A month of a rota, then those most likely to be asked for next: the months
- * either side, the user's own rota, and the rotas whose chips are nearest.
+ * A month of a rota, then those most likely to be asked for next: the month
+ * after, the user's own rota, the rotas whose chips are nearest, and the month before.
  */
 export function pagesAround(
   { personId, month }: MonthPage,
@@ -15,24 +15,27 @@ export function pagesAround(
   const distance = (id: string) => Math.abs(personIds.indexOf(id) - place);
   const nearest = [...personIds].sort((a, b) => distance(a) - distance(b));
   return [
-    ...[0, 1, -1].map(count => ({ personId, month: addMonths(month, count) })),
+    { personId, month },
+    { personId, month: addMonths(month, 1) },
     ...[null, ...nearest]
       .filter(id => id !== personId)
       .slice(0, OTHER_ROTAS)
       .map(id => ({ personId: id, month })),
+    { personId, month: addMonths(month, -1) },
   ];
 }
 
-/** Gives each newcomer the seat of a page that is no longer wanted, or else a new one. */
+/** Gives the newcomer the seat of a page that is no longer wanted, or else a new one. */
 export function seated<Page>(
-  seats: readonly Page[],
-  newcomers: readonly Page[],
+  seats: Page[],
+  newcomer: Page,
   wanted: readonly Page[],
 ): Page[] {
-  const next = [...seats];
-  for (const page of newcomers.filter(each => !seats.includes(each))) {
-    const vacant = next.findIndex(each => !wanted.includes(each));
-    next[vacant < 0 ? next.length : vacant] = page;
+  if (seats.includes(newcomer)) {
+    return seats;
   }
-  return next;
+  const leaver = seats.find(page => !wanted.includes(page));
+  return leaver
+    ? seats.map(page => (page === leaver ? newcomer : page))
+    : [...seats, newcomer];
 }

@@ -1,5 +1,5 @@
 import { memo, useCallback, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import RotaMonth from '../../components/calendar/RotaMonth';
 import { seated } from '../../domain/calendar/pages';
 import { useAppSelector } from '../../hooks/store';
@@ -16,6 +16,9 @@ import {
 } from '../../store/selectors/surroundings';
 import type { MonthPage } from '../../types/calendar';
 import type { Day } from '../../types/days';
+
+/** The pause before each page that no finger has asked for, which leaves the thread free for taps. */
+const REST_MS = 200;
 
 interface Props {
   selectedDay?: Day;
@@ -44,7 +47,11 @@ const PageSeat = memo(function Seat({
   ...rest
 }: Props & { page: MonthPage; shown: boolean }) {
   return (
-    <View style={shown ? styles.shown : styles.waiting}>
+    <View
+      aria-hidden={!shown}
+      collapsable={false}
+      style={shown ? styles.shown : styles.waiting}
+    >
       <PageGrid {...rest} />
     </View>
   );
@@ -52,8 +59,9 @@ const PageSeat = memo(function Seat({
 
 /**
  * The month on screen, where the calendar shows one. The page that a finger is
- * on is drawn out of sight, so that letting go only swaps two pages. It takes
- * over the cells of a page that is unlikely to be wanted again.
+ * on is drawn out of sight, as are the likeliest others while the user reads,
+ * so that a tap only swaps two pages. Each takes over the cells of a page that
+ * is unlikely to be wanted again.
  */
 function MonthPages({ selectedDay, onPressDay }: Props) {
   const likely = useAppSelector(selectMonthPages);
@@ -63,7 +71,7 @@ function MonthPages({ selectedDay, onPressDay }: Props) {
 
   const draw = useCallback(
     (page: MonthPage) =>
-      setSeats(old => seated(old, [page], likely.concat(expected ?? []))),
+      setSeats(old => seated(old, page, likely.concat(expected ?? []))),
     [likely, expected],
   );
 
@@ -71,12 +79,15 @@ function MonthPages({ selectedDay, onPressDay }: Props) {
     draw(shown);
   }
 
-  const undrawn = expected && !seats.includes(expected) ? expected : undefined;
+  const undrawn = [expected, ...likely].find(
+    page => page && !seats.includes(page),
+  );
   useEffect(() => {
-    // The timer lets the control show that it is pressed first.
-    const timer = undrawn && setTimeout(() => draw(undrawn), 0);
+    // Even with no pause, the timer lets the control show that it is pressed first.
+    const pause = undrawn === expected ? 0 : REST_MS;
+    const timer = undrawn && setTimeout(() => draw(undrawn), pause);
     return () => clearTimeout(timer);
-  }, [undrawn, draw]);
+  }, [undrawn, expected, draw]);
 
   return seats.map((page, seat) => (
     <PageSeat
@@ -93,5 +104,14 @@ export default memo(MonthPages);
 
 const styles = StyleSheet.create({
   shown: { flexGrow: 1 },
-  waiting: { display: 'none' },
+  // With `display: 'none'` its views would be built and measured only when it is shown.
+  waiting: {
+    position: 'absolute',
+    width: '100%',
+    height: 0,
+    overflow: 'hidden',
+    opacity: 0,
+    // This keeps a browser's Tab key out.
+    ...Platform.select({ web: { visibility: 'hidden' } }),
+  },
 });
