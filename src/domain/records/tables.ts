@@ -59,8 +59,12 @@ export function withEntries(
     return parent[key] as Branch;
   };
   const pageOf = (entry: Entry) => {
-    const [shelf, page] = placeOf(entry);
-    return own(own(own(next, entry.kind), shelf), page);
+    // Start-up places every record, and taking an array apart by pattern is slow without a JIT.
+    const place = placeOf(entry);
+    const page = next[entry.kind][place[0]]?.[place[1]];
+    return copies.has(page)
+      ? (page as Branch)
+      : own(own(own(next, entry.kind), place[0]), place[1]);
   };
   for (const entry of removed) {
     delete pageOf(entry)[entry.record.id];

@@ -2,7 +2,7 @@ import type { Month } from '../../types/days';
 import type { Page } from '../../types/records/kind';
 import type { Duty, Pattern, Shift } from '../../types/records/rota';
 import type { Rota } from '../../types/rota';
-import { monthsBetween } from '../days';
+import { daysBetween, monthsBetween } from '../days';
 import { liveOnPage, liveOnShelf } from '../records/tables';
 import { rememberBy } from '../remember';
 import { distinctDuties, dutyOf, isWork } from './duty';
@@ -15,7 +15,7 @@ type Use = Duty & Pick<Shift, 'updatedAt' | 'date'>;
 function latestFirst(uses: readonly Use[]): Use[] {
   return distinctDuties(
     [...uses].sort(
-      (a, b) => b.updatedAt - a.updatedAt || b.date.localeCompare(a.date),
+      (a, b) => b.updatedAt - a.updatedAt || daysBetween(a.date, b.date),
     ),
   );
 }
