@@ -22,7 +22,7 @@ interface Props {
   selectedDay?: Day;
   cellRole?: 'button' | 'checkbox';
   /** The least height of a row. */
-  rowHeight?: number;
+  rowHeight: number;
   /** Shares its parent's spare height among the rows. */
   grow?: boolean;
   /** Wraps the area of the days, which `dayAtPoint` maps. */
@@ -37,7 +37,7 @@ function MonthGrid({
   onPressDay,
   selectedDay,
   cellRole = 'button',
-  rowHeight = 76,
+  rowHeight,
   grow,
   around,
 }: Props) {

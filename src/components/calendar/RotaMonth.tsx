@@ -37,11 +37,14 @@ function RotaMonth({ days, marks, comparison, ...grid }: Props) {
   const format = useCellFormat();
   const overlapCells = useOverlapCells(format);
   const together = comparison && overlapCells(comparison, grid.month);
+  const rowHeight = days.some(day => day.shifts.length > 1)
+    ? format.rowHeight
+    : format.snugRowHeight;
   return (
     <MonthGrid
       {...grid}
       grow
-      rowHeight={together ? overlapRowHeight(format) : format.rowHeight}
+      rowHeight={together ? overlapRowHeight(format) : rowHeight}
       cellFor={(day, index) =>
         together?.[index] ??
         marked(rotaCell(days[index]!, format), marks.get(day))

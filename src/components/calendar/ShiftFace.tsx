@@ -4,8 +4,8 @@ import { SHIFT_TONES, type Tone } from '../../constants/colors';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { TYPE } from '../../constants/typography';
 import { rememberBy } from '../../domain/remember';
+import type { CellFormat } from '../../hooks/useCellFormat';
 import type { ShiftType } from '../../types/records/rota';
-import { CELL_TEXT_GROWTH } from './cellStyles';
 
 interface Props {
   type: ShiftType;
@@ -14,26 +14,27 @@ interface Props {
   lines: string;
   /** The type's letter, or "+2". */
   corner: string;
-  large: boolean;
+  format: CellFormat;
 }
 
 /** A shift in a month cell. Its two texts are also its coloured tile, which saves a view. */
-function ShiftFace({ type, name, lines, corner, large }: Props) {
+function ShiftFace({ type, name, lines, corner, format }: Props) {
+  const { large, growth } = format;
   const styles = (large ? largeStyles : smallStyles)(SHIFT_TONES[type]);
   return (
     <>
       <Text
         numberOfLines={1}
-        maxFontSizeMultiplier={CELL_TEXT_GROWTH}
+        maxFontSizeMultiplier={growth}
         style={styles.name}
       >
         {name}
       </Text>
-      <Text maxFontSizeMultiplier={CELL_TEXT_GROWTH} style={styles.lines}>
+      <Text maxFontSizeMultiplier={growth} style={styles.lines}>
         {lines}
       </Text>
       {corner !== '' && (
-        <Text maxFontSizeMultiplier={CELL_TEXT_GROWTH} style={styles.corner}>
+        <Text maxFontSizeMultiplier={growth} style={styles.corner}>
           {corner}
         </Text>
       )}

@@ -23,7 +23,8 @@ interface DayOfRota {
 const BLANK: DayCell = {};
 
 /** A tablet has room for the type's name; a phone shows its letter. */
-function faceOf(duty: Duty, times: string, more: number, large: boolean) {
+function faceOf(duty: Duty, times: string, more: number, format: CellFormat) {
+  const { large } = format;
   const { type, dutyName } = duty;
   const namesType = large && dutyName !== TYPE_NAMES[type];
   const letter = large ? '' : SHIFT_LETTERS[type];
@@ -33,7 +34,7 @@ function faceOf(duty: Duty, times: string, more: number, large: boolean) {
       name={dutyName}
       lines={namesType ? `${TYPE_NAMES[type]}\n${times}` : times}
       corner={more > 0 ? `${letter} +${more}`.trim() : letter}
-      large={large}
+      format={format}
     />
   );
 }
@@ -52,7 +53,7 @@ function shiftsCell(shifts: readonly Duty[], format: CellFormat): DayCell {
   const times = timesOf(first, format);
   return {
     words: shifts.map(shift => spokenDuty(shift, format.clock)).join(', '),
-    content: faceOf(first, times, shifts.length - 1, format.large),
+    content: faceOf(first, times, shifts.length - 1, format),
   };
 }
 
@@ -87,7 +88,7 @@ function runningCell(running: readonly Stint[], format: CellFormat): DayCell {
       shift,
       format.large ? runningWords(stint, format.clock) : times,
       0,
-      format.large,
+      format,
     ),
   };
 }

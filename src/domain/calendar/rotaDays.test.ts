@@ -10,7 +10,7 @@ import { rotaIn } from '../shifts/rota';
 import { briefTime } from './cellWords';
 import { dayEntries } from './dayEntries';
 import { rotaDays } from './rotaDays';
-import { totalsInWords } from './totals';
+import { totalsInWords } from './captionWords';
 
 const week = { from: '2027-06-07', to: '2027-06-13' };
 const sister = { id: 'sister', name: 'Sister' };

@@ -12,12 +12,7 @@ import { dayFocused } from '../../store/slices/calendar';
 
 function Totals() {
   return (
-    <Text
-      variant="detailStrong"
-      tone="quiet"
-      numberOfLines={2}
-      style={styles.totals}
-    >
+    <Text variant="detailStrong" tone="quiet" style={styles.totals}>
       {useAppSelector(selectCaption)}
     </Text>
   );
@@ -47,17 +42,25 @@ function CalendarCaption() {
 export default memo(CalendarCaption);
 
 const styles = StyleSheet.create({
-  // It reaches into the gaps above and below, to give its link a full touch target.
+  // It reaches over the gaps and the top edge of what follows, to give its link a full touch target.
   line: {
+    zIndex: 1,
     minHeight: SIZE.touch,
-    marginVertical: -SPACE.md,
+    marginTop: -SPACE.md,
+    marginBottom: -SPACE.xl,
     flexDirection: 'row',
     alignItems: 'center',
   },
-  totals: { flex: 1, paddingLeft: SPACE.md, paddingVertical: SPACE.sm },
+  totals: {
+    flex: 1,
+    marginBottom: SPACE.md,
+    paddingLeft: SPACE.md,
+    paddingVertical: SPACE.sm,
+  },
   link: {
     minHeight: SIZE.touch,
     justifyContent: 'center',
     paddingHorizontal: SPACE.md,
+    paddingBottom: SPACE.md,
   },
 });

@@ -5,6 +5,7 @@ import MonthPicker from '../../components/calendar/MonthPicker';
 import Text from '../../components/common/Text';
 import Touchable from '../../components/common/Touchable';
 import { SIZE, SPACE } from '../../constants/layout';
+import { GROWTH } from '../../constants/typography';
 import { periodTitle } from '../../domain/calendar/periods';
 import { dayIn } from '../../domain/days';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
@@ -45,7 +46,7 @@ function CalendarTitle() {
           aria-live="polite"
           variant={isNarrow ? narrowVariant : 'title'}
           tone="onHeader"
-          maxFontSizeMultiplier={1.15}
+          maxFontSizeMultiplier={GROWTH.tight}
           style={styles.words}
         >
           {title}

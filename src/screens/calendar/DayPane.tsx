@@ -29,6 +29,7 @@ function DayPane() {
       <ScrollView
         contentContainerStyle={[styles.column, isWide && styles.close]}
       >
+        {isWide && <CalendarFooter />}
         {showsDay && (
           <>
             <View style={styles.line}>
@@ -45,7 +46,6 @@ function DayPane() {
             {isWide && <DayActions />}
           </>
         )}
-        {isWide && <CalendarFooter />}
       </ScrollView>
     </View>
   );

@@ -5,11 +5,13 @@ import { dayMarks } from '../../domain/calendar/marks';
 import { pagesAround } from '../../domain/calendar/pages';
 import { periodAround } from '../../domain/calendar/periods';
 import { rotaDays } from '../../domain/calendar/rotaDays';
-import { totalsInWords } from '../../domain/calendar/totals';
+import {
+  partyInWords,
+  totalsInWords,
+} from '../../domain/calendar/captionWords';
 import { isWithin, monthOf, monthRange, yearOf } from '../../domain/days';
 import { filledInUntil } from '../../domain/people/known';
 import { liveById } from '../../domain/records/tables';
-import { listed } from '../../domain/words';
 import type { DayMarks, MonthPage, Showing } from '../../types/calendar';
 import type { Day, Month } from '../../types/days';
 import type { RotaId } from '../../types/records/rota';
@@ -87,10 +89,10 @@ const selectTotals = createSelector(selectShownDays, totalsInWords);
 
 /** The line over the calendar. It gives the year where the title does not. */
 export function selectCaption(state: RootState): string {
-  const names = selectShownComparison(state)?.party.map(
-    ({ person }) => person?.name ?? 'Me',
-  );
-  const words = names ? listed(names) : selectTotals(state);
+  const comparison = selectShownComparison(state);
+  const words = comparison
+    ? partyInWords(comparison.party)
+    : selectTotals(state);
   const year = yearOf(selectPeriod(state).to);
   const needsYear =
     selectView(state) !== 'month' && year !== yearOf(selectToday(state));

@@ -1,9 +1,13 @@
 import type { RotaDay } from '../../types/calendar';
+import type { Participant } from '../../types/overlap';
 import type { RotaShift } from '../../types/rota';
 import { rememberBy } from '../remember';
 import { isWork, minutesWorked } from '../shifts/duty';
 import { lengthInWords } from '../shifts/dutyWords';
-import { counted } from '../words';
+import { counted, listed } from '../words';
+
+/** What one line holds on a small phone. */
+const LONGEST_CAPTION = 30;
 
 const lengthOf = rememberBy<RotaShift, number>(minutesWorked);
 
@@ -20,4 +24,12 @@ export function totalsInWords(days: readonly RotaDay[]): string {
   }
   const hedge = worked.every(shift => shift.start) ? '' : 'at least ';
   return `${shifts} · ${hedge}${lengthInWords(minutes)}`;
+}
+
+/** "You and Partner", or "You and 9 others" where the names would run on. */
+export function partyInWords(party: readonly Participant[]): string {
+  const named = listed(party.map(({ person }) => person?.name ?? 'You'));
+  return named.length > LONGEST_CAPTION
+    ? `You and ${counted(party.length - 1, 'other')}`
+    : named;
 }
