@@ -141,6 +141,13 @@ test('a month drawn ahead shows a change made since', async ({ page }) => {
   await expect(day(page, '15 March')).toHaveAccessibleName(/1 bill paid$/);
 });
 
+test('the Tab key passes over the months drawn ahead', async ({ page }) => {
+  await openCalendar(page);
+  await expect(page.getByLabel('Thursday 1 April 2027')).toBeAttached();
+  await day(page, '31 March').press('Tab');
+  await expect(button(page, /Set your payday/)).toBeFocused();
+});
+
 test('in Overlap the chips choose who is compared', async ({ page }) => {
   await openCalendar(page, [...household, aPerson('Partner', { addedAt: 2 })]);
   await button(page, 'Overlap').click();

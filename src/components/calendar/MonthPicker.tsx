@@ -2,17 +2,15 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/layout';
 import { monthIn, yearOf } from '../../domain/days';
 import { monthTitle, shortMonthName } from '../../domain/dayWords';
 import type { Month } from '../../types/days';
 import Button from '../common/Button';
 import Chip from '../common/Chip';
-import Columns from '../common/Columns';
 import IconButton from '../common/IconButton';
 import Sheet from '../common/Sheet';
 import Text from '../common/Text';
-
-const QUARTERS = [1, 4, 7, 10].map(first => [first, first + 1, first + 2]);
 
 interface Props {
   month: Month;
@@ -24,6 +22,9 @@ interface Props {
 
 function MonthPicker({ month, onPressIn, onPick, onToday, onClose }: Props) {
   const [year, setYear] = useState(yearOf(month));
+  const months = Array.from({ length: 12 }, (_, place) =>
+    monthIn(year, place + 1),
+  );
   const closing = (act: () => void) => () => {
     onClose();
     act();
@@ -57,23 +58,19 @@ function MonthPicker({ month, onPressIn, onPick, onToday, onClose }: Props) {
           onPress={() => setYear(year + 1)}
         />
       </View>
-      {QUARTERS.map(quarter => (
-        <Columns key={quarter[0]}>
-          {quarter.map(number => {
-            const each = monthIn(year, number);
-            return (
-              <Chip
-                key={number}
-                label={shortMonthName(each)}
-                name={monthTitle(each)}
-                selected={each === month}
-                onPressIn={() => onPressIn(each)}
-                onPress={closing(() => onPick(each))}
-              />
-            );
-          })}
-        </Columns>
-      ))}
+      <View style={styles.months}>
+        {months.map((each, place) => (
+          <View key={place} style={styles.third}>
+            <Chip
+              label={shortMonthName(each)}
+              name={monthTitle(each)}
+              selected={each === month}
+              onPressIn={() => onPressIn(each)}
+              onPress={closing(() => onPick(each))}
+            />
+          </View>
+        ))}
+      </View>
     </Sheet>
   );
 }
@@ -86,4 +83,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  months: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
+  third: { flexGrow: 1, flexBasis: '30%' },
 });

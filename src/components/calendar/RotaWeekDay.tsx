@@ -121,7 +121,7 @@ const useStyles = themedStyles(palette => ({
     alignItems: 'center',
     gap: SPACE.sm,
     marginHorizontal: -SPACE.sm,
-    paddingVertical: SPACE.sm,
+    paddingVertical: 3,
   },
   date: {
     width: SIZE.touch,

@@ -54,13 +54,14 @@ const styles = StyleSheet.create({
   totals: {
     flex: 1,
     marginBottom: SPACE.md,
-    paddingLeft: SPACE.md,
+    paddingLeft: SPACE.xxs,
     paddingVertical: SPACE.sm,
   },
   link: {
     minHeight: SIZE.touch,
     justifyContent: 'center',
-    paddingHorizontal: SPACE.md,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.xxs,
     paddingBottom: SPACE.md,
   },
 });

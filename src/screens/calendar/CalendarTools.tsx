@@ -42,27 +42,31 @@ function CalendarTools() {
         />
       </View>
       <View style={styles.modes}>
-        <Chip
-          label="Overlap"
-          icon={isNarrow ? undefined : Blend}
-          selected={overlap}
-          selectedTone={TONES.freeStrong}
-          onPressIn={() =>
-            dispatch(expectPage({ overlap: !overlap && !isAlone }))
-          }
-          onPress={() =>
-            isAlone
-              ? navigation.navigate('AddPerson')
-              : dispatch(showInCalendar({ overlap: !overlap }))
-          }
-        />
-        <Chip
-          label="Fill in"
-          icon={isNarrow ? undefined : Paintbrush}
-          onPress={() =>
-            navigation.navigate('FillIn', dispatch(leaveCalendar()))
-          }
-        />
+        <View style={styles.mode}>
+          <Chip
+            label="Overlap"
+            icon={isNarrow ? undefined : Blend}
+            selected={overlap}
+            selectedTone={TONES.freeStrong}
+            onPressIn={() =>
+              dispatch(expectPage({ overlap: !overlap && !isAlone }))
+            }
+            onPress={() =>
+              isAlone
+                ? navigation.navigate('AddPerson')
+                : dispatch(showInCalendar({ overlap: !overlap }))
+            }
+          />
+        </View>
+        <View style={styles.mode}>
+          <Chip
+            label="Fill in"
+            icon={isNarrow ? undefined : Paintbrush}
+            onPress={() =>
+              navigation.navigate('FillIn', dispatch(leaveCalendar()))
+            }
+          />
+        </View>
       </View>
     </View>
   );
@@ -72,6 +76,8 @@ export default memo(CalendarTools);
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  modes: { flexDirection: 'row', gap: SPACE.sm },
-  views: { flexGrow: 1 },
+  // The views take a line's spare room, and the modes fill one that they have to themselves.
+  views: { flexGrow: 100 },
+  modes: { flexGrow: 1, flexDirection: 'row', gap: SPACE.sm },
+  mode: { flexGrow: 1 },
 });

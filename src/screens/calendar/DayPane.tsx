@@ -55,7 +55,7 @@ export default memo(DayPane);
 
 const useStyles = themedStyles(palette => ({
   beside: { width: '31%' },
-  under: { height: '35%', borderTopWidth: 1, borderTopColor: palette.hairline },
+  under: { height: '30%', borderTopWidth: 1, borderTopColor: palette.hairline },
   column: { gap: SPACE.md, padding: SPACE.lg, paddingBottom: SPACE.xl },
   close: { paddingLeft: SPACE.xs },
   line: { minHeight: SIZE.touch, flexDirection: 'row', alignItems: 'center' },
