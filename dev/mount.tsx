@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import App from '../App';
 import type { Services } from '../src/services';
+import { keepDragsFromClicking } from './mouse';
 import { onOutcomesPicked } from './standIns';
 import './fonts.css';
 import './page.css';
@@ -18,6 +19,7 @@ function offerPanel() {
 
 export function mount(services: Services) {
   offerPanel();
+  keepDragsFromClicking();
   createRoot(document.getElementById('root')!).render(
     <App services={services} />,
   );

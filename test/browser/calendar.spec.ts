@@ -105,9 +105,10 @@ test('a mouse swipe along a day turns the week without opening it', async ({
 }) => {
   await openCalendar(page);
   await view(page, 'Week').click();
-  await page.mouse.move(320, 400);
+  const { y } = await day(page, '11 March').boundingBox();
+  await page.mouse.move(320, y + 20);
   await page.mouse.down();
-  await page.mouse.move(100, 400, { steps: 8 });
+  await page.mouse.move(100, y + 20, { steps: 8 });
   await page.mouse.up();
   await expect(button(page, '15 – 21 March')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);

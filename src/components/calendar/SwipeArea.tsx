@@ -22,14 +22,10 @@ interface Props {
 
 function SwipeArea({ onTurn, onBegin, children }: Props) {
   const [shift] = useState(() => new Animated.Value(0));
-  const [swiping, setSwiping] = useState(false);
   const swipe = usePanGesture({
     activeOffsetX: [-SLOP, SLOP],
     failOffsetY: [-SLOP, SLOP],
-    onActivate: ({ velocityX }) => {
-      setSwiping(true);
-      onBegin?.(velocityX > 0 ? -1 : 1);
-    },
+    onActivate: ({ velocityX }) => onBegin?.(velocityX > 0 ? -1 : 1),
     onUpdate: ({ translationX }) => shift.setValue(translationX * GIVE),
     onDeactivate: ({ translationX, velocityX, canceled }) => {
       const reach = translationX + velocityX * COAST_SECONDS;
@@ -38,7 +34,6 @@ function SwipeArea({ onTurn, onBegin, children }: Props) {
         onTurn(count);
         shift.setValue(count * ENTRY_OFFSET);
       }
-      setSwiping(false);
       Animated.timing(shift, {
         toValue: 0,
         duration: 140,
@@ -52,7 +47,6 @@ function SwipeArea({ onTurn, onBegin, children }: Props) {
         <Animated.View
           style={[
             styles.page,
-            swiping && styles.inert,
             { transform: [{ translateX: shift }] },
           ]}
         >
@@ -67,6 +61,4 @@ export default memo(SwipeArea);
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: SPACE.md },
-  // A mouse that swipes along one row would otherwise also click it.
-  inert: { pointerEvents: 'none' },
 });
