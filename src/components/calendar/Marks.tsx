@@ -60,7 +60,7 @@ const useStyles = themedStyles(palette => ({
   paid: {
     width: 5,
     height: 10,
-    marginLeft: 2,
+    marginLeft: 3,
     marginBottom: 2,
     borderRightWidth: 2,
     borderBottomWidth: 2,

@@ -45,10 +45,7 @@ function SwipeArea({ onTurn, onBegin, children }: Props) {
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View collapsable={false} style={styles.page}>
         <Animated.View
-          style={[
-            styles.page,
-            { transform: [{ translateX: shift }] },
-          ]}
+          style={[styles.page, { transform: [{ translateX: shift }] }]}
         >
           {children}
         </Animated.View>

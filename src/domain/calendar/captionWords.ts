@@ -15,7 +15,9 @@ const lengthOf = rememberBy<RotaShift, number>(minutesWorked);
 export function totalsInWords(days: readonly RotaDay[]): string {
   const worked = days.flatMap(day => day.shifts).filter(isWork);
   if (worked.length === 0) {
-    return days.some(day => day.known) ? 'No shifts' : 'Not shared';
+    const isWorked = days.some(day => day.running.length > 0);
+    const none = isWorked ? 'No shift starts' : 'No shifts';
+    return days.some(day => day.known) ? none : 'Not shared';
   }
   const shifts = counted(worked.length, 'shift');
   const minutes = worked.reduce((sum, shift) => sum + lengthOf(shift), 0);

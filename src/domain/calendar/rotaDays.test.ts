@@ -80,6 +80,10 @@ test('totals count each shift where it starts, and leave out leave', () => {
   ).toBe('2 shifts · 20 hours 30 minutes');
 });
 
+test('days that an earlier shift runs into are not said to have no shifts', () => {
+  expect(totals([aShift('2027-06-06', twoDays)])).toBe('No shift starts');
+});
+
 test('totals claim no hours that were not shared', () => {
   const untimed = aShift('2027-06-08', hidden, 'sister');
   const timed = aShift('2027-06-10', early, 'sister');
