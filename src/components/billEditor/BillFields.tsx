@@ -1,28 +1,27 @@
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { datesMovedTo, type billFormSchema } from '../../domain/bills/billForm';
+import type { BillPreview } from '../../domain/bills/editPreview';
 import { suggestedLogo } from '../../domain/bills/logos';
 import { currencyOptions, currencySymbol } from '../../domain/money/currencies';
 import type { useForm } from '../../hooks/useForm';
+import Banner from '../common/Banner';
 import Columns from '../common/Columns';
 import DateField from '../common/DateField';
 import SelectField from '../common/SelectField';
 import TextField from '../common/TextField';
-import AccountField from './AccountField';
 import LogoChoice from './LogoChoice';
 import RepeatsField from './RepeatsField';
 
 interface Props {
   form: ReturnType<typeof useForm<typeof billFormSchema>>;
   homeCurrency: string;
-  /** Shown under the last due date. */
-  remaining?: string;
-  /** Shown under the due date. */
-  children?: ReactNode;
+  hasBegun: boolean;
+  preview?: BillPreview;
 }
 
-function BillFields({ form, homeCurrency, remaining, children }: Props) {
+function BillFields({ form, homeCurrency, hasBegun, preview }: Props) {
   const { name, currency, frequency, logoKey, from } = form.values;
   return (
     <>
@@ -57,19 +56,18 @@ function BillFields({ form, homeCurrency, remaining, children }: Props) {
       <DateField
         label={from ? 'Due date' : 'First due date'}
         {...form.field('firstDue')}
-        onChange={day => form.patch(datesMovedTo(form.values, day))}
+        onChange={day => form.patch(datesMovedTo(form.values, day, hasBegun))}
       />
-      {children}
-      <AccountField {...form.field('accountId')} />
       {frequency !== 'once' && (
         <DateField
           label="Last due date"
           placeholder="No end"
-          hint={remaining}
+          hint={preview?.remaining}
           onClear={() => form.set('lastDue', undefined)}
           {...form.field('lastDue')}
         />
       )}
+      {preview?.change && <Banner {...preview.change} />}
     </>
   );
 }

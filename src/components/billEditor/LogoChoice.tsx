@@ -2,6 +2,7 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { LOGO_KEYS, logoFor } from '../../constants/billLooks';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
+import { GROWTH } from '../../constants/typography';
 import { useLayout } from '../../hooks/useLayout';
 import { themedStyles } from '../../hooks/useTheme';
 import BillLogo from '../bills/BillLogo';
@@ -48,7 +49,11 @@ function LogoChoice({ name, value, onChange }: Props) {
               ]}
             >
               <BillLogo bill={{ name, logoKey }} size={SIZE.touch} />
-              <Text variant="label" centred maxFontSizeMultiplier={1.3}>
+              <Text
+                variant="label"
+                centred
+                maxFontSizeMultiplier={GROWTH.large}
+              >
                 {logoFor(logoKey).label}
               </Text>
             </Touchable>

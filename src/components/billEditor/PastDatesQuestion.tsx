@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { shortDay } from '../../domain/dayWords';
+import { keepDaysWhole, shortDay } from '../../domain/dayWords';
 import type { Day } from '../../types/days';
 import ChoiceSheet, { type Choice } from '../common/ChoiceSheet';
 
@@ -14,7 +14,7 @@ interface Props {
 
 function PastDatesQuestion({ dates, today, onAnswer, onClose }: Props) {
   const latest = dates[dates.length - 1]!;
-  const latestInWords = shortDay(latest, today);
+  const latestInWords = keepDaysWhole(shortDay(latest, today));
   const answer = (label: string, detail: string, paidBefore?: Day): Choice => ({
     label,
     detail,

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { amountFormSchema } from '../../domain/bills/billForm';
 import { shortDayWithYear } from '../../domain/dayWords';
+import { amountFormSchema } from '../../domain/money/amountForm';
 import { useAppDispatch } from '../../hooks/store';
 import { setOwnAmount } from '../../store/thunks/money';
 import type { Due } from '../../types/money';

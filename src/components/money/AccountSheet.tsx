@@ -3,7 +3,7 @@ import {
   accountFormSchema,
   isAccountNameTaken,
   type AccountEntry,
-} from '../../domain/bills/billForm';
+} from '../../domain/bills/accountForm';
 import { ACCOUNT_KIND_NAMES } from '../../domain/bills/billWords';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useForm } from '../../hooks/useForm';

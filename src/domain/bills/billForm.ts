@@ -2,19 +2,13 @@ import * as v from 'valibot';
 import type { Day } from '../../types/days';
 import { dayField } from '../../types/records/fields';
 import type { Draft } from '../../types/records/kind';
-import {
-  accountSchema,
-  billSchema,
-  type Account,
-  type Bill,
-} from '../../types/records/money';
+import { billSchema, type Bill } from '../../types/records/money';
 import { dayOfMonth, monthLength } from '../days';
 import { figureOf } from '../money/amounts';
 import { parseAmount } from '../money/parseAmount';
-import { UNASSIGNED } from './billWords';
 import { dateAtTurn, termsOn, turnAt } from './dueDates';
 import { suggestedLogo } from './logos';
-import { lastDueUnder } from './terms';
+import { lastDueUnder, pairedTurn } from './terms';
 
 const answersSchema = v.object({
   ...v.pick(billSchema, [
@@ -94,48 +88,23 @@ export function answersFor(bill: Draft<Bill>, from?: Day): BillAnswers {
   };
 }
 
-/** A last due date moves with the others, or a later day would lose the final payment. */
+/**
+ * A last due date moves with the others, so that no payment is lost or added.
+ * Once a bill has begun, its first due date may be retyped as any payment's.
+ */
 export function datesMovedTo(
-  { frequency, firstDue, lastDue }: BillAnswers,
+  answers: BillAnswers,
   day: Day,
+  hasBegun = false,
 ): Pick<BillAnswers, 'firstDue' | 'lastDue'> {
+  const { frequency, firstDue, lastDue, from } = answers;
+  const chosen = from || !hasBegun ? firstDue : undefined;
   const last = lastDue ? turnAt(frequency, firstDue, lastDue) : NaN;
   // 30 June may stand for the 31st.
   const endsOnPayment =
     Number.isInteger(last) || dayOfMonth(firstDue) === monthLength(firstDue);
-  const left = Math.floor(last) - Math.trunc(turnAt(frequency, firstDue, day));
+  const left = Math.floor(last) - pairedTurn(answers, day, chosen);
   return endsOnPayment && left >= 0
     ? { firstDue: day, lastDue: dateAtTurn(frequency, day, left) }
     : { firstDue: day };
-}
-
-/** A form with one amount, which comes out in minor units. */
-export function amountFormSchema(currency: string, allowsZero = false) {
-  return v.object({
-    amount: v.pipe(
-      v.string(),
-      v.rawTransform(({ dataset, addIssue, NEVER }) => {
-        const read = parseAmount(dataset.value, currency, allowsZero);
-        if (read.ok) {
-          return read.value;
-        }
-        addIssue({ message: read.reason });
-        return NEVER;
-      }),
-    ),
-  });
-}
-
-export const accountFormSchema = v.pick(accountSchema, ['name', 'kind']);
-
-export type AccountEntry = v.InferOutput<typeof accountFormSchema>;
-
-/** Two cards with one name could not be told apart. */
-export function isAccountNameTaken(
-  name: string,
-  accounts: readonly Account[],
-): boolean {
-  return [UNASSIGNED, ...accounts.map(account => account.name)].some(
-    taken => taken.toLowerCase() === name.toLowerCase(),
-  );
 }

@@ -1,27 +1,22 @@
 import * as v from 'valibot';
 import type { Day } from '../../types/days';
 import type { Ledger } from '../../types/money';
-import { shortDay } from '../dayWords';
+import { keepDaysWhole, shortDay } from '../dayWords';
 import { moneyInWords, totalInWords } from '../money/amounts';
 import { counted } from '../words';
-import { billFormSchema, type BillAnswers } from './billForm';
+import { billFormSchema, type BillAnswers, type BillEntry } from './billForm';
 import { billAfter, keepsPast, repriced, startOfChange } from './edits';
 import { duesIn, ledgerOf, nextUnpaid } from './ledger';
 
-/** The bill that the form describes so far, once it has an amount and dates. */
-export function draftLedger(
-  ledger: Ledger | undefined,
-  answers: BillAnswers,
-  today: Day,
-): Ledger | undefined {
-  const parsed = v.safeParse(billFormSchema, { ...answers, name: 'Bill' });
-  return parsed.success
-    ? ledgerOf(billAfter(ledger, parsed.output, today), ledger?.shelf)
-    : undefined;
+/** What the editor says that saving would do. */
+export interface BillPreview {
+  draft: Ledger;
+  remaining?: string;
+  change?: { title: string; message: string };
 }
 
 /** For a bill that ends: "10 payments to come, £1,680.00 in all". */
-export function remainingInWords(ledger: Ledger, today: Day) {
+function remainingInWords(ledger: Ledger, today: Day) {
   const { lastDue, currency } = ledger.bill;
   const left = (
     lastDue ? duesIn(ledger, { from: today, to: lastDue }) : []
@@ -31,21 +26,43 @@ export function remainingInWords(ledger: Ledger, today: Day) {
     : undefined;
 }
 
-/** What saving would make the next payment, where the fields alone do not show it. */
-export function editPreview(ledger: Ledger, answers: BillAnswers, today: Day) {
-  const parsed = v.safeParse(billFormSchema, answers);
-  if (!parsed.success || !keepsPast(ledger, parsed.output, today)) {
+/** The next payment, where the fields alone do not show it. */
+function changeInWords(
+  ledger: Ledger,
+  draft: Ledger,
+  entry: BillEntry,
+  today: Day,
+) {
+  if (!keepsPast(ledger, entry, today)) {
     return undefined;
   }
-  const bill = billAfter(ledger, parsed.output, today);
-  const start = startOfChange(ledger, parsed.output, today);
-  const from = start === today ? 'today' : shortDay(start, today);
-  const next = nextUnpaid(ledgerOf(bill, ledger.shelf), start);
-  const isRepriced = repriced(ledger, parsed.output).length > 0;
+  const start = startOfChange(ledger, entry, today);
+  const next = nextUnpaid(draft, start);
+  const isRepriced = repriced(ledger, entry).length > 0;
+  const inWords = (day: Day) => keepDaysWhole(shortDay(day, today));
   return {
     title: next
-      ? `Next: ${moneyInWords(isRepriced ? parsed.output : next)} on ${shortDay(next.date, today)}`
+      ? `Next: ${moneyInWords(isRepriced ? entry : next)} on ${inWords(next.date)}`
       : 'No more due dates',
-    message: `Changes apply from ${from}. Earlier and paid ones stay as they are.`,
+    message: `Changes apply from ${start === today ? 'today' : inWords(start)}. Earlier and paid ones stay as they are.`,
+  };
+}
+
+/** Nothing until the form has a sound amount and dates. The name can wait. */
+export function previewOf(
+  ledger: Ledger | undefined,
+  answers: BillAnswers,
+  today: Day,
+): BillPreview | undefined {
+  const parsed = v.safeParse(billFormSchema, { ...answers, name: 'Bill' });
+  if (!parsed.success) {
+    return undefined;
+  }
+  const entry = parsed.output;
+  const draft = ledgerOf(billAfter(ledger, entry, today), ledger?.shelf);
+  return {
+    draft,
+    remaining: remainingInWords(draft, today),
+    change: ledger && changeInWords(ledger, draft, entry, today),
   };
 }

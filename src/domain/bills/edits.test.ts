@@ -5,6 +5,7 @@ import { line, rentFrom } from '../../../test/support/rent';
 import { KINDS } from '../../types/records';
 import { addDays } from '../days';
 import { liveInTable } from '../records/tables';
+import { answersFor, datesMovedTo } from './billForm';
 import { deletionOf } from './deletions';
 import { newPastDates } from './edits';
 import { markedAs, nextUnpaid, overdueOn, withOwnAmount } from './ledger';
@@ -119,6 +120,21 @@ test('a last due date in the past ends the debts after it, and lifting it brings
     '2027-04-01',
   ]);
 });
+
+test.each([
+  ['2027-04-20', '2028-01-20', '2027-05-05'],
+  ['2027-04-20', '2028-01-20', '2027-06-05'],
+  ['2027-04-01', '2028-01-01', '2027-03-28'],
+  ['2027-04-01', '2028-01-01', '2027-05-28'],
+])(
+  'ten payments from %s to %s are still ten once %s is typed as the first',
+  (firstDue, lastDue, typed) => {
+    const rent = rentFrom(firstDue, { lastDue, paidBefore: '2027-05-25' });
+    const shown = answersFor(rent.ledger().bill);
+    rent.edit('2027-05-25', datesMovedTo(shown, typed, true));
+    expect(rent.lines('2029-01-01')).toHaveLength(10);
+  },
+);
 
 test('an overdue final payment outlasts a move to an earlier day', () => {
   const rent = rentFrom('2027-01-20', { lastDue: '2027-02-20' });

@@ -24,6 +24,8 @@ import {
   withoutBlanks,
 } from './terms';
 
+type EnteredDates = Pick<BillEntry, 'from' | 'firstDue'>;
+
 const ENTERED_TERMS = [
   'amountMinor',
   'currency',
@@ -56,7 +58,7 @@ function afterAssumedPayments(ledger: Ledger, from: Day): Day {
  */
 export function startOfChange(
   ledger: Ledger,
-  { from, firstDue }: BillEntry,
+  { from, firstDue }: EnteredDates,
   today: Day,
 ): Day {
   const chosen = from && firstDue >= today ? earlierOf(from, firstDue) : from;
@@ -65,7 +67,11 @@ export function startOfChange(
 }
 
 /** With nothing paid and nothing due before it, an edit simply replaces the terms. */
-function hasBegun(ledger: Ledger, entry: BillEntry, today: Day): boolean {
+export function hasBegun(
+  ledger: Ledger,
+  entry: EnteredDates,
+  today: Day,
+): boolean {
   const start = laterOf(today, startOfChange(ledger, entry, today));
   return (
     lastSlots(ledger.bill, before(start)).length > 0 || hasPayments(ledger)

@@ -39,7 +39,11 @@ export function withoutBlanks<Fields extends object>(fields: Fields): Fields {
  * The old payment that a new date stands for: the chosen one, unless it has
  * passed a neighbour. Otherwise a monthly bill's in that month, or the nearest.
  */
-function pairedTurn({ frequency, firstDue }: Terms, day: Day, chosen?: Day) {
+export function pairedTurn(
+  { frequency, firstDue }: Pick<Terms, 'frequency' | 'firstDue'>,
+  day: Day,
+  chosen?: Day,
+) {
   if (frequency === 'once') {
     return 0;
   }

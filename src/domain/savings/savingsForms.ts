@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type { Day } from '../../types/days';
 import { dayField } from '../../types/records/fields';
-import { amountFormSchema } from '../bills/billForm';
+import { amountFormSchema } from '../money/amountForm';
 import { moneyInWords } from '../money/amounts';
 
 export function contributionFormSchema(currency: string, today: Day) {

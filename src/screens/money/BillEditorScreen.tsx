@@ -1,9 +1,9 @@
 import { memo, useState } from 'react';
+import AccountField from '../../components/billEditor/AccountField';
 import BillFields from '../../components/billEditor/BillFields';
 import BillSwitches from '../../components/billEditor/BillSwitches';
 import DeleteBill from '../../components/billEditor/DeleteBill';
 import PastDatesQuestion from '../../components/billEditor/PastDatesQuestion';
-import Banner from '../../components/common/Banner';
 import FormScreen from '../../components/common/FormScreen';
 import {
   answersFor,
@@ -11,12 +11,8 @@ import {
   type BillAnswers,
   type BillEntry,
 } from '../../domain/bills/billForm';
-import {
-  draftLedger,
-  editPreview,
-  remainingInWords,
-} from '../../domain/bills/editPreview';
-import { newPastDates } from '../../domain/bills/edits';
+import { previewOf } from '../../domain/bills/editPreview';
+import { hasBegun, newPastDates } from '../../domain/bills/edits';
 import { shortDay } from '../../domain/dayWords';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useForm } from '../../hooks/useForm';
@@ -50,8 +46,7 @@ function BillEditorScreen({ navigation, route }: RootProps<'BillEditor'>) {
   );
   const guard = useLeaveGuard(form.dirty);
   const [pastDates, setPastDates] = useState<Day[]>();
-  const draft = draftLedger(ledger, form.values, today);
-  const preview = ledger && editPreview(ledger, form.values, today);
+  const preview = previewOf(ledger, form.values, today);
 
   function finish(entry: BillEntry, paidBefore?: Day) {
     dispatch(saveBill(billId, entry, paidBefore));
@@ -82,15 +77,19 @@ function BillEditorScreen({ navigation, route }: RootProps<'BillEditor'>) {
           />
         )
       }
+      aside={
+        <>
+          <AccountField {...form.field('accountId')} />
+          <BillSwitches form={form} draft={preview?.draft} />
+        </>
+      }
     >
       <BillFields
         form={form}
         homeCurrency={currency}
-        remaining={draft && remainingInWords(draft, today)}
-      >
-        {preview && <Banner {...preview} />}
-      </BillFields>
-      <BillSwitches form={form} draft={draft} />
+        hasBegun={!!ledger && hasBegun(ledger, form.values, today)}
+        preview={preview}
+      />
       {pastDates && (
         <PastDatesQuestion
           dates={pastDates}

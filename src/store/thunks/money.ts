@@ -1,4 +1,5 @@
-import type { AccountEntry, BillEntry } from '../../domain/bills/billForm';
+import type { AccountEntry } from '../../domain/bills/accountForm';
+import type { BillEntry } from '../../domain/bills/billForm';
 import { accountDeletion, deletionOf } from '../../domain/bills/deletions';
 import { billSaved } from '../../domain/bills/edits';
 import { markedAs, withOwnAmount } from '../../domain/bills/ledger';
@@ -54,7 +55,7 @@ export function removeBill(ledger: Ledger, keepHistory: boolean): Thunk {
     const state = getState();
     const changes = [
       ...deletionOf(ledger, keepHistory, selectToday(state)),
-      ...(keepHistory ? [] : savingsDropped(state.records, ledger.bill.id)),
+      ...savingsDropped(state.records, ledger.bill.id),
     ];
     dispatch(commit(changes, `${ledger.bill.name} deleted`));
   };
