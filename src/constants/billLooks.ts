@@ -8,7 +8,6 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Flame from 'lucide-react-native/icons/flame';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import House from 'lucide-react-native/icons/house';
-import Inbox from 'lucide-react-native/icons/inbox';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Music from 'lucide-react-native/icons/music';
 import PawPrint from 'lucide-react-native/icons/paw-print';
@@ -59,10 +58,3 @@ export const LOGO_KEYS = Object.keys(LOGOS);
 export function logoFor(key: string): Logo {
   return LOGOS[LOGO_KEYS.includes(key) ? (key as LogoKey) : 'initial'];
 }
-
-/** `stripe` names a colour of the palette. */
-export const ACCOUNT_LOOKS = {
-  bank: { icon: Landmark, stripe: 'tabOn' },
-  credit: { icon: CreditCard, stripe: 'accent' },
-  unassigned: { icon: Inbox, stripe: 'tabOff' },
-} as const;

@@ -1,6 +1,4 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../constants/layout';
 import { repeatInWords, UNASSIGNED } from '../../domain/bills/billWords';
 import { termsOn } from '../../domain/bills/dueDates';
 import { moneyInWords } from '../../domain/money/amounts';
@@ -9,9 +7,7 @@ import { selectAccounts } from '../../store/selectors/money';
 import type { Day } from '../../types/days';
 import type { Draft } from '../../types/records/kind';
 import type { Bill } from '../../types/records/money';
-import Text from '../common/Text';
-import Figure from '../money/Figure';
-import BillLogo from './BillLogo';
+import BillFigure from './BillFigure';
 
 interface Props {
   bill: Draft<Bill>;
@@ -24,24 +20,16 @@ function BillSummary({ bill, today }: Props) {
     ({ id }) => id === bill.accountId,
   );
   const terms = termsOn(bill, today);
+  const repeat = repeatInWords(terms);
+  const how = bill.autoPaid ? ' · Paid automatically' : '';
   return (
-    <View style={styles.block}>
-      <Figure sum={moneyInWords(terms)} meaning={repeatInWords(terms)} />
-      <View style={styles.line}>
-        <BillLogo bill={bill} size={SPACE.xxl} />
-        <Text variant="detail" tone="onHeaderQuiet" style={styles.words}>
-          {repeatInWords(terms)} · {account?.name ?? UNASSIGNED}
-          {bill.autoPaid && ' · Paid automatically'}
-        </Text>
-      </View>
-    </View>
+    <BillFigure
+      bill={bill}
+      caption={`${repeat} · ${account?.name ?? UNASSIGNED}${how}`}
+      sum={moneyInWords(terms)}
+      meaning={repeat}
+    />
   );
 }
 
 export default memo(BillSummary);
-
-const styles = StyleSheet.create({
-  block: { gap: SPACE.xs, paddingHorizontal: SPACE.xxs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  words: { flex: 1 },
-});

@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { TONES } from '../../constants/colors';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { TYPE } from '../../constants/typography';
-import { dayOfBillsInWords } from '../../domain/bills/billWords';
+import { dayOfBillsInWords } from '../../domain/bills/totalWords';
 import { dayMarks } from '../../domain/calendar/marks';
 import { currencySymbol } from '../../domain/money/currencies';
 import { useAppSelector } from '../../hooks/store';

@@ -18,7 +18,7 @@ function DayBills({ day, onLeave }: Props) {
     <Section title="Bills">
       <Card divided>
         {dues.map(due => (
-          <DueRow key={due.id} due={due} onLeave={onLeave} />
+          <DueRow key={due.id} undated due={due} onLeave={onLeave} />
         ))}
       </Card>
     </Section>

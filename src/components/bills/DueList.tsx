@@ -13,11 +13,12 @@ function dueRow(due: Due) {
 interface Props {
   title: string;
   dues: readonly Due[];
+  empty?: string;
 }
 
-function DueList({ title, dues }: Props) {
+function DueList({ dues, ...words }: Props) {
   const total = totalInWords(dues, useAppSelector(selectCurrency));
-  return <ShortList title={title} total={total} items={dues} rowFor={dueRow} />;
+  return <ShortList {...words} total={total} items={dues} rowFor={dueRow} />;
 }
 
 export default memo(DueList);

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { dueInWords } from '../../domain/bills/billWords';
+import { dueInWords, statusInWords } from '../../domain/bills/billWords';
 import { moneyInWords } from '../../domain/money/amounts';
 import { useAppSelector } from '../../hooks/store';
 import { selectToday } from '../../store/selectors/surroundings';
@@ -11,18 +11,20 @@ import DueTick from './DueTick';
 
 interface Props {
   due: Due;
+  /** Under a heading that already gives its date. */
+  undated?: boolean;
   /** Runs before the bill opens. */
   onLeave?(): void;
 }
 
-function DueRow({ due, onLeave }: Props) {
+function DueRow({ due, undated, onLeave }: Props) {
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
   const { bill } = due;
   return (
     <ListRow
       title={bill.name}
-      detail={dueInWords(due, today)}
+      detail={undated ? statusInWords(due, today) : dueInWords(due, today)}
       leading={<BillLogo bill={bill} />}
       trailing={moneyInWords(due)}
       onPress={() => {

@@ -11,22 +11,31 @@ const MORE_ROWS = 30;
 interface Props<Item> {
   title: string;
   total?: string;
+  /** Said in place of the rows. Without it, an empty list is not drawn. */
+  empty?: string;
   firstRows?: number;
   items: readonly Item[];
   rowFor(item: Item): ReactNode;
 }
 
-/** A titled card that draws a long list a few rows at a time, and an empty one not at all. */
+/** A titled card that draws a long list a few rows at a time. */
 function ShortList<Item>({
   title,
   total,
+  empty,
   firstRows = FIRST_ROWS,
   items,
   rowFor,
 }: Props<Item>) {
   const [shown, setShown] = useState(firstRows);
   if (items.length === 0) {
-    return null;
+    return empty ? (
+      <Section title={title}>
+        <Card>
+          <Text tone="quiet">{empty}</Text>
+        </Card>
+      </Section>
+    ) : null;
   }
   const more = Math.min(items.length - shown, MORE_ROWS);
   return (

@@ -1,26 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Landmark from 'lucide-react-native/icons/landmark';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { ACCOUNT_LOOKS } from '../../constants/billLooks';
-import { countInWords, UNASSIGNED } from '../../domain/bills/billWords';
+import { UNASSIGNED } from '../../domain/bills/billWords';
 import type { AccountStanding } from '../../domain/bills/standing';
+import { countInWords } from '../../domain/bills/totalWords';
 import { totalInWords } from '../../domain/money/amounts';
+import { useAppSelector } from '../../hooks/store';
 import { useTheme } from '../../hooks/useTheme';
+import { selectNextPayday } from '../../store/selectors/pay';
+import { selectCurrency } from '../../store/selectors/surroundings';
+import type { TabbedProps } from '../../types/navigation';
 import Card from '../common/Card';
 import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
 import Text from '../common/Text';
 
+/** `stripe` names a colour of the palette. */
+const LOOKS = {
+  bank: { icon: Landmark, stripe: 'tabOn' },
+  credit: { icon: CreditCard, stripe: 'accent' },
+  unassigned: { icon: Inbox, stripe: 'tabOff' },
+} as const;
+
 interface Props {
   standing: AccountStanding;
-  currency: string;
-  hasPayday: boolean;
-  onPress(): void;
+  periodsAhead: number;
 }
 
-function AccountCard({ standing, currency, hasPayday, onPress }: Props) {
+function AccountCard({ standing, periodsAhead }: Props) {
+  const navigation = useNavigation<TabbedProps<'Money'>['navigation']>();
   const palette = useTheme();
+  const currency = useAppSelector(selectCurrency);
+  const hasPayday = !!useAppSelector(selectNextPayday);
   const { account, due } = standing;
-  const { icon, stripe } = ACCOUNT_LOOKS[account?.kind ?? 'unassigned'];
+  const { icon, stripe } = LOOKS[account?.kind ?? 'unassigned'];
   return (
     <Card divided accent={palette[stripe]}>
       <ListRow
@@ -39,7 +55,12 @@ function AccountCard({ standing, currency, hasPayday, onPress }: Props) {
             </Text>
           )
         }
-        onPress={onPress}
+        onPress={() =>
+          navigation.navigate('AccountDetail', {
+            accountId: account?.id ?? null,
+            periodsAhead,
+          })
+        }
       />
     </Card>
   );

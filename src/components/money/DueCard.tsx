@@ -2,10 +2,11 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TONES } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
+import { beyondTotalInWords } from '../../domain/bills/totalWords';
 import { shortDay } from '../../domain/dayWords';
-import { totalInWords } from '../../domain/money/amounts';
 import { currencySymbol } from '../../domain/money/currencies';
 import { useAppSelector } from '../../hooks/store';
+import { useLayout } from '../../hooks/useLayout';
 import { useShowMoney } from '../../hooks/useShowMoney';
 import { selectStanding } from '../../store/selectors/money';
 import { selectNextPayday } from '../../store/selectors/pay';
@@ -22,17 +23,18 @@ import Spread from '../common/Spread';
 import Text from '../common/Text';
 import DueTotal from './DueTotal';
 
-const ROWS = 3;
+const ROWS = { phone: 3, tablet: 8 };
 
 function DueCard() {
   const showMoney = useShowMoney();
+  const rows = useLayout().isTablet ? ROWS.tablet : ROWS.phone;
   const standing = useAppSelector(selectStanding);
   const payday = useAppSelector(selectNextPayday);
   const currency = useAppSelector(selectCurrency);
   const today = useAppSelector(selectToday);
-  const { overdue, due, onPayday, later } = standing;
+  const { overdue, due, onPayday } = standing;
   const unpaid = [...overdue, ...due, ...onPayday];
-  const next = unpaid.length === 0 ? later[0]?.next : undefined;
+  const beyond = beyondTotalInWords(standing, currency, today);
   return (
     <Card divided>
       <View style={styles.summary}>
@@ -55,26 +57,20 @@ function DueCard() {
           )}
         </Spread>
         <DueTotal standing={standing} />
-        {onPayday.length > 0 && (
+        {!!beyond && (
           <Text variant="detail" tone="quiet">
-            Then {totalInWords(onPayday, currency)} on payday itself
-          </Text>
-        )}
-        {next && (
-          <Text variant="detail" tone="quiet">
-            Nothing to pay until {next.bill.name} on{' '}
-            {shortDay(next.date, today)}
+            {beyond}
           </Text>
         )}
       </View>
-      {unpaid.slice(0, ROWS).map(each => (
+      {unpaid.slice(0, rows).map(each => (
         <DueRow key={each.id} due={each} />
       ))}
-      {unpaid.length > ROWS && (
+      {unpaid.length > rows && (
         <Button
           compact
           variant="ghost"
-          label={`See ${unpaid.length - ROWS} more`}
+          label={`See ${unpaid.length - rows} more`}
           onPress={showMoney}
         />
       )}

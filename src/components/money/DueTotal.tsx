@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { whenDue } from '../../domain/bills/billWords';
+import { whenDue } from '../../domain/bills/totalWords';
 import { totalInWords } from '../../domain/money/amounts';
 import { useAppSelector } from '../../hooks/store';
 import { selectPayWindow } from '../../store/selectors/money';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { memo } from 'react';
 import { TONES } from '../../constants/colors';
-import { withOverdue } from '../../domain/bills/billWords';
+import { withOverdue } from '../../domain/bills/totalWords';
 import { shortDay } from '../../domain/dayWords';
 import { totalInWords } from '../../domain/money/amounts';
 import { useAppSelector } from '../../hooks/store';

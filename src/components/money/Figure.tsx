@@ -1,8 +1,10 @@
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import Text from '../common/Text';
 
 /** The most characters that the smallest phone fits on a line, with large text. */
-const LONGEST_FIGURE = 10;
+const LONGEST_FIGURE = 9;
 
 interface Props {
   sum: string;
@@ -13,12 +15,14 @@ interface Props {
 
 /** A screen's main sum, set smaller where it would otherwise break in two. */
 function Figure({ sum, meaning, tone = 'onHeader' }: Props) {
+  const fits = useLayout().isTablet || sum.length <= LONGEST_FIGURE;
   return (
     <Text
       role="heading"
       aria-label={`${sum} ${meaning}`}
-      variant={sum.length > LONGEST_FIGURE ? 'title' : 'figure'}
+      variant={fits ? 'figure' : 'title'}
       tone={tone}
+      style={styles.wrapping}
     >
       {sum}
     </Text>
@@ -26,3 +30,7 @@ function Figure({ sum, meaning, tone = 'onHeader' }: Props) {
 }
 
 export default memo(Figure);
+
+const styles = StyleSheet.create({
+  wrapping: { flexShrink: 1 },
+});

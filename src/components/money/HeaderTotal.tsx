@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { whenDue } from '../../domain/bills/billWords';
+import { whenDue } from '../../domain/bills/totalWords';
 import { laterOf } from '../../domain/days';
 import { useAppSelector } from '../../hooks/store';
 import { selectPayWindow } from '../../store/selectors/money';

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { memo } from 'react';
 import { TONES } from '../../constants/colors';
-import { overdueInWords } from '../../domain/bills/billWords';
+import { overdueInWords } from '../../domain/bills/totalWords';
 import type { Due } from '../../types/money';
 import Pill from '../common/Pill';
 

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { periodInWords, periodName } from '../../domain/bills/billWords';
+import { periodInWords, periodName } from '../../domain/bills/totalWords';
 import { useAppSelector } from '../../hooks/store';
 import { selectPayWindow } from '../../store/selectors/money';
 import ArrowStepper from '../common/ArrowStepper';

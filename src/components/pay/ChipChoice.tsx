@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import Chip from '../common/Chip';
 import type { OneOf } from '../common/ChoiceList';
-import Field from '../common/Field';
+import RadioField from '../common/RadioField';
 
 /** One of a few choices whose words are too long for one line. */
 function ChipChoice<const Value>({
@@ -13,20 +13,18 @@ function ChipChoice<const Value>({
   ...words
 }: OneOf<Value>) {
   return (
-    <Field {...words}>
-      <View role="radiogroup" aria-label={words.label} style={styles.wrapped}>
-        {options.map(option => (
-          <View key={option.label} style={styles.grown}>
-            <Chip
-              role="radio"
-              label={option.label}
-              selected={option.value === value}
-              onPress={() => onChange(option.value)}
-            />
-          </View>
-        ))}
-      </View>
-    </Field>
+    <RadioField {...words} style={styles.wrapped}>
+      {options.map(option => (
+        <View key={option.label} style={styles.grown}>
+          <Chip
+            role="radio"
+            label={option.label}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
+      ))}
+    </RadioField>
   );
 }
 

@@ -17,11 +17,12 @@ const LAST = 31;
 const DAYS = Array.from({ length: LAST }, (_, index) => index + 1);
 
 const aside = (day: number) => (day === LAST ? ' or last day' : '');
+const inWords = (day: number) => `${ordinal(day)}${aside(day)}`;
 
 function DayOfMonthField({ value, onChange, ...words }: Props) {
   const styles = useStyles();
   return (
-    <SheetField {...words} chosen={value ? ordinal(value) : undefined}>
+    <SheetField {...words} chosen={value ? inWords(value) : undefined}>
       {close => (
         <>
           <View role="radiogroup" aria-label={words.label} style={styles.days}>
@@ -29,7 +30,7 @@ function DayOfMonthField({ value, onChange, ...words }: Props) {
               <Touchable
                 key={day}
                 role="radio"
-                aria-label={`${ordinal(day)}${aside(day)}`}
+                aria-label={inWords(day)}
                 aria-checked={day === value}
                 style={[
                   styles.day,

@@ -6,7 +6,7 @@ import { useForm } from '../../hooks/useForm';
 import type { Day } from '../../types/days';
 import Button from '../common/Button';
 import DateField from '../common/DateField';
-import Sheet from '../common/Sheet';
+import FormSheet from '../common/FormSheet';
 import Text from '../common/Text';
 
 interface Props {
@@ -20,20 +20,16 @@ function MovePaydaySheet({ payday, onMove, onClose }: Props) {
   const { from, to } = reachOf(payday);
   const { movedFrom } = payday;
   return (
-    <Sheet
+    <FormSheet
       title="Move this payday"
+      saveLabel="Move payday"
+      dirty={form.dirty}
+      onSave={form.submit(({ date }) => onMove(date))}
       onClose={onClose}
-      footer={
-        <Button
-          label="Move payday"
-          onPress={form.submit(({ date }) => onMove(date))}
-        />
-      }
     >
       <Text tone="quiet">
-        If the pay for {longDay(movedFrom ?? payday.date)} comes on another day,
-        as it often does in December, choose that day. Your other paydays stay
-        as they are.
+        If your pay for {longDay(movedFrom ?? payday.date)} comes on another
+        day, choose it here. Other paydays stay as they are.
       </Text>
       <DateField
         label="Pay arrives on"
@@ -48,7 +44,7 @@ function MovePaydaySheet({ payday, onMove, onClose }: Props) {
           onPress={() => onMove(movedFrom)}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -1,6 +1,4 @@
-import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { memo } from 'react';
-import { TONES } from '../../constants/colors';
 import { dayAndMonth, weekdayName } from '../../domain/dayWords';
 import {
   nextUsualChoices,
@@ -8,16 +6,11 @@ import {
   type PayAnswers,
 } from '../../domain/paydays/payAnswers';
 import type { PayForm } from '../../hooks/usePayForm';
-import Card from '../common/Card';
 import Columns from '../common/Columns';
-import IconTile from '../common/IconTile';
-import ListRow from '../common/ListRow';
-import Section from '../common/Section';
 import Segmented from '../common/Segmented';
 import SelectField from '../common/SelectField';
 import ChipChoice from './ChipChoice';
 import DayOfMonthField from './DayOfMonthField';
-import PaydayPreview from './PaydayPreview';
 import {
   FREQUENCY_OPTIONS,
   monthlyOptions,
@@ -31,7 +24,7 @@ interface Props {
 }
 
 function PayFields({ form }: Props) {
-  const { values, field, schedule, today } = form;
+  const { values, field, today } = form;
   const asked = questionsFor(values);
 
   /** A new frequency or weekday keeps the chosen next payday only if it is still on offer. */
@@ -102,23 +95,6 @@ function PayFields({ form }: Props) {
           {...field('region')}
         />
       )}
-      <Section title="Next paydays">
-        {schedule ? (
-          <PaydayPreview
-            schedule={schedule}
-            today={today}
-            onMove={field('handMoves').onChange}
-          />
-        ) : (
-          <Card divided>
-            <ListRow
-              title="Choose your day to see them"
-              detail="You can move any that come early or late."
-              leading={<IconTile icon={HandCoins} tone={TONES.amber} />}
-            />
-          </Card>
-        )}
-      </Section>
     </>
   );
 }

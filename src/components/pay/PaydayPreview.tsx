@@ -1,29 +1,31 @@
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { memo, useState } from 'react';
+import { TONES } from '../../constants/colors';
 import { comingPaydays, movesWith } from '../../domain/paydays/handMoves';
 import type { Payday } from '../../domain/paydays/paydays';
-import type { Day } from '../../types/days';
-import type { PayRule } from '../../types/records/pay';
+import type { PayForm } from '../../hooks/usePayForm';
 import Button from '../common/Button';
 import Card from '../common/Card';
+import IconTile from '../common/IconTile';
+import ListRow from '../common/ListRow';
+import Section from '../common/Section';
 import MovePaydaySheet from './MovePaydaySheet';
 import PaydayRow from './PaydayRow';
 
 interface Props {
-  schedule: PayRule;
-  today: Day;
-  onMove(handMoves: PayRule['handMoves']): void;
+  form: PayForm;
 }
 
 const SHOWN_AT_FIRST = 4;
 const SHOWN_PER_TAP = 9;
 
-function PaydayPreview({ schedule, today, onMove }: Props) {
+function PaydayPreview({ form: { schedule, today, set } }: Props) {
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const [moving, setMoving] = useState<Payday>();
-  const paydays = comingPaydays(schedule, today, shown);
+  const paydays = schedule ? comingPaydays(schedule, today, shown) : [];
   const soonest = paydays.find(({ date }) => date >= today);
   return (
-    <>
+    <Section title="Next paydays">
       <Card divided>
         {paydays.map(payday => (
           <PaydayRow
@@ -34,24 +36,32 @@ function PaydayPreview({ schedule, today, onMove }: Props) {
             onPress={setMoving}
           />
         ))}
+        {schedule ? (
+          <Button
+            compact
+            variant="ghost"
+            label="Show more paydays"
+            onPress={() => setShown(shown + SHOWN_PER_TAP)}
+          />
+        ) : (
+          <ListRow
+            title="Choose your day to see them"
+            detail="You can move any that come early or late."
+            leading={<IconTile icon={HandCoins} tone={TONES.amber} />}
+          />
+        )}
       </Card>
-      <Button
-        compact
-        variant="ghost"
-        label="Show more paydays"
-        onPress={() => setShown(shown + SHOWN_PER_TAP)}
-      />
-      {moving && (
+      {schedule && moving && (
         <MovePaydaySheet
           payday={moving}
           onClose={() => setMoving(undefined)}
           onMove={date => {
             setMoving(undefined);
-            onMove(movesWith(schedule, moving, date));
+            set('handMoves', movesWith(schedule, moving, date));
           }}
         />
       )}
-    </>
+    </Section>
   );
 }
 

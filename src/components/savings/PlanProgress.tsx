@@ -5,9 +5,9 @@ import { moneyInWords } from '../../domain/money/amounts';
 import { amountFor } from '../../domain/savings/savingsWords';
 import { themedStyles } from '../../hooks/useTheme';
 import type { Plan } from '../../types/savings';
+import BillFigure from '../bills/BillFigure';
 import Spread from '../common/Spread';
 import Text from '../common/Text';
-import Figure from '../money/Figure';
 
 interface Props {
   plan: Plan;
@@ -21,7 +21,12 @@ function PlanProgress({ plan: { due, reachedMinor, leftMinor } }: Props) {
   const percent = Math.min(100, (100 * reachedMinor) / due.amountMinor);
   return (
     <View style={styles.block}>
-      <Figure sum={reached} meaning={`of ${target} put aside`} />
+      <BillFigure
+        bill={due.bill}
+        caption={due.bill.name}
+        sum={reached}
+        meaning={`of ${target} put aside`}
+      />
       <View style={styles.groove}>
         <View style={[styles.reached, { width: `${percent}%` }]} />
       </View>
@@ -42,7 +47,7 @@ function PlanProgress({ plan: { due, reachedMinor, leftMinor } }: Props) {
 export default memo(PlanProgress);
 
 const useStyles = themedStyles(palette => ({
-  block: { gap: SPACE.sm, paddingHorizontal: SPACE.xxs },
+  block: { gap: SPACE.sm },
   groove: {
     height: 8,
     borderRadius: RADIUS.round,

@@ -53,7 +53,12 @@ function SavingsHistory({ plan, today }: Props) {
 
   return (
     <>
-      <ShortList title="History" items={historyOf(plan)} rowFor={rowFor} />
+      <ShortList
+        title="History"
+        empty="Nothing put aside for this due date."
+        items={historyOf(plan)}
+        rowFor={rowFor}
+      />
       {chosen && (
         <ConfirmDialog
           danger

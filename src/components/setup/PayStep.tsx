@@ -5,6 +5,7 @@ import { useProviders } from '../../hooks/useProviders';
 import { selectUser } from '../../store/selectors/account';
 import Button from '../common/Button';
 import Columns from '../common/Columns';
+import PaydayPreview from '../pay/PaydayPreview';
 import PayFields from '../pay/PayFields';
 import SetupFrame, { type SetupPlace } from './SetupFrame';
 
@@ -29,6 +30,7 @@ function PayStep({ place }: Props) {
       }
     >
       <PayFields form={form} />
+      <PaydayPreview form={form} />
       {canSignIn && (
         <Button
           variant="ghost"

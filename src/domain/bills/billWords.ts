@@ -1,18 +1,12 @@
 import type { Day } from '../../types/days';
-import type { Due, LaterBill, Standing } from '../../types/money';
+import type { Due } from '../../types/money';
 import type { Account, BillFrequency } from '../../types/records/money';
-import { addDays, dayAt, daysBetween } from '../days';
+import { dayAt, daysBetween } from '../days';
 import { dayAndMonth, distanceInWords, shortDay } from '../dayWords';
-import {
-  moneyInWords,
-  roughly,
-  totalInWords,
-  totalsOf,
-} from '../money/amounts';
 import { counted } from '../words';
 import { paysItself } from './autoPaid';
 import { wasAutoPaid } from './ledger';
-import { DAYS_WITHOUT_PAYDAY, stateOf, type PayWindow } from './standing';
+import { stateOf } from './standing';
 
 export const UNASSIGNED = 'Unassigned';
 
@@ -33,12 +27,6 @@ const REPEATS: Record<BillFrequency, string> = {
 
 export function repeatInWords(bill: { frequency: BillFrequency }): string {
   return REPEATS[bill.frequency];
-}
-
-export function dueHeading(hasPayday: boolean): string {
-  return hasPayday
-    ? 'Due before payday'
-    : `Due in the next ${DAYS_WITHOUT_PAYDAY} days`;
 }
 
 function verbFor(due: Due): string {
@@ -93,73 +81,4 @@ export function statusInWords(due: Due, today: Day): string {
     return `${counted(-days, 'day')} overdue`;
   }
   return `${verbFor(due)} ${roughDistance(due.date, today)}`;
-}
-
-/** A day with at least one bill: two short lines for its cell, and the whole to read out. */
-export function dayOfBillsInWords(dues: readonly Due[], currency: string) {
-  const [first, ...others] = totalsOf(dues, currency);
-  return {
-    name: dues.length > 1 ? counted(dues.length, 'bill') : dues[0]!.bill.name,
-    sum: `${roughly(first!)}${others.length > 0 ? '+' : ''}`,
-    spoken: dues.map(due => `${due.bill.name} ${moneyInWords(due)}`).join(', '),
-  };
-}
-
-export function periodName(periodsAhead: number): string {
-  return (
-    ['This pay period', 'Next pay period'][periodsAhead] ??
-    `${periodsAhead} pay periods ahead`
-  );
-}
-
-/** "25 Mar – 22 Apr" */
-export function periodInWords({
-  lastPayday,
-  today,
-  payday,
-}: PayWindow): string {
-  const last = payday ? addDays(payday.date, -1) : today;
-  return `${dayAndMonth(lastPayday)} – ${dayAndMonth(last, today)}`;
-}
-
-/** When a period's total is due: "before payday", or "25 Mar – 22 Apr". */
-export function whenDue(window: PayWindow): string {
-  return window.lastPayday > window.today
-    ? periodInWords(window)
-    : 'before payday';
-}
-
-/** "Yearly · Fri 20 Aug" */
-export function laterInWords({ bill, next }: LaterBill, today: Day): string {
-  return next
-    ? `${repeatInWords(bill)} · ${shortDay(next.date, today)}`
-    : 'Nothing more to pay';
-}
-
-/** "2 bills · plus £42.00 overdue" */
-export function countInWords(
-  { due, overdue }: Standing,
-  currency: string,
-): string {
-  if (due.length > 0) {
-    return withOverdue(counted(due.length, 'bill'), overdue, currency);
-  }
-  return overdue.length > 0 ? overdueInWords(overdue, currency) : 'Nothing due';
-}
-
-export function overdueInWords(
-  overdue: readonly Due[],
-  currency: string,
-): string {
-  return `${totalInWords(overdue, currency)} overdue`;
-}
-
-export function withOverdue(
-  words: string,
-  overdue: readonly Due[],
-  currency: string,
-): string {
-  return overdue.length === 0
-    ? words
-    : `${words} · plus ${overdueInWords(overdue, currency)}`;
 }

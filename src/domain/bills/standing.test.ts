@@ -11,6 +11,7 @@ import { totalInWords } from '../money/amounts';
 import { liveInTable } from '../records/tables';
 import { ledgerOf, markedAs } from './ledger';
 import { byAccount, marksOf, payWindow, standingOf } from './standing';
+import { beyondTotalInWords } from './totalWords';
 
 const TODAY = '2027-03-10';
 
@@ -82,6 +83,17 @@ test('with no pay schedule the next 30 days are listed', () => {
   const { due, onPayday } = standingIn(records, payWindow(undefined, TODAY));
   expect(names(due)).toEqual(['Energy', 'Phone', 'Gym', 'Rent', 'Water']);
   expect(onPayday).toEqual([]);
+});
+
+test.each([
+  [[], 'No bills yet'],
+  [['2027-03-12'], undefined],
+  [['2027-03-12', '2027-03-25'], 'Then £100.00 on payday itself'],
+  [['2027-04-02'], 'Nothing to pay until Gym0 on Fri\u00a02\u00a0Apr'],
+])('with bills due on %j, the total is followed by %j', (dates, words) => {
+  const bills = dates.map((date, place) => aBill(`Gym${place}`, date));
+  const standing = standingIn(applied(bills));
+  expect(beyondTotalInWords(standing, 'GBP', TODAY)).toBe(words);
 });
 
 test('a debt from years ago stays overdue until paid, and is then paid this period', () => {

@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { memo } from 'react';
 import BillLists from '../../components/bills/BillLists';
+import LaterBills from '../../components/bills/LaterBills';
 import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
 import Header from '../../components/common/Header';
@@ -9,7 +10,6 @@ import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/common/Screen';
 import AccountActions from '../../components/money/AccountActions';
 import HeaderTotal from '../../components/money/HeaderTotal';
-import NameHeading from '../../components/money/NameHeading';
 import { ACCOUNT_KIND_NAMES, UNASSIGNED } from '../../domain/bills/billWords';
 import { hasBills } from '../../domain/bills/standing';
 import { useAppSelector } from '../../hooks/store';
@@ -28,11 +28,20 @@ function AccountDetailScreen({
   const back = () => navigation.popTo('Money');
   const openEditor = () =>
     navigation.navigate('BillEditor', { accountId: account?.id });
+  const anyBills = hasBills(standing);
+  const rest = (
+    <>
+      {periodsAhead === 0 && <LaterBills later={standing.later} />}
+      {account && <AccountActions account={account} onDeleted={back} />}
+    </>
+  );
+  const isSplit = anyBills && !!account;
   return (
     <Screen
+      aside={isSplit && rest}
       header={
         <Header
-          titleNode={<NameHeading name={account?.name ?? UNASSIGNED} />}
+          title={account?.name ?? UNASSIGNED}
           eyebrow={
             account ? ACCOUNT_KIND_NAMES[account.kind] : 'Bills with no account'
           }
@@ -50,7 +59,7 @@ function AccountDetailScreen({
         </Header>
       }
     >
-      {!hasBills(standing) && (
+      {!anyBills && (
         <EmptyState
           icon={ReceiptText}
           title="No bills here"
@@ -60,7 +69,7 @@ function AccountDetailScreen({
         </EmptyState>
       )}
       <BillLists standing={standing} periodsAhead={periodsAhead} />
-      {account && <AccountActions account={account} onDeleted={back} />}
+      {!isSplit && rest}
     </Screen>
   );
 }

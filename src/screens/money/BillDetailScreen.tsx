@@ -11,7 +11,7 @@ import Header from '../../components/common/Header';
 import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/common/Screen';
 import ShortList from '../../components/common/ShortList';
-import NameHeading from '../../components/money/NameHeading';
+import Text from '../../components/common/Text';
 import BillSavings from '../../components/savings/BillSavings';
 import { timelineOf } from '../../domain/bills/timeline';
 import { totalInWords } from '../../domain/money/amounts';
@@ -56,7 +56,7 @@ function BillDetailScreen({ navigation, route }: RootProps<'BillDetail'>) {
   );
   const header = (
     <Header
-      titleNode={<NameHeading name={bill.name} />}
+      title={bill.name}
       onBack={close}
       actions={
         !bill.historyOnly && (
@@ -73,8 +73,21 @@ function BillDetailScreen({ navigation, route }: RootProps<'BillDetail'>) {
     </Header>
   );
 
+  const history = (
+    <>
+      {!bill.historyOnly && <BillSavings billId={billId} />}
+      <ShortList
+        title="Paid history"
+        total={totalInWords(paid, bill.currency)}
+        empty="Nothing paid yet."
+        items={past}
+        rowFor={rowFor}
+      />
+    </>
+  );
+
   return (
-    <Screen header={header}>
+    <Screen header={header} aside={history}>
       {bill.historyOnly ? (
         <Banner
           message="This bill was deleted, and its history kept."
@@ -101,13 +114,11 @@ function BillDetailScreen({ navigation, route }: RootProps<'BillDetail'>) {
         items={coming}
         rowFor={rowFor}
       />
-      <BillSavings billId={billId} />
-      <ShortList
-        title="Paid history"
-        total={totalInWords(paid, bill.currency)}
-        items={past}
-        rowFor={rowFor}
-      />
+      {overdue.length + coming.length > 0 && (
+        <Text centred variant="detail" tone="quiet">
+          Tap a date to change or skip it.
+        </Text>
+      )}
       {chosen && (
         <DueChoices
           due={chosen}

@@ -14,8 +14,9 @@ import Text from '../../components/common/Text';
 import Figure from '../../components/money/Figure';
 import { SPACE } from '../../constants/layout';
 import { stateOf } from '../../domain/bills/standing';
+import { leftToPayInWords } from '../../domain/bills/totalWords';
 import { addMonths, monthOf } from '../../domain/days';
-import { monthTitle } from '../../domain/dayWords';
+import { monthName, monthTitle } from '../../domain/dayWords';
 import { totalInWords } from '../../domain/money/amounts';
 import { counted } from '../../domain/words';
 import { useAppSelector } from '../../hooks/store';
@@ -32,13 +33,12 @@ import type { TabbedProps } from '../../types/navigation';
 const SIDE_BY_SIDE = [3, 2];
 
 function BillsCalendarScreen({ navigation }: TabbedProps<'BillsCalendar'>) {
-  const { isWide } = useLayout();
+  const { isTablet, isWide } = useLayout();
   const today = useAppSelector(selectToday);
   const currency = useAppSelector(selectCurrency);
   const [month, setMonth] = useState(monthOf(today));
   const [openDay, setOpenDay] = useState<Day>();
   const dues = useAppSelector(state => selectMonthDues(state, month));
-  const unpaid = dues.filter(({ status }) => status === 'unpaid');
   const total = totalInWords(dues, currency);
   const turn = (count: number) => setMonth(shown => addMonths(shown, count));
   const those = (state: keyof BillMarks) =>
@@ -46,15 +46,15 @@ function BillsCalendarScreen({ navigation }: TabbedProps<'BillsCalendar'>) {
 
   const header = (
     <Header title="Bills calendar" onBack={() => navigation.popTo('Money')}>
-      <Spread>
-        <Figure sum={total} meaning={`in ${monthTitle(month)}`} />
-        <Text tone="onHeaderQuiet">
-          {unpaid.length > 0 &&
-            `${totalInWords(unpaid, currency)} still to pay`}
-          {unpaid.length === 0 &&
-            (dues.length > 0 ? 'All paid' : 'No bills this month')}
-        </Text>
-      </Spread>
+      <View style={styles.summary}>
+        <Text tone="onHeaderQuiet">Bills in {monthName(month)}</Text>
+        <Spread>
+          <Figure sum={total} meaning={`in ${monthTitle(month)}`} />
+          <Text tone="onHeaderQuiet" style={styles.wrapping}>
+            {leftToPayInWords(dues, currency)}
+          </Text>
+        </Spread>
+      </View>
     </Header>
   );
   const grid = (
@@ -93,7 +93,7 @@ function BillsCalendarScreen({ navigation }: TabbedProps<'BillsCalendar'>) {
   );
 
   return (
-    <Screen header={header} wide={isWide}>
+    <Screen header={header} wide={isTablet}>
       {isWide ? (
         <Columns weights={SIDE_BY_SIDE}>
           {grid}
@@ -115,5 +115,7 @@ function BillsCalendarScreen({ navigation }: TabbedProps<'BillsCalendar'>) {
 export default memo(BillsCalendarScreen);
 
 const styles = StyleSheet.create({
+  summary: { gap: SPACE.xs, paddingHorizontal: SPACE.xxs },
+  wrapping: { flexShrink: 1 },
   stack: { gap: SPACE.md },
 });

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { memo, useEffect, useState } from 'react';
 import BillLists from '../../components/bills/BillLists';
+import LaterBills from '../../components/bills/LaterBills';
 import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
 import Header from '../../components/common/Header';
@@ -17,21 +18,22 @@ import AdSpace from '../../components/premium/AdSpace';
 import SavingFor from '../../components/savings/SavingFor';
 import { hasBills } from '../../domain/bills/standing';
 import { useAppSelector } from '../../hooks/store';
+import { useLayout } from '../../hooks/useLayout';
 import {
   selectAccountStandings,
   selectStanding,
 } from '../../store/selectors/money';
 import { selectNextPayday } from '../../store/selectors/pay';
-import { selectCurrency } from '../../store/selectors/surroundings';
 import type { TabbedProps } from '../../types/navigation';
 
 function MoneyScreen({ navigation }: TabbedProps<'Money'>) {
   const [addingAccount, setAddingAccount] = useState(false);
   const [stepped, setStepped] = useState(0);
-  const currency = useAppSelector(selectCurrency);
+  const { hasTwoColumns } = useLayout();
   const hasPayday = !!useAppSelector(selectNextPayday);
   const periodsAhead = hasPayday ? stepped : 0;
   const standing = useAppSelector(state => selectStanding(state, periodsAhead));
+  const anyBills = hasBills(standing);
   const cards = useAppSelector(state =>
     selectAccountStandings(state, periodsAhead),
   ).filter(card => card.account || hasBills(card));
@@ -58,8 +60,20 @@ function MoneyScreen({ navigation }: TabbedProps<'Money'>) {
     onPress: () => setAddingAccount(true),
   };
 
+  const later = periodsAhead === 0 && <LaterBills later={standing.later} />;
+  const lists = (
+    <>
+      <BillLists standing={standing} periodsAhead={periodsAhead}>
+        {!hasTwoColumns && <SavingFor />}
+      </BillLists>
+      {!hasTwoColumns && later}
+      <AdSpace place="money" />
+    </>
+  );
+
   return (
     <Screen
+      aside={anyBills && lists}
       header={
         <Header
           title="Money"
@@ -79,7 +93,7 @@ function MoneyScreen({ navigation }: TabbedProps<'Money'>) {
         </Header>
       }
     >
-      {hasPayday && (hasBills(standing) || periodsAhead > 0) && (
+      {hasPayday && (anyBills || periodsAhead > 0) && (
         <PeriodStepper periodsAhead={periodsAhead} onChange={setStepped} />
       )}
       {cards.length > 0 && (
@@ -87,26 +101,16 @@ function MoneyScreen({ navigation }: TabbedProps<'Money'>) {
           title="Accounts"
           trailing={<Button compact variant="ghost" {...newAccount} />}
         >
-          {cards.map(card => {
-            const accountId = card.account?.id ?? null;
-            return (
-              <AccountCard
-                key={String(accountId)}
-                standing={card}
-                currency={currency}
-                hasPayday={hasPayday}
-                onPress={() =>
-                  navigation.navigate('AccountDetail', {
-                    accountId,
-                    periodsAhead,
-                  })
-                }
-              />
-            );
-          })}
+          {cards.map(card => (
+            <AccountCard
+              key={card.account?.id ?? ''}
+              standing={card}
+              periodsAhead={periodsAhead}
+            />
+          ))}
         </Section>
       )}
-      {!hasBills(standing) && (
+      {!anyBills && (
         <EmptyState
           icon={Wallet}
           title="No bills yet"
@@ -116,10 +120,9 @@ function MoneyScreen({ navigation }: TabbedProps<'Money'>) {
           {cards.length === 0 && <Button variant="outline" {...newAccount} />}
         </EmptyState>
       )}
-      <BillLists standing={standing} periodsAhead={periodsAhead}>
-        <SavingFor />
-      </BillLists>
-      <AdSpace place="money" />
+      {hasTwoColumns && <SavingFor />}
+      {hasTwoColumns && later}
+      {!anyBills && lists}
       {addingAccount && (
         <AccountSheet onClose={() => setAddingAccount(false)} />
       )}

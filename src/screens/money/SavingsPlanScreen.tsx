@@ -1,11 +1,9 @@
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import { memo } from 'react';
-import BillLogo from '../../components/bills/BillLogo';
 import ArrowStepper from '../../components/common/ArrowStepper';
 import EmptyState from '../../components/common/EmptyState';
 import Header from '../../components/common/Header';
 import Screen from '../../components/common/Screen';
-import NameHeading from '../../components/money/NameHeading';
 import AddContribution from '../../components/savings/AddContribution';
 import PlanBalances from '../../components/savings/PlanBalances';
 import PlanNotices from '../../components/savings/PlanNotices';
@@ -45,14 +43,15 @@ function SavingsPlanScreen({ navigation, route }: RootProps<'SavingsPlan'>) {
   return (
     <Screen
       header={
-        <Header
-          eyebrow="Savings plan"
-          titleNode={<NameHeading name={plan.due.bill.name} />}
-          onBack={navigation.goBack}
-          actions={<BillLogo bill={plan.due.bill} />}
-        >
+        <Header title="Savings plan" onBack={navigation.goBack}>
           <PlanProgress plan={plan} />
         </Header>
+      }
+      aside={
+        <>
+          <RenewalMove plan={plan} />
+          <SavingsHistory {...shared} />
+        </>
       }
       footer={plan.stage !== 'paid' && <AddContribution {...shared} />}
     >
@@ -66,8 +65,6 @@ function SavingsPlanScreen({ navigation, route }: RootProps<'SavingsPlan'>) {
       <PlanNotices {...shared} />
       <PlanBalances plan={plan} />
       <StepList {...shared} />
-      <RenewalMove plan={plan} />
-      <SavingsHistory {...shared} />
     </Screen>
   );
 }

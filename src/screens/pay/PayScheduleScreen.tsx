@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import FormScreen from '../../components/common/FormScreen';
 import PayFields from '../../components/pay/PayFields';
+import PaydayPreview from '../../components/pay/PaydayPreview';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { usePayForm } from '../../hooks/usePayForm';
 
@@ -13,6 +14,7 @@ function PayScheduleScreen() {
       guard={guard}
       saveLabel="Save payday"
       onSave={form.saveThen(guard.leave)}
+      aside={<PaydayPreview form={form} />}
     >
       <PayFields form={form} />
     </FormScreen>
