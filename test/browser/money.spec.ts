@@ -26,11 +26,13 @@ test('acceptance 3: an account’s card totals its unpaid bills before payday', 
   await startBill(page, 'Energy', '131.75', '2027-03-12');
   await expectAccessible(page);
   await tap(page, 'Add account');
+  await expectAccessible(page);
   await field(page, 'Account name').fill('Current account');
   await tap(page, 'Save account');
   await tap(page, 'Save bill');
   await startBill(page, 'Council tax', '£168', '2027-03-24');
   await tap(page, 'Payment account');
+  await expectAccessible(page);
   await choose(page, 'Current account');
   await tap(page, 'Save bill');
 
@@ -48,7 +50,12 @@ test('acceptance 4: a paid bill stays out of the total after reopening', async (
 }) => {
   await openApp(page, { changes: [easterPay] });
   await openMoney(page);
+  await expectAccessible(page);
   await startBill(page, 'Energy', '131,75', '2027-03-12');
+  await tap(page, 'Logo, Energy');
+  await expectAccessible(page);
+  await choose(page, 'Heating');
+  await expect(button(page, 'Logo, Heating')).toBeVisible();
   await tap(page, 'Save bill');
   await expectTotal(page, '£131.75');
   await tap(page, 'Mark Energy paid');
@@ -87,6 +94,7 @@ test('an unclear amount is refused, and past due dates are asked about once', as
   await expect(page.getByText('1.200 could mean two things')).toBeVisible();
   await field(page, 'Amount').fill('1,200');
   await tap(page, 'Save bill');
+  await expectAccessible(page);
   await tap(page, 'All but the latest');
   await expect(button(page, /^Unassigned/)).toContainText('£1,200.00 overdue');
 
@@ -116,6 +124,7 @@ test('a deleted bill can keep its history, and Undo brings it back', async ({
   await tap(page, /^Gym Fri 12 Mar/);
   await tap(page, 'Edit bill');
   await tap(page, 'Delete bill');
+  await expectAccessible(page);
   await tap(page, 'Delete and keep history');
   await expectTotal(page, '£0.00');
   await expect(page.getByText('Paid · due Fri 5 Mar')).toBeVisible();
@@ -141,6 +150,7 @@ test('acceptance 7: deleting an account keeps its bills and their history', asyn
   await field(page, 'Account name').fill('Household');
   await tap(page, 'Save account');
   await tap(page, 'Delete');
+  await expectAccessible(page);
   await tap(page, 'Delete account');
   await tap(page, 'Undo');
   await expect(button(page, /^Household/)).toContainText('£300.00');
@@ -167,6 +177,7 @@ test('one due date is changed or skipped, or it and the later ones', async ({
   await tap(page, /^Cleaner Fri 12 Mar/);
   await expectAccessible(page);
   await tap(page, /^Fri 12 Mar/);
+  await expectAccessible(page);
   await tap(page, 'Change this amount');
   await field(page, 'Amount').fill('12.345');
   await tap(page, 'Save amount');
@@ -208,6 +219,7 @@ test('the bills calendar marks each day and totals the month', async ({
   await expect(button(page, '25 March 2027, Payday')).toBeVisible();
   await expectAccessible(page);
   await tap(page, 'Monday 8 March 2027, 1 bill overdue');
+  await expectAccessible(page);
   await tap(page.getByRole('dialog'), 'Mark Water paid');
   await page.keyboard.press('Escape');
   await expect(button(page, 'Monday 8 March 2027, 1 bill paid')).toBeVisible();

@@ -1,12 +1,19 @@
 import { put } from '../../src/domain/records/changes';
 import { ONLY } from '../../src/types/records/kind';
-import { expect, expectAccessible, openApp, tap, test } from './support';
+import { choose } from './moneySteps';
+import {
+  expect,
+  expectAccessible,
+  openApp,
+  openTab,
+  tap,
+  test,
+} from './support';
 
-const choose = (page, name) => page.getByRole('radio', { name }).click();
 const paydays = page => page.getByRole('button', { name: /\. Move$/ });
 
 async function openPaySchedule(page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await tap(page, 'Pay schedule');
 }
 
@@ -17,6 +24,7 @@ test('acceptance 2: pay on the 31st comes on the last day of February', async ({
   await openPaySchedule(page);
   await choose(page, 'Monthly');
   await tap(page, 'Day of the month');
+  await expectAccessible(page);
   await choose(page, '31st');
   await tap(page, 'Save payday');
   await tap(page, 'Monthly on the 31st');
@@ -57,6 +65,7 @@ test('one payday can be moved by hand, and put back', async ({ page }) => {
   await openApp(page, { now: '2027-12-01T09:00', changes: [monthly] });
   await openPaySchedule(page);
   await tap(page, 'Tuesday 28 December');
+  await expectAccessible(page);
   await page.getByLabel('Pay arrives on').fill('2027-12-17');
   await tap(page, 'Move payday');
   await tap(page, 'Save payday');

@@ -25,6 +25,7 @@ async function openPlan(page) {
 async function setAmount(page, row, label, amount) {
   await tap(page, row);
   await field(page, label).fill(amount);
+  await expectAccessible(page);
   await tap(page, 'Save amount');
 }
 
@@ -76,6 +77,7 @@ test('a step is ticked from Today, and contributions are checked, added and remo
   await expect(page.getByText(/could mean two things/)).toBeVisible();
   await expect(page.getByText('Choose today or an earlier day')).toBeVisible();
   await expect(field(page, 'Amount')).toHaveValue('1.200');
+  await expectAccessible(page);
   await field(page, 'Amount').fill('40');
   await field(page, 'Date').fill('0027-03-08');
   await expect(page.getByRole('alert')).toHaveText(
@@ -86,6 +88,7 @@ test('a step is ticked from Today, and contributions are checked, added and remo
   await expectReached(page, '£40.00');
 
   await tap(page, 'Remove £40.00, Contribution');
+  await expectAccessible(page);
   await tap(page, /^Remove$/);
   await expectReached(page, '£0.00');
 });
@@ -112,6 +115,8 @@ test('savings leave the total whole, and what is left over goes to the renewal',
   await expect(button(page, 'Carry it over')).toHaveCount(0);
   await tap(page, 'Previous due date');
   await expectReached(page, '£600.00');
+  await setAmount(page, /^Move to renewal/, 'Amount to carry over', '80');
+  await expectReached(page, '£570.00');
 });
 
 test('a bill with savings is deleted only after a question, and Undo brings them back', async ({
@@ -124,6 +129,7 @@ test('a bill with savings is deleted only after a question, and Undo brings them
   await tap(page, /^Car insurance Yearly/);
   await tap(page, 'Edit bill');
   await tap(page, 'Delete bill');
+  await expectAccessible(page);
   await tap(page, 'Delete with its savings');
   await expect(page.getByText('No bills yet')).toBeVisible();
   await tap(page, 'Undo');
