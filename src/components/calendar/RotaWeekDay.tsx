@@ -1,18 +1,18 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SIZE, SPACE } from '../../constants/layout';
+import { RADIUS, SPACE } from '../../constants/layout';
 import { runningWords, spokenDuty } from '../../domain/calendar/cellWords';
-import { dayOfMonth, weekdayOf } from '../../domain/days';
-import { longDayWithYear, shortWeekdayName } from '../../domain/dayWords';
+import { longDayWithYear } from '../../domain/dayWords';
 import { fillsDay } from '../../domain/overlap/stints';
 import { dutyHours } from '../../domain/shifts/dutyWords';
 import { themedStyles } from '../../hooks/useTheme';
 import type { DayMark, RotaDay } from '../../types/calendar';
 import type { ClockStyle } from '../../types/conventions';
 import type { Day } from '../../types/days';
+import DateTile from '../common/DateTile';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
-import { CELL_TEXT_GROWTH, hatching } from './cellStyles';
+import { hatching } from './cellStyles';
 import Marks from './Marks';
 import ShiftBlock from './ShiftBlock';
 
@@ -55,28 +55,7 @@ function RotaWeekDay({
       onPress={() => onPress(day)}
       style={styles.line}
     >
-      <View
-        style={[
-          styles.date,
-          selected && styles.ringed,
-          isToday && styles.today,
-        ]}
-      >
-        <Text
-          variant="label"
-          tone={isToday ? 'onPrimary' : 'quiet'}
-          maxFontSizeMultiplier={CELL_TEXT_GROWTH}
-        >
-          {shortWeekdayName(weekdayOf(day))}
-        </Text>
-        <Text
-          variant="row"
-          tone={isToday ? 'onPrimary' : 'text'}
-          maxFontSizeMultiplier={CELL_TEXT_GROWTH}
-        >
-          {dayOfMonth(day)}
-        </Text>
-      </View>
+      <DateTile day={day} isToday={isToday} selected={selected} />
       <View style={styles.plans}>
         {filling && (
           <ShiftBlock duty={filling.shift} hours="Continues all day" />
@@ -123,15 +102,6 @@ const useStyles = themedStyles(palette => ({
     marginHorizontal: -SPACE.sm,
     paddingVertical: 3,
   },
-  date: {
-    width: SIZE.touch,
-    height: 50,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.field,
-  },
-  ringed: { borderWidth: 2, borderColor: palette.accentText },
-  today: { backgroundColor: palette.accent },
   plans: { flex: 1, gap: SPACE.xs },
   inset: { paddingLeft: SPACE.md },
   money: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },

@@ -39,6 +39,7 @@ function CalendarBody() {
         <OverlapWeek
           comparison={comparison}
           week={period}
+          selectedDay={selected}
           onPressDay={onPressDay}
         />
       )}
