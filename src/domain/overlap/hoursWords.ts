@@ -1,6 +1,6 @@
 import type { ClockStyle } from '../../types/conventions';
 import type { DayTogether, Span } from '../../types/overlap';
-import { listed } from '../words';
+import { capitalised, listed } from '../words';
 import { hoursAllAtWork, hoursAllFree } from './hours';
 import { spanInWords } from './overlapWords';
 import { isFreeAllDay } from './verdict';
@@ -10,10 +10,6 @@ export interface HoursWording {
   lines: string[];
   /** The spans as one phrase, or else "None" or "Not known". */
   phrase: string;
-}
-
-function capitalised(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** The hours of a day when everyone is free, and when everyone is at work. */
