@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { PRESETS, type Preset } from '../../domain/shifts/presets';
 import Chip from '../common/Chip';
-import Field from '../common/Field';
+import RadioField from '../common/RadioField';
 
 interface Props {
   value?: Preset;
@@ -12,19 +12,20 @@ interface Props {
 
 function PresetField({ value, onChange }: Props) {
   return (
-    <Field label="Pick a common pattern, or draw your own below">
-      <View role="radiogroup" aria-label="Common patterns" style={styles.flow}>
-        {PRESETS.map(preset => (
-          <Chip
-            key={preset.name}
-            role="radio"
-            label={preset.name}
-            selected={preset === value}
-            onPress={() => preset !== value && onChange(preset)}
-          />
-        ))}
-      </View>
-    </Field>
+    <RadioField
+      label="Pick a common pattern, or draw your own below"
+      style={styles.flow}
+    >
+      {PRESETS.map(preset => (
+        <Chip
+          key={preset.name}
+          role="radio"
+          label={preset.name}
+          selected={preset === value}
+          onPress={() => preset !== value && onChange(preset)}
+        />
+      ))}
+    </RadioField>
   );
 }
 

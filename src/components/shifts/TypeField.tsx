@@ -1,12 +1,12 @@
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { SHIFT_TONES } from '../../constants/colors';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
 import { SHIFT_ICONS } from '../../constants/shiftLooks';
 import { TYPE_NAMES } from '../../domain/shifts/dutyWords';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { SHIFT_TYPES, type ShiftType } from '../../types/records/rota';
-import Field from '../common/Field';
+import RadioField from '../common/RadioField';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 
@@ -24,35 +24,33 @@ function TypeField({ value, onChange }: Props) {
   const { width, fontScale } = useWindowDimensions();
   const flexBasis = width / fontScale < ONE_ROW ? '30%' : SIZE.touch;
   return (
-    <Field label="Type">
-      <View role="radiogroup" aria-label="Type" style={styles.types}>
-        {SHIFT_TYPES.map(type => {
-          const Icon = SHIFT_ICONS[type];
-          const chosen = type === value;
-          const { ink, fill } = chosen
-            ? SHIFT_TONES[type]
-            : { ink: palette.quiet, fill: palette.card };
-          return (
-            <Touchable
-              key={type}
-              role="radio"
-              aria-checked={chosen}
-              onPress={() => onChange(type)}
-              style={[
-                styles.type,
-                chosen && styles.lit,
-                { flexBasis, backgroundColor: fill },
-              ]}
-            >
-              <Icon size={SIZE.icon} color={ink} />
-              <Text variant="label" color={ink}>
-                {TYPE_NAMES[type]}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </View>
-    </Field>
+    <RadioField label="Type" style={styles.types}>
+      {SHIFT_TYPES.map(type => {
+        const Icon = SHIFT_ICONS[type];
+        const chosen = type === value;
+        const { ink, fill } = chosen
+          ? SHIFT_TONES[type]
+          : { ink: palette.quiet, fill: palette.card };
+        return (
+          <Touchable
+            key={type}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(type)}
+            style={[
+              styles.type,
+              chosen && styles.lit,
+              { flexBasis, backgroundColor: fill },
+            ]}
+          >
+            <Icon size={SIZE.icon} color={ink} />
+            <Text variant="label" color={ink}>
+              {TYPE_NAMES[type]}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </RadioField>
   );
 }
 

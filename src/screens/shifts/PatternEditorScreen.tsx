@@ -1,7 +1,6 @@
 import { memo, useMemo, useState } from 'react';
 import Card from '../../components/common/Card';
 import FormScreen from '../../components/common/FormScreen';
-import Halves from '../../components/common/Halves';
 import SwitchRow from '../../components/common/SwitchRow';
 import CycleFields from '../../components/shifts/CycleFields';
 import OverlapWarning from '../../components/shifts/OverlapWarning';
@@ -28,7 +27,6 @@ import { previewPattern } from '../../domain/shifts/patternPreview';
 import { recentDuties } from '../../domain/shifts/recentDuties';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useForm } from '../../hooks/useForm';
-import { useLayout } from '../../hooks/useLayout';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { selectPerson, selectRota } from '../../store/selectors/rotas';
 import {
@@ -46,7 +44,6 @@ function PatternEditorScreen({
 }: RootProps<'PatternEditor'>) {
   const { personId, patternId } = params;
   const dispatch = useAppDispatch();
-  const { hasTwoColumns } = useLayout();
   const today = useAppSelector(selectToday);
   const clock = useAppSelector(selectClock);
   const weekStart = useAppSelector(selectWeekStart);
@@ -126,45 +123,43 @@ function PatternEditorScreen({
 
   return (
     <FormScreen
-      wide={hasTwoColumns}
       title={saved ? 'Edit pattern' : 'New pattern'}
       eyebrow={rotaName(person)}
       guard={guard}
       saveLabel="Save pattern"
       onSave={save}
+      aside={outcome}
     >
-      <Halves aside={outcome}>
-        <PresetField
-          value={presetOf(values)}
-          onChange={preset => form.patch(withPreset(values, preset, own))}
-        />
-        {canReplace && (
-          <Card divided>
-            <SwitchRow
-              label="Replace the current pattern"
-              detail={
-                replacing
-                  ? 'It will end the day before this one starts'
-                  : 'Otherwise both patterns will run'
-              }
-              value={replacing}
-              onChange={setReplacing}
-            />
-          </Card>
-        )}
-        <CycleFields
-          form={values}
-          error={form.errors.duties}
-          suggestions={recent}
-          clock={clock}
-          onChange={redraw}
-        />
-        <PatternDates
-          form={values}
-          endError={form.errors.endDate}
-          onChange={form.patch}
-        />
-      </Halves>
+      <PresetField
+        value={presetOf(values)}
+        onChange={preset => form.patch(withPreset(values, preset, own))}
+      />
+      {canReplace && (
+        <Card divided>
+          <SwitchRow
+            label="Replace the current pattern"
+            detail={
+              replacing
+                ? 'It will end the day before this one starts'
+                : 'Otherwise both patterns will run'
+            }
+            value={replacing}
+            onChange={setReplacing}
+          />
+        </Card>
+      )}
+      <CycleFields
+        form={values}
+        error={form.errors.duties}
+        suggestions={recent}
+        clock={clock}
+        onChange={redraw}
+      />
+      <PatternDates
+        form={values}
+        endError={form.errors.endDate}
+        onChange={form.patch}
+      />
       {askingScope && (
         <ScopeSheet
           purpose="change"
