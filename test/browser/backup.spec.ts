@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { aPerson, aShift, night } from '../support/records';
+import { chooseFile, PASSPHRASE, unlock } from './backupSteps';
 import {
   button,
   doubleTap,
@@ -11,8 +12,6 @@ import {
   tap,
   test,
 } from './support';
-
-const PASSPHRASE = 'four on four off';
 
 async function openBackupScreen(page) {
   await openTab(page, 'Settings');
@@ -30,23 +29,6 @@ async function exported(page) {
   return readFile(await (await download).path());
 }
 
-async function choose(page, buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, 'Import backup');
-  await (
-    await chooser
-  ).setFiles({
-    name: 'DOC-0001',
-    mimeType: 'application/octet-stream',
-    buffer,
-  });
-}
-
-async function unlock(page, passphrase) {
-  await field(page, 'Passphrase').fill(passphrase);
-  await tap(page, 'Unlock');
-}
-
 test.beforeEach(async ({ page, otherPhone }) => {
   await openApp(otherPhone, {
     changes: [aShift('2027-03-10', night), aPerson('Partner')],
@@ -60,11 +42,11 @@ test('acceptance 11: a wrong passphrase shows an error and changes nothing', asy
   otherPhone,
 }) => {
   const file = await exported(otherPhone);
-  await choose(page, file.subarray(0, file.length - 100));
+  await chooseFile(page, file.subarray(0, file.length - 100));
   await expect(page.getByRole('alert')).toContainText('cut off or damaged');
   await expectAccessible(page);
 
-  await choose(page, file);
+  await chooseFile(page, file);
   await unlock(page, 'four on five off');
   await expect(page.getByText('Incorrect passphrase')).toBeVisible();
   await expectAccessible(page);
@@ -77,13 +59,11 @@ test('a backup replaces another phone’s data after confirmation', async ({
   page,
   otherPhone,
 }) => {
-  await choose(page, await exported(otherPhone));
+  await chooseFile(page, await exported(otherPhone));
   await unlock(page, PASSPHRASE);
-  await expect(
-    page.getByText(
-      'made on Wed 10 Mar 2027 and holds 1 shift, 0 patterns, 1 person and 0 bills',
-    ),
-  ).toBeVisible();
+  await expect(page.getByText('Made on Wed 10 Mar 2027')).toBeVisible();
+  await expect(page.getByText('1 shift and 1 person')).toBeVisible();
+  await expectAccessible(page);
   expect(await doubleTap(button(page, 'Replace my data'))).toHaveLength(1);
   await expect(page.getByText('Backup restored')).toBeVisible();
   await page.reload();

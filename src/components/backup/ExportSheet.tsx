@@ -2,7 +2,7 @@ import { memo } from 'react';
 import {
   newPassphraseSchema,
   SHORTEST_PASSPHRASE,
-} from '../../domain/backup/backup';
+} from '../../domain/backup/passphrase';
 import { useAppDispatch } from '../../hooks/store';
 import { useBackupJob } from '../../hooks/useBackupJob';
 import { useForm } from '../../hooks/useForm';
@@ -10,8 +10,8 @@ import { exportBackup } from '../../store/thunks/backup';
 import Banner from '../common/Banner';
 import Sheet from '../common/Sheet';
 import Text from '../common/Text';
-import TextField from '../common/TextField';
 import JobButton from './JobButton';
+import PassphraseField from './PassphraseField';
 
 interface Props {
   onClose(): void;
@@ -43,14 +43,12 @@ function ExportSheet({ onClose }: Props) {
         Keep it somewhere safe. Nobody can open the backup without it, and it
         can’t be reset.
       </Text>
-      <TextField
-        secure
+      <PassphraseField
         label="Passphrase"
         hint={`At least ${SHORTEST_PASSPHRASE} characters`}
         {...form.field('passphrase')}
       />
-      <TextField
-        secure
+      <PassphraseField
         label="Repeat passphrase"
         onSubmitEditing={start}
         {...form.field('again')}

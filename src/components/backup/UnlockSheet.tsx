@@ -4,8 +4,8 @@ import type { Envelope } from '../../domain/backup/envelope';
 import { useBackupJob } from '../../hooks/useBackupJob';
 import Sheet from '../common/Sheet';
 import Text from '../common/Text';
-import TextField from '../common/TextField';
 import JobButton from './JobButton';
+import PassphraseField from './PassphraseField';
 
 interface Props {
   envelope: Envelope;
@@ -35,8 +35,7 @@ function UnlockSheet({ envelope, onOpened, onClose }: Props) {
       <Text tone="quiet">
         You’ll see what it holds before anything changes.
       </Text>
-      <TextField
-        secure
+      <PassphraseField
         label="Passphrase"
         value={passphrase}
         error={fault}

@@ -1,17 +1,15 @@
 import { webcrypto } from 'node:crypto';
 import fc from 'fast-check';
 import * as v from 'valibot';
+import { aBill } from '../../../test/support/money';
 import { aPerson, applied, aShift } from '../../../test/support/records';
 import { addDays } from '../days';
 import { drop, put } from '../records/changes';
 import { liveInTable } from '../records/tables';
-import {
-  newPassphraseSchema,
-  openBackup,
-  restoreChanges,
-  writeBackup,
-} from './backup';
+import { openBackup, restoreChanges, writeBackup } from './backup';
+import { holdingsInWords } from './backupWords';
 import { DAMAGED, envelopeText, readEnvelope } from './envelope';
+import { newPassphraseSchema } from './passphrase';
 
 const job = (passphrase = 'crème brûlée', onProgress = async () => {}) => ({
   crypto: webcrypto,
@@ -67,6 +65,24 @@ test('a passphrase is the same however its accents were typed', async () => {
     ok: false,
     reason: 'Incorrect passphrase',
   });
+});
+
+test('a passphrase that was left blank is asked for', async () => {
+  expect((await read(text, '')).reason).toBe('Enter the backup’s passphrase');
+});
+
+test.each([
+  ['No shifts or bills', []],
+  ['1 shift and 2 people', [kept, aPerson('a'), aPerson('b')]],
+  [
+    '1 bill',
+    [
+      aBill('Rent', '2027-03-01'),
+      aBill('Gym', '2027-03-01', { historyOnly: true }),
+    ],
+  ],
+])('a backup is said to hold: %s', (words, entries) => {
+  expect(holdingsInWords(entries)).toBe(words);
 });
 
 test.each([

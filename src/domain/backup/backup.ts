@@ -20,10 +20,9 @@ import {
   storedVersion,
   withEntries,
 } from '../records/tables';
-import { cipherFor, freshSalt, plainPassphrase } from './cipher';
+import { cipherFor, freshSalt } from './cipher';
 import { DAMAGED, envelopeText, partContext, type Envelope } from './envelope';
 
-export const SHORTEST_PASSPHRASE = 8;
 const RECORDS_PER_PART = 1000;
 
 const BACKED_UP = KIND_NAMES.filter(kind => KINDS[kind].backedUp);
@@ -33,27 +32,6 @@ const partSchema = v.object({
   kind: v.picklist(BACKED_UP),
   records: v.array(v.unknown()),
 });
-
-export const newPassphraseSchema = v.pipe(
-  v.object({
-    passphrase: v.pipe(
-      v.string(),
-      v.transform(plainPassphrase),
-      v.check(
-        text => Array.from(text).length >= SHORTEST_PASSPHRASE,
-        `Use at least ${SHORTEST_PASSPHRASE} characters`,
-      ),
-    ),
-    again: v.pipe(v.string(), v.transform(plainPassphrase)),
-  }),
-  v.forward(
-    v.check(
-      ({ passphrase, again }) => passphrase === again,
-      'The two passphrases don’t match',
-    ),
-    ['again'],
-  ),
-);
 
 export interface BackupJob {
   crypto: WebCrypto;
@@ -111,6 +89,9 @@ export async function openBackup(
   { salt, parts }: Envelope,
   { crypto, passphrase, onProgress }: BackupJob,
 ): Promise<Result<BackupContents>> {
+  if (!passphrase) {
+    return { ok: false, reason: 'Enter the backup’s passphrase' };
+  }
   const { unseal } = await cipherFor(crypto, passphrase, salt);
   const contentOf = (index: number) =>
     unseal(parts[index]!, partContext(index, parts.length)).then(

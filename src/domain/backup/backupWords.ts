@@ -1,23 +1,21 @@
-import type { Kind } from '../../types/records';
-import { dayAt } from '../days';
-import { shortDayWithYear } from '../dayWords';
+import type { Entry, Kind } from '../../types/records';
 import { counted, listed } from '../words';
-import type { BackupContents } from './backup';
 
-export function restoreWarning(
-  { madeAt, entries }: BackupContents,
-  isSignedIn: boolean,
-): string {
-  const count = (kind: Kind) =>
-    entries.filter(entry => entry.kind === kind).length;
-  const held = listed([
-    counted(count('shifts'), 'shift'),
-    counted(count('patterns'), 'pattern'),
-    counted(count('people'), 'person', 'people'),
-    counted(count('bills'), 'bill'),
-  ]);
-  const where = isSignedIn
-    ? 'on every device that uses your account'
-    : 'on this device';
-  return `This backup was made on ${shortDayWithYear(dayAt(madeAt))} and holds ${held}. It replaces your data ${where}.`;
+const NAMED: [kind: Kind, one: string, many?: string][] = [
+  ['shifts', 'shift'],
+  ['patterns', 'pattern'],
+  ['people', 'person', 'people'],
+  ['bills', 'bill'],
+];
+
+/** "104 shifts, 1 pattern and 9 bills" */
+export function holdingsInWords(entries: readonly Entry[]): string {
+  const shown = entries.filter(
+    ({ kind, record }) => !(kind === 'bills' && record.historyOnly),
+  );
+  const held = NAMED.flatMap(([kind, one, many]) => {
+    const count = shown.filter(entry => entry.kind === kind).length;
+    return count > 0 ? counted(count, one, many) : [];
+  });
+  return listed(held) || 'No shifts or bills';
 }

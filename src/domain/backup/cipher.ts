@@ -1,5 +1,6 @@
 import { base64, utf8 } from '@scure/base';
 import type { Bytes, WebCrypto } from '../../types/webCrypto';
+import { plainPassphrase } from './passphrase';
 
 const ROUNDS = 600_000;
 const SALT_BYTES = 16;
@@ -21,11 +22,6 @@ export function freshSalt(crypto: WebCrypto): string {
 
 export async function checksumOf(crypto: WebCrypto, text: string) {
   return toBase64(await crypto.subtle.digest('SHA-256', bytesOf(text)));
-}
-
-/** Keyboards differ in how they compose accents, and some add a space after a word. */
-export function plainPassphrase(typed: string): string {
-  return typed.normalize('NFKC').trim();
 }
 
 /** A sealed text opens only with the same passphrase, salt and `context`. */

@@ -2,11 +2,11 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { memo, useState } from 'react';
 import ExportSheet from '../../components/backup/ExportSheet';
+import RestoreDialog from '../../components/backup/RestoreDialog';
 import UnlockSheet from '../../components/backup/UnlockSheet';
 import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
-import ConfirmDialog from '../../components/common/ConfirmDialog';
 import Header from '../../components/common/Header';
 import IconTile from '../../components/common/IconTile';
 import ListRow from '../../components/common/ListRow';
@@ -14,11 +14,9 @@ import Screen from '../../components/common/Screen';
 import Text from '../../components/common/Text';
 import { TONES } from '../../constants/colors';
 import type { BackupContents } from '../../domain/backup/backup';
-import { restoreWarning } from '../../domain/backup/backupWords';
 import type { Envelope } from '../../domain/backup/envelope';
-import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { selectSyncedUid } from '../../store/selectors/sync';
-import { chooseBackup, restoreBackup } from '../../store/thunks/backup';
+import { useAppDispatch } from '../../hooks/store';
+import { chooseBackup } from '../../store/thunks/backup';
 import type { RootProps } from '../../types/navigation';
 
 type Stage =
@@ -34,7 +32,6 @@ const UNREADABLE = {
 
 function BackupScreen({ navigation }: RootProps<'Backup'>) {
   const dispatch = useAppDispatch();
-  const isSignedIn = useAppSelector(state => !!selectSyncedUid(state));
   const [stage, setStage] = useState<Stage>({ at: 'rest' });
   const rest = () => setStage({ at: 'rest' });
 
@@ -50,33 +47,40 @@ function BackupScreen({ navigation }: RootProps<'Backup'>) {
 
   return (
     <Screen header={<Header title="Backup" onBack={navigation.goBack} />}>
-      <Card>
+      <Card divided>
         <ListRow
           title="Keep a copy"
           detail="Your shifts, people, bills, savings and settings in one file, locked with a passphrase"
           leading={<IconTile icon={LockKeyhole} tone={TONES.violet} />}
-        />
-        <Button
-          label="Export backup"
-          onPress={() => setStage({ at: 'exporting' })}
-        />
+        >
+          <Button
+            label="Export backup"
+            onPress={() => setStage({ at: 'exporting' })}
+          />
+        </ListRow>
       </Card>
-      <Card>
+      <Card divided>
         <ListRow
           title="Go back to a copy"
           detail="Replaces what is here now, once you confirm"
           leading={<IconTile icon={ArchiveRestore} tone={TONES.cyan} />}
-        />
-        {stage.at === 'refused' && (
-          <Banner
-            kind="error"
-            message={`${stage.reason} Nothing has changed.`}
+        >
+          {stage.at === 'refused' && (
+            <Banner
+              kind="error"
+              message={`${stage.reason} Nothing has changed.`}
+            />
+          )}
+          <Button
+            variant="outline"
+            label="Import backup"
+            onPress={chooseFile}
           />
-        )}
-        <Button variant="outline" label="Import backup" onPress={chooseFile} />
+        </ListRow>
       </Card>
       <Text variant="detail" tone="quiet" centred>
-        Premium and the automatic alarms switch are not part of a backup.
+        A backup leaves out Premium and the automatic alarms switch. Set those
+        up again on a new phone.
       </Text>
 
       {stage.at === 'exporting' && <ExportSheet onClose={rest} />}
@@ -88,17 +92,7 @@ function BackupScreen({ navigation }: RootProps<'Backup'>) {
         />
       )}
       {stage.at === 'opened' && (
-        <ConfirmDialog
-          danger
-          title="Replace your data?"
-          message={restoreWarning(stage.contents, isSignedIn)}
-          confirmLabel="Replace my data"
-          onConfirm={() => {
-            dispatch(restoreBackup(stage.contents));
-            rest();
-          }}
-          onCancel={rest}
-        />
+        <RestoreDialog contents={stage.contents} onClose={rest} />
       )}
     </Screen>
   );
