@@ -1,4 +1,4 @@
-import { PROVIDER_NAMES } from '../../src/domain/account/troubleWords';
+import { PROVIDER_NAMES } from '../../src/domain/account/userWords';
 import type {
   Credential,
   CredentialPrompts,

@@ -20,7 +20,7 @@ import { applePurchases, type AppStore } from './stores/appStore';
 import { googlePurchases, type PlayStore } from './stores/playStore';
 
 /** Each is asked for only when a call needs it: secrets cannot be read any sooner. */
-export interface Vendors {
+interface Vendors {
   appStores(): AppStore[];
   playStore(): PlayStore;
   appleId(): AppleId;

@@ -1,3 +1,4 @@
+import type { Day } from './days';
 import type { Entry } from './records';
 import type { PayRule } from './records/pay';
 
@@ -47,9 +48,15 @@ export interface SyncProgress {
   total: number;
 }
 
+export interface RivalSchedule {
+  rule: PayRule;
+  /** Its payday where the two schedules first differ. */
+  payday: Day;
+}
+
 export type SyncQuestion =
-  | { about: 'otherAccount'; unsynced: number }
-  | { about: 'paySchedule'; device: PayRule; account: PayRule }
+  | { about: 'otherAccount' }
+  | { about: 'paySchedule'; device: RivalSchedule; account: RivalSchedule }
   | { about: 'copies'; names: string[] };
 
 /** Whose to keep. */

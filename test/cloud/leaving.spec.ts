@@ -63,7 +63,10 @@ test('a change made offline is warned of at sign-out, and sent on return', async
   await expect(page.getByText('1 change hasn’t been synced')).toBeVisible();
   await expectAccessible(page);
   await button(page, /^Remove it/).click();
-  await button(page, 'Stay signed in').click();
+  await expect(page.getByText('Lose 1 change?')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Go back').click();
+  await button(page, 'Close').click();
 
   await context.setOffline(false);
   await expectSynced(page);
@@ -97,6 +100,8 @@ test('signing in as somebody else uploads nothing without asking', async ({
   await signOut(page, 'Keep');
 
   await logIn(page, second);
+  await expect(page.getByText('Whose data is this?')).toBeVisible();
+  await expectAccessible(page);
   await button(page, /^Cancel signing in/).click();
   await expect(page.getByText('Not signed in')).toBeVisible();
   expect(await countInCloud(await uidOf(second), 'shifts')).toBe(0);
@@ -108,7 +113,18 @@ test('signing in as somebody else uploads nothing without asking', async ({
   await signOut(page, 'Keep');
 
   await logIn(page, third);
-  await button(page, /^Remove them from this device/).click();
+  await button(
+    page.getByRole('dialog', { name: 'Whose data' }),
+    'Close',
+  ).click();
+  await openTab(page, 'Today');
+  await button(page, 'Mark Energy paid').click();
+  await openAccount(page);
+  await button(page, 'Choose what to keep').click();
+  await button(page, /^Remove them.*1 change hasn’t been synced/).click();
+  await button(page, 'Go back').click();
+  await button(page, /^Remove them/).click();
+  await button(page, 'Remove anyway').click();
   await expectSynced(page);
   await expectShiftsAfterRestart(page, []);
   expect(await countInCloud(await uidOf(third), 'shifts')).toBe(0);
@@ -151,6 +167,7 @@ test('the device’s copy is erased only once the account has been, and other de
   const deleteEverything = async () => {
     await button(page, 'Delete account').click();
     await page.getByRole('switch', { name: /^Erase this device/ }).click();
+    await expectAccessible(page);
     await button(page, 'Delete for good').click();
   };
 
@@ -168,6 +185,8 @@ test('the device’s copy is erased only once the account has been, and other de
 
   await expectShiftsAfterRestart(otherPhone, [11]);
   await openAccount(otherPhone);
+  await expect(otherPhone.getByText('Sync has stopped')).toBeVisible();
+  await expectAccessible(otherPhone);
   await button(otherPhone, 'Stay signed out').click();
   await expect(otherPhone.getByText('Sync has stopped')).toBeHidden();
 });

@@ -4,6 +4,7 @@ import { restoreChanges } from '../../src/domain/backup/backup';
 import { entriesOf } from '../../src/domain/records/tables';
 import { commitRestore } from '../../src/store/commit';
 import {
+  selectOutboxSize,
   selectSyncedUid,
   selectSyncQuestion,
 } from '../../src/store/selectors/sync';
@@ -64,10 +65,8 @@ test.each([
   phone.edit(aPerson('Sister'), drop('people', aPerson('Secret').record));
 
   await phone.signIn(randomUUID(), 'asking');
-  expect(phone.select(selectSyncQuestion)).toEqual({
-    about: 'otherAccount',
-    unsynced: 2,
-  });
+  expect(phone.select(selectSyncQuestion)).toEqual({ about: 'otherAccount' });
+  expect(phone.select(selectOutboxSize)).toBe(2);
   expect(await idsInCloud(phone)).toEqual([]);
 
   phone.run(syncAnswered(answer));

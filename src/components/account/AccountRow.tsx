@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { SYNC_LOOKS } from '../../constants/accountLooks';
 import { TONES } from '../../constants/colors';
 import { STATUS_TITLES } from '../../domain/account/syncWords';
+import { breakable } from '../../domain/account/userWords';
 import { useAppSelector } from '../../hooks/store';
 import { useProviders } from '../../hooks/useProviders';
 import { selectAccountTask, selectUser } from '../../store/selectors/account';
@@ -22,7 +23,9 @@ function AccountRow() {
 
   function standing() {
     if (user) {
-      return [STATUS_TITLES[status], user.email].filter(Boolean).join(' · ');
+      return [STATUS_TITLES[status], breakable(user.email)]
+        .filter(Boolean)
+        .join(' · ');
     }
     if (providers.length === 0) {
       return 'Sync is not set up';

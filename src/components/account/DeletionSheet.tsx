@@ -1,10 +1,8 @@
 import { memo, useState } from 'react';
 import type { CloudUser, Parting } from '../../types/account';
-import Button from '../common/Button';
 import Card from '../common/Card';
-import Sheet from '../common/Sheet';
+import ConfirmDialog from '../common/ConfirmDialog';
 import SwitchRow from '../common/SwitchRow';
-import Text from '../common/Text';
 import PremiumWarning from './PremiumWarning';
 
 interface Props {
@@ -15,27 +13,19 @@ interface Props {
 
 function DeletionSheet({ user, onChoose, onClose }: Props) {
   const [clearing, setClearing] = useState(false);
+  const proof = user.providers.includes('apple')
+    ? ' Apple will ask you to confirm it’s you.'
+    : '';
   return (
-    <Sheet
+    <ConfirmDialog
+      danger
       title="Delete your account?"
-      onClose={onClose}
-      footer={
-        <>
-          <Button
-            variant="danger"
-            label="Delete for good"
-            onPress={() => onChoose(clearing ? 'clear' : 'keep')}
-          />
-          <Button label="Keep my account" onPress={onClose} />
-        </>
-      }
+      message={`This erases your account and everything synced to it, and signs out all your devices. It can’t be undone.${proof}`}
+      confirmLabel="Delete for good"
+      cancelLabel="Keep my account"
+      onConfirm={() => onChoose(clearing ? 'clear' : 'keep')}
+      onCancel={onClose}
     >
-      <Text tone="quiet">
-        This erases your account and everything synced to it, and signs out all
-        your devices. It can’t be undone.
-        {user.providers.includes('apple') &&
-          ' Apple will ask you to confirm it’s you.'}
-      </Text>
       <PremiumWarning />
       <Card divided>
         <SwitchRow
@@ -49,7 +39,7 @@ function DeletionSheet({ user, onChoose, onClose }: Props) {
           onChange={setClearing}
         />
       </Card>
-    </Sheet>
+    </ConfirmDialog>
   );
 }
 

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { TONES } from '../../constants/colors';
 import { SIZE, SPACE } from '../../constants/layout';
-import { PROVIDER_NAMES } from '../../domain/account/troubleWords';
+import { breakable, PROVIDER_NAMES } from '../../domain/account/userWords';
 import { listed } from '../../domain/words';
 import { useTheme } from '../../hooks/useTheme';
 import type { CloudUser } from '../../types/account';
@@ -22,7 +22,10 @@ function linesFor(user: Props['user']) {
     return ['Not signed in', 'Your plans are on this device only.'];
   }
   const ways = listed(user.providers.map(way => PROVIDER_NAMES[way]));
-  return [`Signed in with ${ways}`, user.email ?? 'No email address shared'];
+  return [
+    `Signed in with ${ways}`,
+    breakable(user.email) ?? 'No email address shared',
+  ];
 }
 
 /** Who is signed in, for the header. */

@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { PROVIDER_LOOKS } from '../../constants/accountLooks';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
 import { PROVIDER_MARKS } from '../../constants/providerMarks';
-import { PROVIDER_NAMES } from '../../domain/account/troubleWords';
+import { PROVIDER_NAMES } from '../../domain/account/userWords';
 import type { Provider } from '../../types/account';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';

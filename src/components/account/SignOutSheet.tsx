@@ -3,17 +3,16 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo, useState } from 'react';
 import { TONES } from '../../constants/colors';
 import { unsyncedInWords } from '../../domain/account/syncWords';
-import { counted } from '../../domain/words';
 import { useAppSelector } from '../../hooks/store';
 import { selectUnsyncedCount } from '../../store/selectors/sync';
 import type { Parting } from '../../types/account';
 import Banner from '../common/Banner';
 import Card from '../common/Card';
-import ConfirmDialog from '../common/ConfirmDialog';
 import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
 import Sheet from '../common/Sheet';
 import Text from '../common/Text';
+import LossDialog from './LossDialog';
 import PremiumWarning from './PremiumWarning';
 
 interface Props {
@@ -28,14 +27,10 @@ function SignOutSheet({ onChoose, onClose }: Props) {
 
   if (confirming && unsynced > 0) {
     return (
-      <ConfirmDialog
-        danger
-        title={`Lose ${counted(unsynced, 'change')}?`}
-        message="What hasn’t been synced is only on this device, and can’t be brought back."
-        confirmLabel="Remove and sign out"
-        cancelLabel="Stay signed in"
+      <LossDialog
+        unsynced={unsynced}
         onConfirm={remove}
-        onCancel={onClose}
+        onCancel={() => setConfirming(false)}
       />
     );
   }

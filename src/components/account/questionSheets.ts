@@ -5,8 +5,12 @@ import Merge from 'lucide-react-native/icons/merge';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import { TONES } from '../../constants/colors';
-import { copiesInWords, unsyncedInWords } from '../../domain/account/syncWords';
-import { scheduleInWords } from '../../domain/paydays/payWords';
+import {
+  copiesInWords,
+  rivalInWords,
+  unsyncedInWords,
+} from '../../domain/account/syncWords';
+import type { Day } from '../../types/days';
 import type { SyncAnswer, SyncQuestion } from '../../types/sync';
 import type { Choice } from '../common/ChoiceSheet';
 
@@ -30,7 +34,11 @@ const DEVICES = {
   tone: TONES.cyan,
 } as const;
 
-export function sheetFor(question: SyncQuestion): QuestionSheet {
+export function sheetFor(
+  question: SyncQuestion,
+  today: Day,
+  unsynced: number,
+): QuestionSheet {
   switch (question.about) {
     case 'paySchedule':
       return {
@@ -38,8 +46,8 @@ export function sheetFor(question: SyncQuestion): QuestionSheet {
         message:
           'This device and your account have different paydays. The schedule you keep is used on all your devices.',
         options: [
-          { ...ACCOUNTS, detail: scheduleInWords(question.account) },
-          { ...DEVICES, detail: scheduleInWords(question.device) },
+          { ...ACCOUNTS, detail: rivalInWords(question.account, today) },
+          { ...DEVICES, detail: rivalInWords(question.device, today) },
         ],
       };
     case 'copies':
@@ -74,8 +82,8 @@ export function sheetFor(question: SyncQuestion): QuestionSheet {
             answer: 'account',
             label: 'Remove them from this device',
             detail:
-              question.unsynced > 0
-                ? `${unsyncedInWords(question.unsynced)} and will be lost`
+              unsynced > 0
+                ? `${unsyncedInWords(unsynced)} and will be lost`
                 : 'The other account keeps its copy, unless it has been deleted',
             icon: Trash,
             danger: true,

@@ -1,13 +1,13 @@
 import { copiesInWords, progressInWords, standingInWords } from './syncWords';
 
+const THESE = 'These are both on this device and in your account:';
+
 test.each([
-  ['A', 'A is'],
-  ['ABCD', 'A, B, C and D are'],
-  ['ABCDE', 'A, B, C and 2 more are'],
-])('the copies %s read "%s"', (names, words) => {
-  expect(copiesInWords([...names])).toBe(
-    `${words} both on this device and in your account.`,
-  );
+  ['A', ['A is both on this device and in your account.']],
+  ['ABCD', [THESE, 'A', 'B', 'C', 'D']],
+  ['ABCDE', [THESE, 'A', 'B', 'C', '2 more']],
+])('the copies %s are listed', (names, lines) => {
+  expect(copiesInWords([...names]).split(/\n• +/)).toEqual(lines);
 });
 
 test('progress reaches 100% only at the end', () => {

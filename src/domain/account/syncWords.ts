@@ -1,5 +1,8 @@
-import type { SyncProgress, SyncStatus } from '../../types/sync';
-import { counted, listed } from '../words';
+import type { Day } from '../../types/days';
+import type { RivalSchedule, SyncProgress, SyncStatus } from '../../types/sync';
+import { shortDay } from '../dayWords';
+import { scheduleInWords } from '../paydays/payWords';
+import { counted } from '../words';
 
 const MOST_NAMES = 3;
 
@@ -28,7 +31,7 @@ export function standingInWords({
     case 'off':
       return 'Your changes are saved on this device.';
     case 'asking':
-      return 'Nothing is combined until you choose what to keep.';
+      return 'Nothing is combined until you choose.';
     case 'waiting':
       return unsynced > 0 ? `Sending ${changes}.` : 'Checking for changes.';
     case 'offline':
@@ -61,9 +64,21 @@ export function unsyncedInWords(count: number): string {
 }
 
 export function copiesInWords(names: readonly string[]): string {
+  if (names.length === 1) {
+    return `${names[0]} is both on this device and in your account.`;
+  }
   const rest = names.length - MOST_NAMES;
   const shown =
     rest > 1 ? [...names.slice(0, MOST_NAMES), `${rest} more`] : names;
-  const verb = names.length === 1 ? 'is' : 'are';
-  return `${listed(shown)} ${verb} both on this device and in your account.`;
+  return ['These are both on this device and in your account:', ...shown].join(
+    '\n•  ',
+  );
+}
+
+/** Two schedules can read alike and still differ, by their week or their weekend rule. */
+export function rivalInWords(
+  { rule, payday }: RivalSchedule,
+  today: Day,
+): string {
+  return `${scheduleInWords(rule)}\nPays on ${shortDay(payday, today)}`;
 }

@@ -1,9 +1,5 @@
 import type { CloudFault, Provider } from '../../types/account';
-
-export const PROVIDER_NAMES: Record<Provider, string> = {
-  apple: 'Apple',
-  google: 'Google',
-};
+import { PROVIDER_NAMES } from './userWords';
 
 export function signInTrouble(provider: Provider, fault: CloudFault): string {
   const other = PROVIDER_NAMES[provider === 'apple' ? 'google' : 'apple'];

@@ -1,8 +1,18 @@
 import { aBill, anAccount, easterPay } from '../../../test/support/money';
 import { aPerson, aShift, early, night } from '../../../test/support/records';
+import { isKnown } from '../people/known';
 import { drop, put, stamped } from '../records/changes';
-import { liveInTable, NO_RECORDS, withEntries } from '../records/tables';
-import { rotaIn, shiftsOn } from '../shifts/rota';
+import { decodeEntry } from '../records/decode';
+import {
+  entriesOf,
+  liveInTable,
+  NO_RECORDS,
+  withEntries,
+} from '../records/tables';
+import { planImport } from '../rotaCode/importPlan';
+import { weeksMadeKnown } from '../shifts/edits';
+import { gapIn, rotaIn, shiftsOn } from '../shifts/rota';
+import { SYNCED_KINDS } from './documents';
 import { joined, questionsOf } from './joining';
 import { outboxSize } from './outbox';
 import { automaticEntries, restored } from './writes';
@@ -24,12 +34,12 @@ function merge(meeting, answers = {}) {
   return withEntries(meeting.device, entries, removed);
 }
 
-const dutiesOn = (records, day) =>
-  shiftsOn(rotaIn(records, null), day)
+const dutiesOn = (records, day, personId = null) =>
+  shiftsOn(rotaIn(records, personId), day)
     .map(({ dutyName }) => dutyName)
     .sort();
 const ward = { ...early, dutyName: 'Ward' };
-const daily = (id, startDate, templateShift) =>
+const daily = (id, startDate, templateShift, fields = {}) =>
   put('patterns', {
     id,
     personId: null,
@@ -37,6 +47,7 @@ const daily = (id, startDate, templateShift) =>
     startDate,
     startOffset: 0,
     duties: [{ key: 'k', mask: [true], templateShift }],
+    ...fields,
   });
 const marked = (billId, month, status = 'paid') =>
   put('occurrences', {
@@ -72,6 +83,19 @@ test.each([
   expect(liveInTable(records.paySchedule)).toMatchObject([{ frequency }]);
 });
 
+test.each([
+  ['week', { anchorDate: '2027-04-02' }, '2027-04-02'],
+  ['weekend rule', { weekendRule: 'none' }, '2027-03-26'],
+])(
+  'schedules that differ only in their %s are told apart by a payday',
+  (_, fields, payday) => {
+    const other = put('paySchedule', { ...easterPay.record, ...fields });
+    expect(questionsOf(meet([other], [easterPay]))).toMatchObject([
+      { device: { payday }, account: { payday: '2027-03-25' } },
+    ]);
+  },
+);
+
 describe.each([
   ['a shift', aShift(today, ward), aShift(today), 'Ward on Wed 10 Mar'],
   [
@@ -102,6 +126,97 @@ describe.each([
   ])('is asked about, and "%s" leaves %j', (copies, left) => {
     expect(questionsOf(meeting)).toEqual([{ about: 'copies', names: [name] }]);
     expect(dutiesOn(merge(meeting, { copies }), today)).toEqual(left);
+  });
+});
+
+test('keeping the device’s pattern ends the account’s at the first of its parts', () => {
+  const meeting = meet(
+    [
+      daily('a', today, ward, { endDate: '2027-03-19' }),
+      daily('b', '2027-03-20', ward, { seriesId: 'a' }),
+    ],
+    [daily('old', '2027-01-01', early)],
+  );
+  const records = merge(meeting, { copies: 'device' });
+  expect(dutiesOn(records, '2027-03-09')).toEqual(['Ward A']);
+  expect(dutiesOn(records, today)).toEqual(['Ward']);
+});
+
+describe('a person entered on both sides', () => {
+  const nights = daily('nights', '2027-05-01', night, { personId: 'copy' });
+  const meeting = meet(
+    [
+      aPerson('copy', { name: 'sam' }),
+      aShift(today, ward, 'copy'),
+      aShift('2027-04-07', ward, 'copy'),
+      ...weeksMadeKnown({ personId: 'copy' }, ['2027-04-07'], 1),
+      nights,
+      put('patternGaps', gapIn(nights.record, '2027-05-02')),
+    ],
+    [
+      aPerson('Sam'),
+      aShift('2027-02-01', early, 'Sam'),
+      aShift(today, early, 'Sam'),
+    ],
+  );
+  const namesIn = records =>
+    liveInTable(records.people)
+      .map(({ name }) => name)
+      .sort();
+
+  test.each([
+    ['device', 'sam', 'Ward'],
+    ['account', 'Sam', 'Ward A'],
+  ])('becomes one with both rotas, keeping the %s’s', (copies, name, duty) => {
+    expect(questionsOf(meeting)).toEqual([{ about: 'copies', names: ['sam'] }]);
+    const records = merge(meeting, { copies });
+    const days = ['02-01', '03-10', '04-07', '05-01', '05-02'];
+    expect(namesIn(records)).toEqual([name]);
+    expect(days.map(day => dutiesOn(records, `2027-${day}`, 'Sam'))).toEqual([
+      ['Ward A'],
+      [duty],
+      ['Ward'],
+      ['ICU'],
+      [],
+    ]);
+    expect(isKnown(rotaIn(records, 'Sam'), '2027-04-08')).toBe(true);
+
+    const entries = entriesOf(records, SYNCED_KINDS);
+    const cloudPaths = entries.map(
+      ({ kind, record }) => `${kind}/${record.id}`,
+    );
+    expect(new Set(cloudPaths).size).toBe(entries.length);
+    expect(
+      entries.map(({ kind, record }) => decodeEntry(kind, record)),
+    ).toEqual(entries);
+  });
+
+  test('gets a name of their own if both are kept', () => {
+    expect(namesIn(merge(meeting, { copies: 'both' }))).toEqual([
+      'Sam',
+      'sam 2',
+    ]);
+  });
+
+  test.each([
+    ['by name', aPerson('Sam')],
+    ['by sender', aPerson('Sam', { name: 'Brother', sourceCode: 'k3v9' })],
+  ])('and matched %s goes on taking their codes', (_, inAccount) => {
+    const code = {
+      sender: 'k3v9',
+      name: 'Sam',
+      sentAt: '2027-03-06T09:00:00Z',
+      from: today,
+      to: today,
+      shifts: [{ date: today, type: 'off' }],
+    };
+    const imported = planImport(code, NO_RECORDS, {}, NOW).changes;
+    const records = merge(meet(imported, [inAccount]), { copies: 'account' });
+    expect(liveInTable(records.people)).toHaveLength(1);
+    expect(planImport(code, records, {}, NOW)).toMatchObject({
+      person: { id: 'Sam' },
+      changes: [],
+    });
   });
 });
 

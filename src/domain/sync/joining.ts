@@ -1,5 +1,4 @@
-import type { Day } from '../../types/days';
-import type { Change, Entry, Records } from '../../types/records';
+import type { Change, Entry } from '../../types/records';
 import { ONLY } from '../../types/records/kind';
 import type { PayRule } from '../../types/records/pay';
 import type { SyncLink } from '../../types/records/sync';
@@ -20,18 +19,14 @@ import {
   withEntries,
 } from '../records/tables';
 import { measured, trueTime } from './clock';
-import { copiesIn } from './copies';
+import type { Copy, Meeting } from './copies/meeting';
+import { moneyCopies } from './copies/money';
+import { peopleCopies } from './copies/people';
+import { rotaCopies } from './copies/rota';
 import { restamped, SYNCED_KINDS } from './documents';
 import { tiesToAccount } from './leaving';
 import { queuing } from './outbox';
 import { userEntries } from './writes';
-
-/** The two sides of a device's first sign-in to an account. */
-interface Meeting {
-  device: Records;
-  account: Records;
-  today: Day;
-}
 
 export type Answers = Partial<Record<SyncQuestion['about'], SyncAnswer>>;
 
@@ -41,32 +36,51 @@ const FIRST_REAL_STAMP = 1e6;
 function payQuestions({ device, account, today }: Meeting): SyncQuestion[] {
   const here = liveById(device.paySchedule);
   const there = liveById(account.paySchedule);
-  const comingYear = (rule: PayRule) =>
-    paydaysBetween(rule, today, addDays(today, 366)).join();
-  return here && there && comingYear(here) !== comingYear(there)
-    ? [{ about: 'paySchedule', device: here, account: there }]
-    : [];
+  if (!here || !there) {
+    return [];
+  }
+  const paydays = (rule: PayRule, years: number) =>
+    paydaysBetween(rule, today, addDays(today, years * 366));
+  // The account's list is the longer, so that each of the device's paydays has a counterpart.
+  const [own, accounts] = [paydays(here, 1), paydays(there, 2)];
+  const differing = own.findIndex((day, index) => day !== accounts[index]);
+  return differing < 0
+    ? []
+    : [
+        {
+          about: 'paySchedule',
+          device: { rule: here, payday: own[differing]! },
+          account: { rule: there, payday: accounts[differing]! },
+        },
+      ];
+}
+
+function copiesIn(meeting: Meeting): Copy[] {
+  return [
+    ...peopleCopies(meeting),
+    ...moneyCopies(meeting),
+    ...rotaCopies(meeting, null),
+  ];
 }
 
 export function questionsOf(meeting: Meeting): SyncQuestion[] {
-  const { device, account, today } = meeting;
-  const copies = copiesIn(device, account, today);
-  const names = [...new Set(copies.map(({ name }) => name))];
+  const names = [...new Set(copiesIn(meeting).map(({ name }) => name))];
   return names.length > 0
     ? [...payQuestions(meeting), { about: 'copies', names }]
     : payQuestions(meeting);
 }
 
 function chosenChanges(
-  { device, account, today }: Meeting,
-  { paySchedule, copies = 'both' }: Answers,
+  meeting: Meeting,
+  { paySchedule, copies }: Answers,
 ): Change[] {
-  const schedule = paySchedule === 'device' && liveById(device.paySchedule);
+  const schedule =
+    paySchedule === 'device' && liveById(meeting.device.paySchedule);
   return [
     ...(schedule ? [put('paySchedule', schedule)] : []),
-    ...(copies === 'both'
-      ? []
-      : copiesIn(device, account, today).flatMap(copy => copy.keeping[copies])),
+    ...(copies
+      ? copiesIn(meeting).flatMap(({ keeping }) => keeping[copies] ?? [])
+      : []),
   ];
 }
 

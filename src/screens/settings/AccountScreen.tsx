@@ -49,8 +49,8 @@ function AccountScreen({ navigation }: RootProps<'Account'>) {
     >
       {isOffered && !user && (
         <Text tone="quiet">
-          Sign in to keep your devices in step, and to move to a new phone. What
-          you’ve planned here comes with you.
+          Sign in to keep your devices in step, or to move to a new phone. Your
+          plans come with you.
         </Text>
       )}
       {user ? <SyncCard /> : <SignInChoices />}

@@ -19,12 +19,16 @@ export function selectSyncedUid(state: RootState): string | undefined {
   return link?.signedIn ? link.uid : undefined;
 }
 
-/** Until the first merge is done, that is everything on the device. */
+/** The changes that wait for the account that the device last merged with. */
+export const selectOutboxSize = (state: RootState) =>
+  outboxSize(state.records.outbox);
+
+/** What the signed-in account lacks. Until the first merge is done, that is everything on the device. */
 export function selectUnsyncedCount(state: RootState): number {
   const { sync, records } = state;
   return sync.uid && sync.uid !== selectSyncLink(state)?.uid
     ? syncableCount(records)
-    : outboxSize(records.outbox);
+    : selectOutboxSize(state);
 }
 
 export function selectSyncStatus(state: RootState): SyncStatus {

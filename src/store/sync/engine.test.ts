@@ -1,12 +1,13 @@
 import { launchStore } from '../../../test/support/services';
 import { CloudRefusal } from '../../services/cloudRecords';
 import { selectSyncStatus } from '../selectors/sync';
+import { foregrounded } from '../slices/surroundings';
 import { syncStarted, syncStopped } from '../slices/sync';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('a refused listener is tried less and less often, until it is let in', async () => {
+test('a refused listener is tried less and less often, and on return to the app, until it is let in', async () => {
   let refusing = true;
   let tries = 0;
   const cloud = {
@@ -27,8 +28,12 @@ test('a refused listener is tried less and less often, until it is let in', asyn
   expect(tries).toBe(8);
   expect(selectSyncStatus(store.getState())).toBe('notSynced');
 
+  store.dispatch(foregrounded());
+  await jest.advanceTimersByTimeAsync(100);
+  expect(tries).toBe(9);
+
   refusing = false;
-  await jest.advanceTimersByTimeAsync(30_000);
+  await jest.advanceTimersByTimeAsync(31_000);
   expect(selectSyncStatus(store.getState())).toBe('synced');
   store.dispatch(syncStopped());
 });

@@ -6,11 +6,10 @@ import {
   syncableCount,
 } from '../../domain/sync/documents';
 import { joined, questionsOf } from '../../domain/sync/joining';
-import { outboxSize } from '../../domain/sync/outbox';
 import type { Entry, Records } from '../../types/records';
 import type { ArrivedDoc, SyncAnswer, SyncQuestion } from '../../types/sync';
 import { selectToday } from '../selectors/surroundings';
-import { selectSyncLink } from '../selectors/sync';
+import { selectOutboxSize, selectSyncLink } from '../selectors/sync';
 import { syncAnswered } from '../slices/sync';
 import type { ListenerKit } from '../state';
 import { eraseDevice } from '../thunks/sync';
@@ -76,12 +75,11 @@ function ask({ listen }: ListenerKit, run: Run, question: SyncQuestion) {
 /** A device's first sign-in to an account. Nothing is merged or sent until every question is answered. */
 export async function join(kit: ListenerKit, run: Run): Promise<void> {
   const { dispatch, getState } = kit;
-  const unsynced = outboxSize(run.records().outbox);
   const holdsAnothersData =
     selectSyncLink(getState()) &&
-    (unsynced > 0 || syncableCount(run.records()) > 0);
+    (selectOutboxSize(getState()) > 0 || syncableCount(run.records()) > 0);
   if (holdsAnothersData && !run.answers.otherAccount) {
-    const answer = await ask(kit, run, { about: 'otherAccount', unsynced });
+    const answer = await ask(kit, run, { about: 'otherAccount' });
     run.answers.otherAccount = answer;
     if (answer === 'account') {
       await dispatch(eraseDevice());
