@@ -73,9 +73,9 @@ test('a passphrase that was left blank is asked for', async () => {
 
 test.each([
   ['No shifts or bills', []],
-  ['1 shift and 2 people', [kept, aPerson('a'), aPerson('b')]],
+  ['1\u00a0shift and 2\u00a0people', [kept, aPerson('a'), aPerson('b')]],
   [
-    '1 bill',
+    '1\u00a0bill',
     [
       aBill('Rent', '2027-03-01'),
       aBill('Gym', '2027-03-01', { historyOnly: true }),
