@@ -5,7 +5,7 @@ import {
   entryIn,
   syncableCount,
 } from '../../domain/sync/documents';
-import { joined, questionsOf } from '../../domain/sync/joining';
+import { joined, questionsOf } from '../../domain/sync/joining/joining';
 import type { Entry, Records } from '../../types/records';
 import type { ArrivedDoc, SyncAnswer, SyncQuestion } from '../../types/sync';
 import { selectToday } from '../selectors/surroundings';

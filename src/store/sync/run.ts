@@ -1,4 +1,4 @@
-import type { Answers } from '../../domain/sync/joining';
+import type { Answers } from '../../domain/sync/joining/joining';
 import type { CloudRecords } from '../../services/cloudRecords';
 import type { SyncLink } from '../../types/records/sync';
 import type { ClockReading, SyncUpdate } from '../../types/sync';

@@ -1,32 +1,33 @@
-import type { Change, Entry } from '../../types/records';
-import { ONLY } from '../../types/records/kind';
-import type { PayRule } from '../../types/records/pay';
-import type { SyncLink } from '../../types/records/sync';
+import type { Change, Entry } from '../../../types/records';
+import { ONLY } from '../../../types/records/kind';
+import type { PayRule } from '../../../types/records/pay';
+import type { SyncLink } from '../../../types/records/sync';
 import type {
   ClockReading,
   SyncAnswer,
   SyncQuestion,
   SyncUpdate,
-} from '../../types/sync';
-import { addDays } from '../days';
-import { paydaysBetween } from '../paydays/paydays';
-import { freshId, put } from '../records/changes';
+} from '../../../types/sync';
+import { addDays } from '../../days';
+import { paydaysBetween } from '../../paydays/paydays';
+import { freshId, put } from '../../records/changes';
 import {
   entriesOf,
   isLive,
   liveById,
   storedVersion,
   withEntries,
-} from '../records/tables';
-import { measured, trueTime } from './clock';
-import type { Copy, Meeting } from './copies/meeting';
-import { moneyCopies } from './copies/money';
-import { peopleCopies } from './copies/people';
-import { rotaCopies } from './copies/rota';
-import { restamped, SYNCED_KINDS } from './documents';
-import { tiesToAccount } from './leaving';
-import { queuing } from './outbox';
-import { userEntries } from './writes';
+} from '../../records/tables';
+import { measured, trueTime } from '../clock';
+import { restamped, SYNCED_KINDS } from '../documents';
+import { tiesToAccount } from '../leaving';
+import { queuing } from '../outbox';
+import { userEntries } from '../writes';
+import type { Copy, Meeting } from './meeting';
+import { moneyCopies } from './moneyCopies';
+import { peopleCopies } from './peopleCopies';
+import { rotaCopies } from './rotaCopies';
+import { outdatedImports } from './outdatedImports';
 
 export type Answers = Partial<Record<SyncQuestion['about'], SyncAnswer>>;
 
@@ -114,7 +115,7 @@ function contributed(
     });
 }
 
-/** The first merge, as one save. It deletes from the account only what the answers say. */
+/** The first merge, as one save. It deletes from the account only what an answer or a newer rota code replaces. */
 export function joined(
   meeting: Meeting,
   answers: Answers,
@@ -140,7 +141,7 @@ export function joined(
   ];
   const chosen = userEntries(
     withEntries(device, entries, removed),
-    chosenChanges(meeting, answers),
+    [...outdatedImports(meeting), ...chosenChanges(meeting, answers)],
     reading.answeredAt,
   );
   return { entries: [...entries, ...chosen], removed };

@@ -12,7 +12,7 @@ import {
 } from '../../records/tables';
 import { rotaIn } from '../../shifts/rota';
 import { isSameName, pairsIn, type Copy, type Meeting } from './meeting';
-import { rotaCopies } from './rota';
+import { rotaCopies } from './rotaCopies';
 
 /**
  * The same rota as somebody else's. A record never changes hands, so each gets

@@ -1,21 +1,26 @@
-import { aBill, anAccount, easterPay } from '../../../test/support/money';
-import { aPerson, aShift, early, night } from '../../../test/support/records';
-import { isKnown } from '../people/known';
-import { drop, put, stamped } from '../records/changes';
-import { decodeEntry } from '../records/decode';
+import { aBill, anAccount, easterPay } from '../../../../test/support/money';
+import {
+  aPerson,
+  aShift,
+  early,
+  night,
+} from '../../../../test/support/records';
+import { isKnown } from '../../people/known';
+import { drop, put, stamped } from '../../records/changes';
+import { decodeEntry } from '../../records/decode';
 import {
   entriesOf,
   liveInTable,
   NO_RECORDS,
   withEntries,
-} from '../records/tables';
-import { planImport } from '../rotaCode/importPlan';
-import { weeksMadeKnown } from '../shifts/edits';
-import { gapIn, rotaIn, shiftsOn } from '../shifts/rota';
-import { SYNCED_KINDS } from './documents';
+} from '../../records/tables';
+import { planImport } from '../../rotaCode/importPlan';
+import { weeksMadeKnown } from '../../shifts/edits';
+import { gapIn, rotaIn, shiftsOn } from '../../shifts/rota';
+import { SYNCED_KINDS } from '../documents';
+import { outboxSize } from '../outbox';
+import { automaticEntries, restored } from '../writes';
 import { joined, questionsOf } from './joining';
-import { outboxSize } from './outbox';
-import { automaticEntries, restored } from './writes';
 
 const NOW = Date.UTC(2027, 2, 10, 12);
 const today = '2027-03-10';
@@ -217,6 +222,47 @@ describe('a person entered on both sides', () => {
       person: { id: 'Sam' },
       changes: [],
     });
+  });
+});
+
+describe('a sender whose codes both sides imported', () => {
+  const shift = (date, { type, start, end, midnights }) => ({
+    date,
+    type,
+    start,
+    end,
+    midnights,
+  });
+  const imported = (sentOn, from, to, shifts) =>
+    planImport(
+      { sender: 'k3v9', sentAt: `${sentOn}T09:00:00Z`, from, to, shifts },
+      NO_RECORDS,
+      {},
+      NOW,
+    ).changes;
+  const older = imported('2027-03-01', '2027-03-07', '2027-03-11', [
+    shift('2027-03-07', early),
+    shift('2027-03-10', early),
+    shift('2027-03-11', early),
+  ]);
+  const newer = imported('2027-03-06', '2027-03-09', '2027-03-11', [
+    shift('2027-03-08', night),
+    shift('2027-03-11', night),
+  ]);
+
+  test.each([
+    ['device', meet(newer, older)],
+    ['account', meet(older, newer)],
+  ])('follows the newer code, which the %s has', (_, meeting) => {
+    expect(questionsOf(meeting)).toEqual([]);
+    const rota = rotaIn(merge(meeting), 'k3v9-sender');
+    const typesOn = day => shiftsOn(rota, `2027-03-${day}`).map(it => it.type);
+    expect(['07', '08', '10', '11'].map(typesOn)).toEqual([
+      ['early'],
+      ['night'],
+      [],
+      ['night'],
+    ]);
   });
 });
 
