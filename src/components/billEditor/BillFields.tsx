@@ -1,11 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { datesMovedTo, type billFormSchema } from '../../domain/bills/billForm';
+import type { billFormSchema } from '../../domain/bills/billForm';
 import type { BillPreview } from '../../domain/bills/editPreview';
 import { suggestedLogo } from '../../domain/bills/logos';
 import { currencyOptions, currencySymbol } from '../../domain/money/currencies';
 import type { useForm } from '../../hooks/useForm';
+import type { Day } from '../../types/days';
 import Banner from '../common/Banner';
 import Columns from '../common/Columns';
 import DateField from '../common/DateField';
@@ -17,11 +18,11 @@ import RepeatsField from './RepeatsField';
 interface Props {
   form: ReturnType<typeof useForm<typeof billFormSchema>>;
   homeCurrency: string;
-  hasBegun: boolean;
   preview?: BillPreview;
+  onMove(firstDue: Day): void;
 }
 
-function BillFields({ form, homeCurrency, hasBegun, preview }: Props) {
+function BillFields({ form, homeCurrency, preview, onMove }: Props) {
   const { name, currency, frequency, logoKey, from } = form.values;
   return (
     <>
@@ -56,7 +57,7 @@ function BillFields({ form, homeCurrency, hasBegun, preview }: Props) {
       <DateField
         label={from ? 'Due date' : 'First due date'}
         {...form.field('firstDue')}
-        onChange={day => form.patch(datesMovedTo(form.values, day, hasBegun))}
+        onChange={onMove}
       />
       {frequency !== 'once' && (
         <DateField

@@ -90,15 +90,15 @@ export function answersFor(bill: Draft<Bill>, from?: Day): BillAnswers {
 
 /**
  * A last due date moves with the others, so that no payment is lost or added.
- * Once a bill has begun, its first due date may be retyped as any payment's.
+ * Without `isSamePayment`, `day` stands for whichever payment it falls beside.
  */
 export function datesMovedTo(
   answers: BillAnswers,
   day: Day,
-  hasBegun = false,
+  isSamePayment = true,
 ): Pick<BillAnswers, 'firstDue' | 'lastDue'> {
-  const { frequency, firstDue, lastDue, from } = answers;
-  const chosen = from || !hasBegun ? firstDue : undefined;
+  const { frequency, firstDue, lastDue } = answers;
+  const chosen = isSamePayment ? firstDue : undefined;
   const last = lastDue ? turnAt(frequency, firstDue, lastDue) : NaN;
   // 30 June may stand for the 31st.
   const endsOnPayment =

@@ -7,7 +7,7 @@ import { addDays } from '../days';
 import { liveInTable } from '../records/tables';
 import { answersFor, datesMovedTo } from './billForm';
 import { deletionOf } from './deletions';
-import { newPastDates } from './edits';
+import { newPastDates, replacedDate } from './edits';
 import { markedAs, nextUnpaid, overdueOn, withOwnAmount } from './ledger';
 import { timelineOf } from './timeline';
 
@@ -122,17 +122,23 @@ test('a last due date in the past ends the debts after it, and lifting it brings
 });
 
 test.each([
-  ['2027-04-20', '2028-01-20', '2027-05-05'],
-  ['2027-04-20', '2028-01-20', '2027-06-05'],
-  ['2027-04-01', '2028-01-01', '2027-03-28'],
-  ['2027-04-01', '2028-01-01', '2027-05-28'],
+  ['2027-05-25', '20', '2027-05-05'],
+  ['2027-05-25', '20', '2027-06-05'],
+  ['2027-05-25', '01', '2027-03-28'],
+  ['2027-05-25', '01', '2027-05-28'],
+  ['2027-03-10', '01', '2027-03-31'],
+  ['2027-03-10', '28', '2027-05-01'],
 ])(
-  'ten payments from %s to %s are still ten once %s is typed as the first',
-  (firstDue, lastDue, typed) => {
-    const rent = rentFrom(firstDue, { lastDue, paidBefore: '2027-05-25' });
-    const shown = answersFor(rent.ledger().bill);
-    rent.edit('2027-05-25', datesMovedTo(shown, typed, true));
-    expect(rent.lines('2029-01-01')).toHaveLength(10);
+  'on %s, ten payments on day %s from April are still ten with %s as the first',
+  (today, day, firstDue) => {
+    for (const paid of [`2027-04-${day}`, `2027-05-${day}`]) {
+      const rent = rentFrom(`2027-04-${day}`, { lastDue: `2028-01-${day}` });
+      rent.mark('paid', paid);
+      const shown = answersFor(rent.ledger().bill);
+      const replaced = replacedDate(rent.ledger(), { firstDue }, today);
+      rent.edit(today, datesMovedTo(shown, firstDue, !!replaced));
+      expect(rent.lines('2029-01-01')).toHaveLength(10);
+    }
   },
 );
 

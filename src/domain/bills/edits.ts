@@ -2,7 +2,7 @@ import type { Day } from '../../types/days';
 import type { Ledger } from '../../types/money';
 import type { Change } from '../../types/records';
 import type { Draft } from '../../types/records/kind';
-import type { Bill } from '../../types/records/money';
+import type { Bill, Terms } from '../../types/records/money';
 import { addDays, earlierOf, laterOf } from '../days';
 import { freshId, put } from '../records/changes';
 import { liveOnShelf } from '../records/tables';
@@ -15,7 +15,7 @@ import {
   slotFrom,
   termsOn,
 } from './dueDates';
-import { duesIn, withoutOwnAmount } from './ledger';
+import { duesIn, nextUnpaid, withoutOwnAmount } from './ledger';
 import {
   lastDueUnder,
   termsFrom,
@@ -23,8 +23,6 @@ import {
   unmovedStart,
   withoutBlanks,
 } from './terms';
-
-type EnteredDates = Pick<BillEntry, 'from' | 'firstDue'>;
 
 const ENTERED_TERMS = [
   'amountMinor',
@@ -53,25 +51,25 @@ function afterAssumedPayments(ledger: Ledger, from: Day): Day {
 }
 
 /**
- * New terms start at the due date that was chosen, or where it is brought
- * forward to. Otherwise they start today, or amend a change already planned.
+ * New terms start at the chosen due date, or at a change already planned, or
+ * else today. Bringing their first payment forward brings them with it.
  */
 export function startOfChange(
   ledger: Ledger,
-  { from, firstDue }: EnteredDates,
+  { from, firstDue }: BillEntry,
   today: Day,
 ): Day {
-  const chosen = from && firstDue >= today ? earlierOf(from, firstDue) : from;
-  const { plannedFrom = today } = ledger.bill;
-  return afterAssumedPayments(ledger, chosen ?? laterOf(today, plannedFrom));
+  const { bill } = ledger;
+  const start = from ?? laterOf(today, bill.plannedFrom ?? today);
+  const isMovable = (from ?? bill.firstDue) >= start && firstDue >= today;
+  return afterAssumedPayments(
+    ledger,
+    isMovable ? earlierOf(start, firstDue) : start,
+  );
 }
 
 /** With nothing paid and nothing due before it, an edit simply replaces the terms. */
-export function hasBegun(
-  ledger: Ledger,
-  entry: EnteredDates,
-  today: Day,
-): boolean {
+function hasBegun(ledger: Ledger, entry: BillEntry, today: Day): boolean {
   const start = laterOf(today, startOfChange(ledger, entry, today));
   return (
     lastSlots(ledger.bill, before(start)).length > 0 || hasPayments(ledger)
@@ -112,6 +110,33 @@ export function keepsPast(
   );
 }
 
+/**
+ * The due date that the form's date replaces: the chosen one, or a first that is
+ * still to come. Once the first is past, or paid, the date may be a later payment's.
+ */
+export function replacedDate(
+  ledger: Ledger,
+  { from, firstDue }: Pick<BillEntry, 'from' | 'firstDue'>,
+  today: Day,
+): Day | undefined {
+  const first = ledger.bill.firstDue;
+  if (from || first < today) {
+    return from;
+  }
+  const isUnpaid = nextUnpaid(ledger, first)?.date === first;
+  return isUnpaid || firstDue < first ? first : undefined;
+}
+
+/** A due date left alone keeps its anchor: 28 February may stand for the 31st. */
+function enteredTerms(old: Terms, entry: BillEntry): Terms {
+  const entered = termsIn(entry);
+  if (entry.firstDue !== entry.from || entry.frequency !== old.frequency) {
+    return entered;
+  }
+  const anchored = { ...entered, firstDue: old.firstDue };
+  return { ...anchored, lastDue: lastDueUnder(anchored, entered) };
+}
+
 /** The terms that an edit leaves a bill with, once the bill has begun. */
 function amendedTerms(
   ledger: Ledger,
@@ -120,12 +145,7 @@ function amendedTerms(
 ): Partial<Bill> {
   const { bill } = ledger;
   const old = termsOn(bill, entry.from);
-  // A due date left alone keeps its anchor: 28 February may stand for the 31st.
-  const isUnmoved =
-    entry.firstDue === entry.from && entry.frequency === old.frequency;
-  const next = termsIn(
-    isUnmoved ? { ...entry, firstDue: old.firstDue } : entry,
-  );
+  const next = enteredTerms(old, entry);
   const shown = { ...old, lastDue: lastDueUnder(old, bill) };
   if (ENTERED_TERMS.every(field => shown[field] === next[field])) {
     return {};
@@ -135,7 +155,7 @@ function amendedTerms(
     return { ...next, appliesFrom, paidBefore, movedFrom };
   }
   const start = startOfChange(ledger, entry, today);
-  const movedFrom = unmovedStart(old, next, entry.from);
+  const movedFrom = unmovedStart(old, next, replacedDate(ledger, entry, today));
   // A bill that ends before its planned change resumes from that end, if ever.
   const resumesOn = next.lastDue
     ? earlierOf(start, addDays(next.lastDue, 1))
@@ -169,7 +189,11 @@ export function billAfter(
     // A skip, or an amount of its own, moves with its date.
     const movedFrom =
       ledger && liveOnShelf(ledger.shelf).length > 0
-        ? unmovedStart(termsOn(ledger.bill, entry.from), entry, entry.from)
+        ? unmovedStart(
+            termsOn(ledger.bill, entry.from),
+            entry,
+            replacedDate(ledger, entry, today),
+          )
         : undefined;
     return withoutBlanks({
       ...details,

@@ -30,6 +30,14 @@ test.each([
   }
 });
 
+test('picking 30 June again keeps a final payment on the 31st', () => {
+  const rent = rentFrom('2027-05-31', { lastDue: '2027-07-31' });
+  const from = '2027-06-30';
+  const dates = datesMovedTo(answersFor(rent.ledger().bill, from), from);
+  rent.edit('2027-06-10', { from, ...dates, amount: '2' });
+  expect(brief(rent, '2027-12-31')).toBe('05-31 100, 06-30 2, 07-31 2');
+});
+
 test('a later edit does not bring a planned price rise forward', () => {
   const rent = rentFrom('2027-04-01');
   rent.edit('2027-03-10', { from: '2027-05-01', amount: '200' });
@@ -38,6 +46,13 @@ test('a later edit does not bring a planned price rise forward', () => {
     '2027-04-01 GBP 100 unpaid',
     '2027-05-01 GBP 200 unpaid',
   ]);
+});
+
+test('a planned move can itself be brought forward', () => {
+  const rent = rentFrom('2027-04-15');
+  rent.edit('2027-03-10', { from: '2027-05-15', firstDue: '2027-05-09' });
+  rent.edit('2027-03-11', { firstDue: '2027-04-30' });
+  expect(brief(rent, '2027-05-31')).toBe('04-15 100, 04-30 100, 05-30 100');
 });
 
 test('April’s payment, brought forward into March, is still made, through later edits too', () => {

@@ -8,11 +8,12 @@ import FormScreen from '../../components/common/FormScreen';
 import {
   answersFor,
   billFormSchema,
+  datesMovedTo,
   type BillAnswers,
   type BillEntry,
 } from '../../domain/bills/billForm';
 import { previewOf } from '../../domain/bills/editPreview';
-import { hasBegun, newPastDates } from '../../domain/bills/edits';
+import { newPastDates, replacedDate } from '../../domain/bills/edits';
 import { shortDay } from '../../domain/dayWords';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useForm } from '../../hooks/useForm';
@@ -47,6 +48,12 @@ function BillEditorScreen({ navigation, route }: RootProps<'BillEditor'>) {
   const guard = useLeaveGuard(form.dirty);
   const [pastDates, setPastDates] = useState<Day[]>();
   const preview = previewOf(ledger, form.values, today);
+
+  function move(firstDue: Day) {
+    const isSamePayment =
+      !ledger || !!replacedDate(ledger, { from: date, firstDue }, today);
+    form.patch(datesMovedTo(form.values, firstDue, isSamePayment));
+  }
 
   function finish(entry: BillEntry, paidBefore?: Day) {
     dispatch(saveBill(billId, entry, paidBefore));
@@ -87,8 +94,8 @@ function BillEditorScreen({ navigation, route }: RootProps<'BillEditor'>) {
       <BillFields
         form={form}
         homeCurrency={currency}
-        hasBegun={!!ledger && hasBegun(ledger, form.values, today)}
         preview={preview}
+        onMove={move}
       />
       {pastDates && (
         <PastDatesQuestion
