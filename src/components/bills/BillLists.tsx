@@ -29,15 +29,17 @@ function BillLists({ standing, periodsAhead, children }: Props) {
       </>
     );
   }
+  const automatic = paid.filter(wasAutoPaid);
+  const paidHeading = hasPayday ? 'Paid this period' : 'Paid lately';
   return (
     <>
       <DueList title="Overdue" dues={overdue} />
       <DueList title={dueHeading(hasPayday)} dues={due} empty={empty} />
       <DueList title="Due on payday" dues={onPayday} />
       {children}
-      <DueList title="Paid automatically" dues={paid.filter(wasAutoPaid)} />
+      <DueList title="Paid automatically" dues={automatic} />
       <DueList
-        title={hasPayday ? 'Paid this period' : 'Paid lately'}
+        title={automatic.length > 0 ? 'Also paid' : paidHeading}
         dues={paid.filter(each => !wasAutoPaid(each))}
       />
     </>

@@ -4,11 +4,11 @@ import { memo } from 'react';
 import { longDay } from '../../domain/dayWords';
 import { useAppSelector } from '../../hooks/store';
 import { selectDuesOn } from '../../store/selectors/money';
-import { selectPaydayOn } from '../../store/selectors/pay';
 import type { Day } from '../../types/days';
 import Button from '../common/Button';
 import Sheet from '../common/Sheet';
 import Text from '../common/Text';
+import PaydayCard from '../pay/PaydayCard';
 import DayBills from './DayBills';
 
 interface Props {
@@ -19,7 +19,6 @@ interface Props {
 function BillsDaySheet({ day, onClose }: Props) {
   const navigation = useNavigation();
   const dues = useAppSelector(state => selectDuesOn(state, day));
-  const payday = useAppSelector(state => selectPaydayOn(state, day));
   function openEditor() {
     onClose();
     navigation.navigate('BillEditor', { date: day });
@@ -37,13 +36,9 @@ function BillsDaySheet({ day, onClose }: Props) {
         />
       }
     >
-      {payday && (
-        <Text variant="row">
-          Payday{payday.reason && ` (${payday.reason})`}
-        </Text>
-      )}
       {dues.length === 0 && <Text tone="quiet">No bills on this day.</Text>}
       <DayBills day={day} onLeave={onClose} />
+      <PaydayCard day={day} />
     </Sheet>
   );
 }
