@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { TONES } from '../../constants/colors';
 import { RADIUS, SPACE } from '../../constants/layout';
-import { TYPE } from '../../constants/typography';
+import { GROWTH, TYPE } from '../../constants/typography';
 import { dayOfBillsInWords } from '../../domain/bills/totalWords';
 import { dayMarks } from '../../domain/calendar/marks';
 import { currencySymbol } from '../../domain/money/currencies';
@@ -19,7 +19,6 @@ import {
   selectWeekStart,
 } from '../../store/selectors/surroundings';
 import type { Day, Month } from '../../types/days';
-import { CELL_TEXT_GROWTH } from '../calendar/cellStyles';
 import Marks from '../calendar/Marks';
 import type { DayCell } from '../calendar/MonthCell';
 import MonthGrid from '../calendar/MonthGrid';
@@ -34,7 +33,7 @@ const DUE_TONES = {
 const PHONE_TYPE = { name: TYPE.cell, sum: TYPE.cellStrong };
 const TABLET_TYPE = { name: TYPE.label, sum: TYPE.row };
 
-const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: CELL_TEXT_GROWTH };
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: GROWTH.tight };
 
 interface Props {
   month: Month;

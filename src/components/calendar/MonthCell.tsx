@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import type { TextStyle, ViewStyle } from 'react-native';
+import { GROWTH } from '../../constants/typography';
 import type { Day } from '../../types/days';
-import { CELL_TEXT_GROWTH, type CellStyles } from './cellStyles';
+import { type CellStyles } from './cellStyles';
 
 /** What a day of the grid shows. A cell whose parts are all unchanged is not drawn again. */
 export interface DayCell {
@@ -30,7 +31,7 @@ interface Props extends DayCell {
 
 function DateText({ date, style }: { date: number; style: TextStyle }) {
   return (
-    <Text maxFontSizeMultiplier={CELL_TEXT_GROWTH} style={style}>
+    <Text maxFontSizeMultiplier={GROWTH.tight} style={style}>
       {date}
     </Text>
   );

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
+import { GROWTH } from '../../constants/typography';
 import { shortWeekdayName } from '../../domain/dayWords';
 import type { Weekday } from '../../types/days';
 import Text from '../common/Text';
-import { CELL_TEXT_GROWTH } from './cellStyles';
 
 interface Props {
   weekStart: Weekday;
@@ -20,7 +20,7 @@ function WeekdayLine({ weekStart }: Props) {
           variant="label"
           tone="quiet"
           centred
-          maxFontSizeMultiplier={CELL_TEXT_GROWTH}
+          maxFontSizeMultiplier={GROWTH.tight}
           style={styles.column}
         >
           {shortWeekdayName(((weekStart + column) % 7) as Weekday)}

@@ -3,9 +3,6 @@ import { PRESSED_OPACITY, RADIUS } from '../../constants/layout';
 import { TYPE } from '../../constants/typography';
 import { themedStyles } from '../../hooks/useTheme';
 
-/** Seven columns cannot widen, so a cell's text grows less than other text. */
-export const CELL_TEXT_GROWTH = 1.15;
-
 /** The height of the line that holds a cell's date and marks. */
 export const DATE_LINE = 22;
 

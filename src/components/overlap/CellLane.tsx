@@ -7,12 +7,12 @@ import {
   type Tone,
 } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
-import { TYPE } from '../../constants/typography';
+import { GROWTH, TYPE } from '../../constants/typography';
 import { rememberBy } from '../../domain/remember';
 import { initialOf } from '../../domain/words';
 import type { CellFormat } from '../../hooks/useCellFormat';
 import type { Person, ShiftType } from '../../types/records/rota';
-import { CELL_TEXT_GROWTH, DATE_LINE } from '../calendar/cellStyles';
+import { DATE_LINE } from '../calendar/cellStyles';
 
 interface Props {
   person: Person | null;
@@ -28,7 +28,7 @@ function CellLane({ person, type, label, slot }: Props) {
     <>
       {badge && (
         <Text
-          maxFontSizeMultiplier={CELL_TEXT_GROWTH}
+          maxFontSizeMultiplier={GROWTH.tight}
           style={[slot.initial, badge.edge]}
         >
           {badge.initial}
@@ -36,7 +36,7 @@ function CellLane({ person, type, label, slot }: Props) {
       )}
       <Text
         numberOfLines={1}
-        maxFontSizeMultiplier={CELL_TEXT_GROWTH}
+        maxFontSizeMultiplier={GROWTH.tight}
         style={[person ? slot.theirs : slot.mine, tileOf(SHIFT_TONES[type])]}
       >
         {label}

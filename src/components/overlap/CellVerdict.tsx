@@ -1,8 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { SIZE } from '../../constants/layout';
-import { TYPE } from '../../constants/typography';
-import { CELL_TEXT_GROWTH } from '../calendar/cellStyles';
+import { GROWTH, TYPE } from '../../constants/typography';
 import { VERDICT_ICONS } from './verdictLooks';
 
 const WORDS = { free: 'Free', off: 'Off' };
@@ -18,7 +17,7 @@ function CellVerdict({ verdict, color }: Props) {
     <View style={styles.middle}>
       <Icon size={SIZE.iconSmall} color={color} />
       <Text
-        maxFontSizeMultiplier={CELL_TEXT_GROWTH}
+        maxFontSizeMultiplier={GROWTH.tight}
         style={[styles.word, { color }]}
       >
         {WORDS[verdict]}

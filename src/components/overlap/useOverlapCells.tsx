@@ -2,7 +2,7 @@ import { Text } from 'react-native';
 import { TONES } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
 import { SHIFT_LETTERS } from '../../constants/shiftLooks';
-import { TYPE } from '../../constants/typography';
+import { GROWTH, TYPE } from '../../constants/typography';
 import { monthRange } from '../../domain/days';
 import { dayInWords } from '../../domain/overlap/overlapWords';
 import { endsInMorning } from '../../domain/overlap/stints';
@@ -14,7 +14,7 @@ import { themedStyles, useTheme } from '../../hooks/useTheme';
 import type { Month } from '../../types/days';
 import type { Comparison, DayTogether, Lane } from '../../types/overlap';
 import type { Duty } from '../../types/records/rota';
-import { CELL_TEXT_GROWTH, DATE_LINE } from '../calendar/cellStyles';
+import { DATE_LINE } from '../calendar/cellStyles';
 import type { DayCell } from '../calendar/MonthCell';
 import CellLane, { laneSlots } from './CellLane';
 import CellVerdict from './CellVerdict';
@@ -88,7 +88,7 @@ export function useOverlapCells(format: CellFormat) {
       )),
       marks: more > 0 && (
         <Text
-          maxFontSizeMultiplier={CELL_TEXT_GROWTH}
+          maxFontSizeMultiplier={GROWTH.tight}
           style={styles.more}
         >{`+${more}`}</Text>
       ),

@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { SHIFT_TONES } from '../../constants/colors';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
 import { SHIFT_LETTERS } from '../../constants/shiftLooks';
+import { GROWTH } from '../../constants/typography';
 import type { stepOf } from '../../domain/shifts/patternForm';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
-import { CELL_TEXT_GROWTH } from '../calendar/cellStyles';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 
@@ -28,7 +28,7 @@ function CycleDay({ caption, name, step, onPress }: Props) {
   const inked = {
     color: ink,
     numberOfLines: 1,
-    maxFontSizeMultiplier: CELL_TEXT_GROWTH,
+    maxFontSizeMultiplier: GROWTH.tight,
   };
   return (
     <Touchable

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { SHIFT_TONES } from '../../constants/colors';
 import { RADIUS, SIZE } from '../../constants/layout';
 import { SHIFT_LETTERS } from '../../constants/shiftLooks';
+import { GROWTH } from '../../constants/typography';
 import { dayOfDutiesInWords } from '../../domain/shifts/dutyWords';
 import { shiftsOn } from '../../domain/shifts/rota';
 import { counted } from '../../domain/words';
 import { useTheme } from '../../hooks/useTheme';
 import type { Day, Month, Weekday } from '../../types/days';
 import type { Rota } from '../../types/rota';
-import { CELL_TEXT_GROWTH } from '../calendar/cellStyles';
 import type { DayCell } from '../calendar/MonthCell';
 import Button from '../common/Button';
 import Sheet from '../common/Sheet';
@@ -61,7 +61,7 @@ function DatesSheet({
         variant="cellStrong"
         color={ink}
         numberOfLines={1}
-        maxFontSizeMultiplier={CELL_TEXT_GROWTH}
+        maxFontSizeMultiplier={GROWTH.tight}
       >
         {held.map(shift => SHIFT_LETTERS[shift.type]).join(' ')}
       </Text>

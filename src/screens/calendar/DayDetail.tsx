@@ -3,11 +3,8 @@ import { memo } from 'react';
 import DayAlarms from '../../components/alarms/DayAlarms';
 import DayBills from '../../components/bills/DayBills';
 import DayEntryList from '../../components/calendar/DayEntryList';
-import Card from '../../components/common/Card';
-import Coin from '../../components/common/Coin';
-import ListRow from '../../components/common/ListRow';
 import OverlapNote from '../../components/overlap/OverlapNote';
-import { currencySymbol } from '../../domain/money/currencies';
+import PaydayCard from '../../components/pay/PaydayCard';
 import { rotaName } from '../../domain/shifts/dutyWords';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import {
@@ -17,8 +14,6 @@ import {
   selectShownPerson,
   selectView,
 } from '../../store/selectors/calendar';
-import { selectPaydayOn } from '../../store/selectors/pay';
-import { selectCurrency } from '../../store/selectors/surroundings';
 import { closeDay } from '../../store/thunks/calendar';
 import type { RotaShift } from '../../types/rota';
 
@@ -31,8 +26,6 @@ function DayDetail() {
   const comparison = useAppSelector(selectShownComparison);
   const shown = useAppSelector(selectShownPerson) ?? null;
   const entries = useAppSelector(selectDayEntries);
-  const payday = useAppSelector(state => selectPaydayOn(state, day));
-  const currency = useAppSelector(selectCurrency);
 
   const edit = ({ personId, date, id }: RotaShift) => {
     dispatch(closeDay());
@@ -62,14 +55,7 @@ function DayDetail() {
       )}
       <DayAlarms day={day} onLeave={() => dispatch(closeDay())} />
       <DayBills day={day} onLeave={() => dispatch(closeDay())} />
-      {payday && (
-        <Card divided>
-          <ListRow
-            leading={<Coin symbol={currencySymbol(currency)} size={28} />}
-            title={payday.reason ? `Payday, ${payday.reason}` : 'Payday'}
-          />
-        </Card>
-      )}
+      <PaydayCard day={day} />
     </>
   );
 }
