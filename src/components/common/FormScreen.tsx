@@ -15,8 +15,6 @@ interface Props {
   saveLabel: string;
   onSave(): void;
   actions?: ReactNode;
-  /** Uses a tablet's whole width. */
-  wide?: boolean;
   aside?: ReactNode;
   children: ReactNode;
 }
@@ -28,7 +26,6 @@ function FormScreen({
   saveLabel,
   onSave,
   actions,
-  wide,
   aside,
   children,
 }: Props) {
@@ -48,7 +45,6 @@ function FormScreen({
   return (
     <SaveAttemptContext value={attempt}>
       <Screen
-        wide={wide}
         aside={aside}
         header={
           <Header

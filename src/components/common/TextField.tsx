@@ -13,7 +13,6 @@ type Props = FieldWords &
     onChange(text: string): void;
     /** Such as a currency's sign. */
     prefix?: string;
-    secure?: boolean;
   };
 
 function TextField({
@@ -24,7 +23,6 @@ function TextField({
   value = '',
   onChange,
   prefix,
-  secure,
   style,
   ...rest
 }: Props) {
@@ -51,7 +49,6 @@ function TextField({
           accessibilityHint={error ?? hint}
           value={value}
           onChangeText={onChange}
-          secureTextEntry={secure}
           placeholderTextColor={palette.outline}
           cursorColor={palette.link}
           maxFontSizeMultiplier={GROWTH.full}
