@@ -95,7 +95,7 @@ export const GUIDES: Record<HelpTopic, Guide> = {
       {
         question: 'I’m paid early in December.',
         answer:
-          'Open Pay schedule in Settings and tap that payday to move it. The others stay where they are.',
+          'Open Pay schedule in Settings, show more paydays until you reach it, and tap it to move it. The others stay where they are.',
       },
       {
         question: 'Does Rotapenny see my bank?',
