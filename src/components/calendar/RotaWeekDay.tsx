@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { runningWords, spokenDuty } from '../../domain/calendar/cellWords';
 import { longDayWithYear } from '../../domain/dayWords';
-import { fillsDay } from '../../domain/overlap/stints';
+import { fillsDay } from '../../domain/shifts/stints';
 import { dutyHours } from '../../domain/shifts/dutyWords';
 import { themedStyles } from '../../hooks/useTheme';
 import type { DayMark, RotaDay } from '../../types/calendar';

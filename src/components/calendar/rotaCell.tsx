@@ -5,7 +5,7 @@ import {
   spokenDuty,
 } from '../../domain/calendar/cellWords';
 import { clockTime } from '../../domain/dayWords';
-import { endsInMorning, fillsDay } from '../../domain/overlap/stints';
+import { endsInMorning, fillsDay } from '../../domain/shifts/stints';
 import { rememberBy } from '../../domain/remember';
 import { dutyTitle, TYPE_NAMES } from '../../domain/shifts/dutyWords';
 import type { CellFormat } from '../../hooks/useCellFormat';

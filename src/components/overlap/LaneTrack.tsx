@@ -9,7 +9,7 @@ import {
   stintLabels,
   VERDICT_NAMES,
 } from '../../domain/overlap/overlapWords';
-import { spanOf } from '../../domain/overlap/stints';
+import { spanOf } from '../../domain/shifts/stints';
 import { inTiers } from '../../domain/overlap/tiers';
 import { themedStyles } from '../../hooks/useTheme';
 import type { ClockStyle } from '../../types/conventions';

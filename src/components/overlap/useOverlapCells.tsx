@@ -5,7 +5,7 @@ import { SHIFT_LETTERS } from '../../constants/shiftLooks';
 import { GROWTH, TYPE } from '../../constants/typography';
 import { monthRange } from '../../domain/days';
 import { dayInWords } from '../../domain/overlap/overlapWords';
-import { endsInMorning } from '../../domain/overlap/stints';
+import { endsInMorning } from '../../domain/shifts/stints';
 import { daysTogether } from '../../domain/overlap/verdict';
 import { dutyTitle, TYPE_NAMES } from '../../domain/shifts/dutyWords';
 import type { CellFormat } from '../../hooks/useCellFormat';

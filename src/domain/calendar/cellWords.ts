@@ -3,7 +3,7 @@ import type { Time } from '../../types/days';
 import type { Stint } from '../../types/overlap';
 import type { Duty } from '../../types/records/rota';
 import { clockTime } from '../dayWords';
-import { fillsDay } from '../overlap/stints';
+import { fillsDay } from '../shifts/stints';
 import { dutyTitle } from '../shifts/dutyWords';
 
 /** "7am" or "10:30p": the 12-hour clock in the six characters that a phone's cell holds. */

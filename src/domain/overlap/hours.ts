@@ -1,6 +1,6 @@
 import type { DayTogether, Lane, Span } from '../../types/overlap';
 import { DAY_MINUTES } from '../days';
-import { spanOf } from './stints';
+import { spanOf } from '../shifts/stints';
 
 /** The parts of the day that none of the spans cover. */
 function outside(spans: readonly Span[]): Span[] {

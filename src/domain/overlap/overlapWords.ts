@@ -10,7 +10,7 @@ import { DAY_MINUTES, timeFromMinutes } from '../days';
 import { clockTime, longDayWithYear } from '../dayWords';
 import { briefHours, dutyTitle } from '../shifts/dutyWords';
 import { listed } from '../words';
-import { fillsDay } from './stints';
+import { fillsDay } from '../shifts/stints';
 
 export const VERDICT_NAMES: Record<Exclude<Verdict, 'working'>, string> = {
   free: 'Free together',

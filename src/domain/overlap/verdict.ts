@@ -5,14 +5,8 @@ import type {
   Participant,
   Verdict,
 } from '../../types/overlap';
-import { addDays, eachDay } from '../days';
 import { isKnown } from '../people/known';
-import {
-  endsInMorning,
-  LOOKBACK_DAYS,
-  stintsOn,
-  type Lookback,
-} from './stints';
+import { endsInMorning, stintsOn, withLookbacks } from '../shifts/stints';
 
 export function isFreeAllDay({ known, stints }: Lane): boolean {
   return known && stints.length === 0;
@@ -28,17 +22,6 @@ function verdictOn(lanes: readonly Lane[]): Verdict {
   return lanes.every(lane => lane.stints.every(endsInMorning))
     ? 'off'
     : 'working';
-}
-
-function withLookbacks({
-  from,
-  to,
-}: DayRange): { day: Day; lookback: Lookback }[] {
-  const days = eachDay({ from: addDays(from, -LOOKBACK_DAYS), to });
-  return days.slice(LOOKBACK_DAYS).map((day, index) => ({
-    day,
-    lookback: days.slice(index, index + LOOKBACK_DAYS + 1),
-  }));
 }
 
 export function daysTogether(

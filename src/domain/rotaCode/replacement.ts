@@ -2,7 +2,7 @@ import type { Day } from '../../types/days';
 import type { Change } from '../../types/records';
 import type { Rota, RotaShift } from '../../types/rota';
 import { addDays, eachDay } from '../days';
-import { LOOKBACK_DAYS } from '../overlap/stints';
+import { LOOKBACK_DAYS } from '../shifts/stints';
 import { isKnown } from '../people/known';
 import { put } from '../records/changes';
 import { isSameDuty } from '../shifts/duty';

@@ -3,7 +3,7 @@ import type { Day } from '../../types/days';
 import type { ShiftType } from '../../types/records/rota';
 import { addDays, daysBetween, eachDay, yearOf } from '../days';
 import { clockTime, longDay, rangeTitle } from '../dayWords';
-import { clockSpan, daysToFinish, isWork } from '../shifts/duty';
+import { clockMinutes, daysToFinish, isWork } from '../shifts/duty';
 import { dutyHours } from '../shifts/dutyWords';
 import { runsInto, sharedDuty, type SharedShift } from './format';
 import type { SharedRota } from './write';
@@ -28,8 +28,7 @@ export interface WeekWording {
 
 function startingBar(shift: SharedShift, clock: ClockStyle): PictureBar {
   const duty = sharedDuty(shift);
-  const span = clockSpan(duty);
-  const length = span ? (span.to - span.from) / 60 : 0;
+  const length = clockMinutes(duty) / 60;
   if (duty.start && length >= 24) {
     return {
       tone: duty.type,

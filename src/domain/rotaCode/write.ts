@@ -4,7 +4,7 @@ import type { DayRange, Weekday } from '../../types/days';
 import type { Result } from '../../types/result';
 import type { Rota, RotaShift } from '../../types/rota';
 import { addDays } from '../days';
-import { LOOKBACK_DAYS } from '../overlap/stints';
+import { LOOKBACK_DAYS } from '../shifts/stints';
 import { filledInUntil } from '../people/known';
 import { isWork } from '../shifts/duty';
 import { shiftsIn } from '../shifts/rota';

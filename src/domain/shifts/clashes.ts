@@ -12,11 +12,9 @@ import {
   isWork,
 } from './duty';
 import { shiftsOn } from './rota';
+import { LOOKBACK_DAYS } from './stints';
 
 type DatedDuty = Duty & { date: Day };
-
-/** No duty runs into more than two later days. */
-const LONGEST_REACH = 2;
 
 /**
  * One that starts as another finishes shares no time with it. A day off
@@ -38,7 +36,7 @@ export function overlapsAmong<Other extends Duty>(
     return [];
   }
   const nearby = eachDay({
-    from: addDays(date, -LONGEST_REACH),
+    from: addDays(date, -LOOKBACK_DAYS),
     to: addDays(date, duty.midnights),
   });
   return nearby.flatMap(day =>

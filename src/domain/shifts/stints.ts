@@ -1,14 +1,25 @@
-import type { Day } from '../../types/days';
+import type { Day, DayRange } from '../../types/days';
 import type { Span, Stint } from '../../types/overlap';
 import type { Rota } from '../../types/rota';
-import { DAY_MINUTES } from '../days';
-import { clockSpan, isWork } from '../shifts/duty';
-import { shiftsOn } from '../shifts/rota';
+import { addDays, DAY_MINUTES, eachDay } from '../days';
+import { clockSpan, isWork } from './duty';
+import { shiftsOn } from './rota';
 
 /** A day, after the two before it: no duty reaches further than that. */
-export type Lookback = readonly Day[];
+type Lookback = readonly Day[];
 
 export const LOOKBACK_DAYS = 2;
+
+export function withLookbacks({
+  from,
+  to,
+}: DayRange): { day: Day; lookback: Lookback }[] {
+  const days = eachDay({ from: addDays(from, -LOOKBACK_DAYS), to });
+  return days.slice(LOOKBACK_DAYS).map((day, index) => ({
+    day,
+    lookback: days.slice(index, index + LOOKBACK_DAYS + 1),
+  }));
+}
 
 /** The work that falls on the lookback's last day, earliest first. */
 export function stintsOn(rota: Rota, lookback: Lookback): Stint[] {
