@@ -1,5 +1,6 @@
 import { useLayoutEffect, useRef, useSyncExternalStore } from 'react';
 import type { GestureResponderEvent } from 'react-native';
+import { watched } from './watched';
 
 /** A little over the longest gap that Android counts as a double tap. */
 const SHIELD_MS = 350;
@@ -13,32 +14,21 @@ interface Tap {
 }
 
 let latest: Tap | undefined;
-let shielded: Tap | undefined;
+const shielded = watched<Tap | undefined>(undefined);
 let lowering: ReturnType<typeof setTimeout> | undefined;
-const watchers = new Set<() => void>();
-
-function watch(watcher: () => void) {
-  watchers.add(watcher);
-  return () => watchers.delete(watcher);
-}
-
-function publish(tap?: Tap) {
-  shielded = tap;
-  watchers.forEach(watcher => watcher());
-}
 
 /** Keeps a second tap from whatever is now under the finger. */
 export function shieldLatestTap() {
   if (latest && Date.now() - latest.at < CAUSE_MS) {
-    publish(latest);
+    shielded.set(latest);
     clearTimeout(lowering);
-    lowering = setTimeout(() => publish(), SHIELD_MS);
+    lowering = setTimeout(() => shielded.set(undefined), SHIELD_MS);
   }
   latest = undefined;
 }
 
 export function useShieldedTap(): Tap | undefined {
-  return useSyncExternalStore(watch, () => shielded);
+  return useSyncExternalStore(shielded.watch, shielded.get);
 }
 
 /** Gives a control's `onPressIn`. If a tap makes the control go, its spot is shielded. */

@@ -3,7 +3,7 @@ import type Svg from 'react-native-svg';
 import { addDays, daysBetween, isWithin, weekRange } from '../domain/days';
 import { liveById } from '../domain/records/tables';
 import { blankWeeks, sharedRota, whyTooFull } from '../domain/rotaCode/write';
-import { selectRota } from '../store/selectors/rotas';
+import { selectOwnRota } from '../store/selectors/rotas';
 import { selectWeekStart } from '../store/selectors/surroundings';
 import { sendRota, type WayToSend } from '../store/thunks/sharing';
 import type { Day, DayRange } from '../types/days';
@@ -12,7 +12,7 @@ import { useAppDispatch, useAppSelector } from './store';
 /** The part of the user's own rota that the share card is about to send. */
 export function useOutgoingRota(openedOn: Day) {
   const dispatch = useAppDispatch();
-  const rota = useAppSelector(state => selectRota(state, null));
+  const rota = useAppSelector(selectOwnRota);
   const sharer = useAppSelector(state => liveById(state.records.sharer));
   const weekStart = useAppSelector(selectWeekStart);
   const [choices, setChoices] = useState({

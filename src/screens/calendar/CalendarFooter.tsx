@@ -9,11 +9,10 @@ import NextFreeCard from '../../components/overlap/NextFreeCard';
 import KnownCard from '../../components/people/KnownCard';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import {
-  selectIsMyRotaEmpty,
   selectShownComparison,
   selectShownPerson,
 } from '../../store/selectors/calendar';
-import { selectPeople } from '../../store/selectors/rotas';
+import { selectHasOwnShifts, selectPeople } from '../../store/selectors/rotas';
 import { showInCalendar } from '../../store/thunks/calendar';
 
 /** The cards of the other rotas wait out of sight, so that a switch builds none. */
@@ -22,7 +21,7 @@ function CalendarFooter() {
   const dispatch = useAppDispatch();
   const comparison = useAppSelector(selectShownComparison);
   const person = useAppSelector(selectShownPerson);
-  const isEmpty = useAppSelector(selectIsMyRotaEmpty);
+  const isEmpty = !useAppSelector(selectHasOwnShifts);
   const [firstPerson] = useAppSelector(selectPeople);
   const described = person ?? firstPerson;
   return (

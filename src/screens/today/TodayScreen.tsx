@@ -22,11 +22,12 @@ import { useAppSelector } from '../../hooks/store';
 import { useLayout } from '../../hooks/useLayout';
 import { useShowInCalendar } from '../../hooks/useShowInCalendar';
 import { selectHasBills } from '../../store/selectors/money';
+import { selectHasOwnShifts } from '../../store/selectors/rotas';
 import { selectNextFreeRows } from '../../store/selectors/overlap';
 import { selectNextPayday } from '../../store/selectors/pay';
 import { selectStepsDue } from '../../store/selectors/savings';
 import { selectClock, selectToday } from '../../store/selectors/surroundings';
-import { selectHasOwnShifts, selectOutlook } from '../../store/selectors/today';
+import { selectOutlook } from '../../store/selectors/today';
 import type { Day } from '../../types/days';
 import type { TabbedProps } from '../../types/navigation';
 

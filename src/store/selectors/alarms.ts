@@ -12,7 +12,7 @@ import { ONLY, type Draft } from '../../types/records/kind';
 import type { ShiftType } from '../../types/records/rota';
 import type { RootState } from '../state';
 import { selectIsPremium, selectPreview } from './premium';
-import { selectRota } from './rotas';
+import { selectOwnRota } from './rotas';
 import { selectClock, selectMinute } from './surroundings';
 
 /** `ended`: the preview is over, and Premium has not been bought. */
@@ -34,7 +34,7 @@ export const selectPlans = createSelector(
 
 /** The same object until my own rota, a plan or the clock's style changes. */
 export const selectPlanning = createSelector(
-  (state: RootState) => selectRota(state, null),
+  selectOwnRota,
   selectPlans,
   selectClock,
   (rota, plans, clock) => ({ rota, plans, clock }),

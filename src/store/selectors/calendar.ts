@@ -10,7 +10,6 @@ import {
   totalsInWords,
 } from '../../domain/calendar/captionWords';
 import { isWithin, monthOf, monthRange, yearOf } from '../../domain/days';
-import { filledInUntil } from '../../domain/people/known';
 import { liveById } from '../../domain/records/tables';
 import type { DayMarks, MonthPage, Showing } from '../../types/calendar';
 import type { Day, Month } from '../../types/days';
@@ -60,9 +59,6 @@ export function selectShownComparison(state: RootState) {
   const { overlap, comparedIds } = selectCalendarChoice(state);
   return overlap ? selectComparison(state, comparedIds) : undefined;
 }
-
-export const selectIsMyRotaEmpty = (state: RootState) =>
-  !filledInUntil(selectRota(state, null), selectWeekStart(state));
 
 const rangeOf = weakMapMemoize((from: Day, to: Day) => ({ from, to }));
 

@@ -1,9 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { filledInUntil } from '../../domain/people/known';
 import { liveById, liveInTable } from '../../domain/records/tables';
 import { rotaIn } from '../../domain/shifts/rota';
 import type { RotaId } from '../../types/records/rota';
 import type { Rota } from '../../types/rota';
 import type { RootState } from '../state';
+import { selectWeekStart } from './surroundings';
 
 /** In the order in which they were added. */
 export const selectPeople = createSelector(
@@ -35,3 +37,8 @@ export const selectRota = createSelector(
     known,
   }),
 );
+
+export const selectOwnRota = (state: RootState) => selectRota(state, null);
+
+export const selectHasOwnShifts = (state: RootState) =>
+  !!filledInUntil(selectOwnRota(state), selectWeekStart(state));
