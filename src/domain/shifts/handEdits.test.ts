@@ -4,7 +4,7 @@ import { isKnown } from '../people/known';
 import { liveOnShelf } from '../records/tables';
 import { addShifts, editShift, setDay, withdrawShift } from './edits';
 import { addPattern, editPattern } from './patternEdits';
-import { withStep } from './patternForm';
+import { blankPattern, withStep } from './patternForm';
 import { shiftsOn } from './rota';
 import { endParts } from './series';
 
@@ -68,6 +68,32 @@ describe('leave that is booked before a pattern reaches it', () => {
     const mine = booked().run(addPattern, { ...form, ...dates });
     const [{ id }] = liveOnShelf(mine.rota.patterns);
     expect(mine.run(editPattern, id, form).strip(START, 8)).toBe('DLDDL...');
+  });
+
+  test('keeps its day whole where the pattern repeats some of it', () => {
+    const rest = { ...leave, dutyName: 'Rest' };
+    const mine = workedRota([aShift(START, leave), aShift(START, rest)]);
+    const before = mine.strip(START, 1);
+    mine.run(addPattern, blankPattern(START, rest));
+    expect(mine.on(START)).toHaveLength(2);
+    expect(mine.strip(START, 8)).toBe(`${before}......R`);
+  });
+
+  test('on another device stays free when the cycle is redrawn', () => {
+    const mine = workedRota()
+      .run(addPattern, form)
+      .run(() => [aShift(REST_DAY, leave)]);
+    expect(mine.run(turnOver).strip(START, 8)).toBe('....LDDD');
+  });
+
+  test('leaves a working day blank when it is deleted, and gives a rest day back', () => {
+    const cancel = (rota, day) => withdrawShift(rota, first(rota, day), MONDAY);
+    const mine = booked()
+      .run(addPattern, form)
+      .run(cancel, '2027-03-02')
+      .run(cancel, REST_DAY);
+    expect(mine.strip(START, 8)).toBe('D.DD....');
+    expect(mine.run(turnOver).strip(START, 8)).toBe('....DDDD');
   });
 
   test('for part of a working day holds nothing back', () => {

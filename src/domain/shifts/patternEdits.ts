@@ -1,14 +1,14 @@
 import type { Day } from '../../types/days';
 import type { Change } from '../../types/records';
 import type { Draft } from '../../types/records/kind';
-import type { Pattern, Shift } from '../../types/records/rota';
+import type { Pattern, PatternGap, Shift } from '../../types/records/rota';
 import type { Rota } from '../../types/rota';
 import { addDays, dayIn, earlierOf, laterOf, monthOf } from '../days';
 import { drop, freshId, put } from '../records/changes';
 import { liveOnPage, liveOnShelf } from '../records/tables';
 import { dutyOf, isIdenticalDuty, isWork } from './duty';
 import { dutiesInUse, type PatternForm } from './patternForm';
-import { gapIn, isDayOff, patternShifts } from './rota';
+import { gapIn, hasGap, isDayOff, patternShifts } from './rota';
 import {
   endParts,
   partsOfSeries,
@@ -81,13 +81,13 @@ function isRepeatedBy(part: Draft<Pattern>, shift: Shift): boolean {
 }
 
 /** Leave that was booked before a pattern reached its dates stays free. */
-function holdDaysOff(rota: Rota, part: Draft<Pattern>): Change[] {
+function gapsForLeave(rota: Rota, part: Draft<Pattern>): Draft<PatternGap>[] {
   const dates = shiftsStoredDuring(rota, part)
     .filter(shift => !isWork(shift) && !isRepeatedBy(part, shift))
     .map(shift => shift.date);
   return [...new Set(dates)]
-    .filter(date => isDayOff(rota, date))
-    .map(date => put('patternGaps', gapIn(part, date)));
+    .filter(date => !hasGap(rota, part, date) && isDayOff(rota, date))
+    .map(date => gapIn(part, date));
 }
 
 /** With `replacing`, the rota's other patterns end on the day before this one starts. */
@@ -98,13 +98,15 @@ export function addPattern(
 ): Change[] {
   const others = replacing ? patternsAlongside(rota, form) : [];
   const part = partOf(form, { id: freshId(), personId: rota.personId });
+  const gaps = gapsForLeave(rota, part);
   return [
     ...endParts(others, form.startDate),
     put('patterns', part),
     ...shiftsStoredDuring(rota, part)
       .filter(shift => isRepeatedBy(part, shift))
+      .filter(shift => !gaps.some(gap => gap.date === shift.date))
       .map(shift => drop('shifts', shift)),
-    ...holdDaysOff(rota, part),
+    ...gaps.map(gap => put('patternGaps', gap)),
   ];
 }
 
@@ -144,18 +146,6 @@ function redraw(parts: Pattern[], whole: Draft<Pattern>, from?: Day): Change[] {
   ];
 }
 
-/** The stretches of a pattern that lie before its former start and after its former end. */
-function stretchesBeyond(before: PatternForm, part: Draft<Pattern>) {
-  const eve = addDays(before.startDate, -1);
-  const earlier = { ...part, endDate: earlierOf(eve, part.endDate ?? eve) };
-  return before.endDate
-    ? [
-        earlier,
-        startingOn(part, laterOf(part.startDate, addDays(before.endDate, 1))),
-      ]
-    : [earlier];
-}
-
 /** Gives a series the form's cycle, from a day on or throughout. */
 export function editPattern(
   rota: Rota,
@@ -169,10 +159,18 @@ export function editPattern(
     return addPattern(rota, form);
   }
   const whole = partOf(form, parts[0]!);
+  const leaveKeptFrom = (day: Day) =>
+    gapsForLeave(rota, startingOn(whole, laterOf(day, form.startDate))).map(
+      gap => put('patternGaps', gap),
+    );
+  if (changesCycle(before, form)) {
+    return [
+      ...redraw(parts, whole, from),
+      ...leaveKeptFrom(from ?? form.startDate),
+    ];
+  }
   return [
-    ...(changesCycle(before, form)
-      ? redraw(parts, whole, from)
-      : moveEnd(parts, form.endDate)),
-    ...stretchesBeyond(before, whole).flatMap(part => holdDaysOff(rota, part)),
+    ...moveEnd(parts, form.endDate),
+    ...(before.endDate ? leaveKeptFrom(addDays(before.endDate, 1)) : []),
   ];
 }
