@@ -1,6 +1,7 @@
 import { memo, useState } from 'react';
 import { openBackup, type BackupContents } from '../../domain/backup/backup';
 import type { Envelope } from '../../domain/backup/envelope';
+import { WRONG_PASSPHRASE } from '../../domain/backup/passphrase';
 import { useBackupJob } from '../../hooks/useBackupJob';
 import Sheet from '../common/Sheet';
 import Text from '../common/Text';
@@ -33,7 +34,9 @@ function UnlockSheet({ envelope, onOpened, onClose }: Props) {
       }
     >
       <Text tone="quiet">
-        You’ll see what it holds before anything changes.
+        {fault === WRONG_PASSPHRASE
+          ? 'Capitals count, and some keyboards start with one.'
+          : 'You’ll see what it holds before anything changes.'}
       </Text>
       <PassphraseField
         label="Passphrase"

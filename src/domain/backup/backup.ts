@@ -22,6 +22,7 @@ import {
 } from '../records/tables';
 import { cipherFor, freshSalt } from './cipher';
 import { DAMAGED, envelopeText, partContext, type Envelope } from './envelope';
+import { WRONG_PASSPHRASE } from './passphrase';
 
 const RECORDS_PER_PART = 1000;
 
@@ -101,7 +102,7 @@ export async function openBackup(
 
   const label = await contentOf(0);
   if (!v.is(labelSchema, label)) {
-    return { ok: false, reason: 'Incorrect passphrase' };
+    return { ok: false, reason: WRONG_PASSPHRASE };
   }
   const entries: Entry[] = [];
   for (let index = 1; index < parts.length; index++) {

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 export const SHORTEST_PASSPHRASE = 8;
+export const WRONG_PASSPHRASE = 'Incorrect passphrase';
 
 /** Keyboards differ in how they compose accents, and some add a space after a word. */
 export function plainPassphrase(typed: string): string {
