@@ -16,7 +16,7 @@ import {
 } from '../../records/tables';
 import { planImport } from '../../rotaCode/importPlan';
 import { weeksMadeKnown } from '../../shifts/edits';
-import { gapIn, rotaIn, shiftsOn } from '../../shifts/rota';
+import { gapIn, rotaIn, shiftsIn, shiftsOn } from '../../shifts/rota';
 import { SYNCED_KINDS } from '../documents';
 import { outboxSize } from '../outbox';
 import { automaticEntries, restored } from '../writes';
@@ -225,44 +225,67 @@ describe('a person entered on both sides', () => {
   });
 });
 
+test('two senders of one name stay two people', () => {
+  const friend = id => aPerson(id, { name: 'Friend', sourceCode: id });
+  const meeting = meet([friend('a')], [friend('b')]);
+  expect(questionsOf(meeting)).toEqual([]);
+  expect(liveInTable(merge(meeting).people)).toMatchObject([
+    { sourceCode: 'a', name: 'Friend 2' },
+    { sourceCode: 'b', name: 'Friend' },
+  ]);
+});
+
 describe('a sender whose codes both sides imported', () => {
-  const shift = (date, { type, start, end, midnights }) => ({
-    date,
-    type,
-    start,
-    end,
-    midnights,
+  const code = (sentOn, from, dutiesByDay) => ({
+    sender: 'k3v9',
+    sentAt: `${sentOn}T09:00:00Z`,
+    from,
+    to: '2027-03-21',
+    shifts: Object.entries(dutiesByDay).map(
+      ([day, { type, start, end, midnights }]) => ({
+        date: `2027-03-${day}`,
+        type,
+        start,
+        end,
+        midnights,
+      }),
+    ),
   });
-  const imported = (sentOn, from, to, shifts) =>
-    planImport(
-      { sender: 'k3v9', sentAt: `${sentOn}T09:00:00Z`, from, to, shifts },
-      NO_RECORDS,
-      {},
-      NOW,
-    ).changes;
-  const older = imported('2027-03-01', '2027-03-07', '2027-03-11', [
-    shift('2027-03-07', early),
-    shift('2027-03-10', early),
-    shift('2027-03-11', early),
-  ]);
-  const newer = imported('2027-03-06', '2027-03-09', '2027-03-11', [
-    shift('2027-03-08', night),
-    shift('2027-03-11', night),
-  ]);
+  const late = { ...early, type: 'late', start: '14:00', end: '22:00' };
+  const older = code('2027-03-01', '2027-03-13', {
+    13: early,
+    16: early,
+    17: early,
+    18: early,
+    19: early,
+  });
+  const newer = code('2027-03-06', '2027-03-15', {
+    14: night,
+    17: night,
+    18: late,
+    19: early,
+  });
+  const importing = (...codes) =>
+    codes.reduce(
+      (changes, each) => [
+        ...changes,
+        ...planImport(each, madeAt(1, changes), {}, NOW).changes,
+      ],
+      [],
+    );
 
   test.each([
-    ['device', meet(newer, older)],
-    ['account', meet(older, newer)],
-  ])('follows the newer code, which the %s has', (_, meeting) => {
+    ['the device has', [newer], [older]],
+    ['the account has', [older], [newer]],
+    ['the device took over the older', [older, newer], [older]],
+    ['the account took over the older', [older], [older, newer]],
+  ])('follows the newer code, which %s', (_, onDevice, inAccount) => {
+    const meeting = meet(importing(...onDevice), importing(...inAccount));
     expect(questionsOf(meeting)).toEqual([]);
     const rota = rotaIn(merge(meeting), 'k3v9-sender');
-    const typesOn = day => shiftsOn(rota, `2027-03-${day}`).map(it => it.type);
-    expect(['07', '08', '10', '11'].map(typesOn)).toEqual([
-      ['early'],
-      ['night'],
-      [],
-      ['night'],
-    ]);
+    expect(
+      shiftsIn(rota, older).map(({ date, type }) => `${date.slice(8)} ${type}`),
+    ).toEqual(['13 early', '14 night', '17 night', '18 late', '19 early']);
   });
 });
 

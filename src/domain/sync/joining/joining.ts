@@ -25,9 +25,9 @@ import { queuing } from '../outbox';
 import { userEntries } from '../writes';
 import type { Copy, Meeting } from './meeting';
 import { moneyCopies } from './moneyCopies';
-import { peopleCopies } from './peopleCopies';
-import { rotaCopies } from './rotaCopies';
 import { outdatedImports } from './outdatedImports';
+import { namesakesRenamed, peopleCopies } from './peopleCopies';
+import { rotaCopies } from './rotaCopies';
 
 export type Answers = Partial<Record<SyncQuestion['about'], SyncAnswer>>;
 
@@ -73,15 +73,15 @@ export function questionsOf(meeting: Meeting): SyncQuestion[] {
 
 function chosenChanges(
   meeting: Meeting,
-  { paySchedule, copies }: Answers,
+  { paySchedule, copies = 'both' }: Answers,
 ): Change[] {
   const schedule =
     paySchedule === 'device' && liveById(meeting.device.paySchedule);
   return [
     ...(schedule ? [put('paySchedule', schedule)] : []),
-    ...(copies
-      ? copiesIn(meeting).flatMap(({ keeping }) => keeping[copies] ?? [])
-      : []),
+    ...(copies === 'both'
+      ? []
+      : copiesIn(meeting).flatMap(({ keeping }) => keeping[copies])),
   ];
 }
 
@@ -141,7 +141,11 @@ export function joined(
   ];
   const chosen = userEntries(
     withEntries(device, entries, removed),
-    [...outdatedImports(meeting), ...chosenChanges(meeting, answers)],
+    [
+      ...outdatedImports(meeting),
+      ...namesakesRenamed(meeting),
+      ...chosenChanges(meeting, answers),
+    ],
     reading.answeredAt,
   );
   return { entries: [...entries, ...chosen], removed };

@@ -14,8 +14,8 @@ export interface Meeting {
 /** One thing, entered once on the device and once in the account. */
 export interface Copy {
   name: string;
-  /** The changes that each answer makes. */
-  keeping: { device: Change[]; account: Change[]; both?: Change[] };
+  /** The changes that leave only that side's. */
+  keeping: Record<'device' | 'account', Change[]>;
 }
 
 export function isSameName(a: string, b: string): boolean {

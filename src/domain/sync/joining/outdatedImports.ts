@@ -2,10 +2,11 @@ import type { Day } from '../../../types/days';
 import type { Change, Records } from '../../../types/records';
 import type { Rota } from '../../../types/rota';
 import { addDays } from '../../days';
-import { drop } from '../../records/changes';
+import { drop, put } from '../../records/changes';
 import { liveInTable, liveOnShelf } from '../../records/tables';
+import { isIdenticalDuty } from '../../shifts/duty';
 import { rotaIn } from '../../shifts/rota';
-import { lacks, type Meeting } from './meeting';
+import type { Meeting } from './meeting';
 
 /** When the newest code for any of these days was sent, or 0. */
 function newestCode(rota: Rota, from: Day, to: Day): number {
@@ -18,16 +19,23 @@ function newestCode(rota: Rota, from: Day, to: Day): number {
 function outdatedIn(side: Records, other: Records): Change[] {
   return liveInTable(other.people).flatMap(({ id }) => {
     const [own, others] = [rotaIn(side, id), rotaIn(other, id)];
-    return liveOnShelf(own.shifts)
-      .filter(shift => shift.imported)
-      .filter(lacks(other, 'shifts'))
-      .filter(({ date, midnights }) => {
-        const rival = newestCode(others, date, date);
-        return (
-          rival > 0 && rival > newestCode(own, date, addDays(date, midnights))
-        );
-      })
-      .map(shift => drop('shifts', shift));
+    const rivals = new Map(liveOnShelf(others.shifts).map(it => [it.id, it]));
+    return liveOnShelf(own.shifts).flatMap(shift => {
+      const { date, midnights, imported } = shift;
+      const rival = rivals.get(shift.id);
+      if (!imported || (rival?.imported && isIdenticalDuty(shift, rival))) {
+        return [];
+      }
+      const sentAt = newestCode(others, date, date);
+      // A night may have come as the lead-in of a code for the days after it.
+      if (
+        !sentAt ||
+        sentAt <= newestCode(own, date, addDays(date, midnights))
+      ) {
+        return [];
+      }
+      return rival ? put('shifts', rival) : drop('shifts', shift);
+    });
   });
 }
 

@@ -11,7 +11,7 @@ import {
   withEntries,
 } from '../../records/tables';
 import { rotaIn } from '../../shifts/rota';
-import { isSameName, pairsIn, type Copy, type Meeting } from './meeting';
+import { isSameName, lacks, pairsIn, type Copy, type Meeting } from './meeting';
 import { rotaCopies } from './rotaCopies';
 
 /**
@@ -43,7 +43,6 @@ function personCopy(meeting: Meeting, copy: Person, kept: Person): Copy {
   const handed = handedTo(kept.id, rota);
   const asKept = withEntries(NO_RECORDS, stamped(NO_RECORDS, handed, 0));
   const doubles = rotaCopies({ ...meeting, device: asKept }, kept.id);
-  const everybody = [device, account].flatMap(side => liveInTable(side.people));
   const { id, addedAt, colour } = kept;
   return {
     name: copy.name,
@@ -60,22 +59,35 @@ function personCopy(meeting: Meeting, copy: Person, kept: Person): Copy {
         ...handed,
         ...doubles.flatMap(({ keeping }) => keeping.device),
       ],
-      both: isSameName(copy.name, kept.name)
-        ? [put('people', { ...copy, name: unusedName(everybody, copy.name) })]
-        : [],
     },
   };
 }
 
 function isSamePerson(a: Person, b: Person): boolean {
-  return (
-    isSameName(a.name, b.name) ||
-    (!!a.sourceCode && a.sourceCode === b.sourceCode)
-  );
+  return a.sourceCode && b.sourceCode
+    ? a.sourceCode === b.sourceCode
+    : isSameName(a.name, b.name);
 }
 
 export function peopleCopies(meeting: Meeting): Copy[] {
   return pairsIn(meeting, 'people', isSamePerson).map(([copy, kept]) =>
     personCopy(meeting, copy, kept),
   );
+}
+
+/** Two people with one name could not be told apart, so the device's becomes "Sam 2". */
+export function namesakesRenamed({ device, account }: Meeting): Change[] {
+  const [own, accounts] = [
+    liveInTable(device.people),
+    liveInTable(account.people),
+  ];
+  return own
+    .filter(lacks(account, 'people'))
+    .filter(({ name }) => accounts.some(it => isSameName(it.name, name)))
+    .map(person =>
+      put('people', {
+        ...person,
+        name: unusedName([...own, ...accounts], person.name),
+      }),
+    );
 }
