@@ -36,7 +36,7 @@ function PatternDates({ form, endError, onChange }: Props) {
         <SelectField
           label={`Which day of the cycle is ${shortDay(form.startDate)}?`}
           options={steps}
-          value={form.startOffset}
+          value={form.startOffset % form.cycleDays}
           onChange={startOffset => onChange({ startOffset })}
         />
       )}
