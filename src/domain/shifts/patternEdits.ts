@@ -43,7 +43,7 @@ function partOf(form: PatternForm, identity: Identity): Draft<Pattern> {
     personId,
     cycleDays,
     startDate,
-    startOffset,
+    startOffset: startOffset % cycleDays,
     duties: dutiesInUse(form),
     ...(endDate ? { endDate } : {}),
     ...(seriesId ? { seriesId } : {}),
@@ -115,7 +115,7 @@ export function changesCycle(before: PatternForm, after: PatternForm): boolean {
   const shape = (form: PatternForm) =>
     JSON.stringify([
       form.startDate,
-      form.startOffset,
+      form.startOffset % form.cycleDays,
       dutiesInUse(form).map(duty => [duty.mask, dutyOf(duty.templateShift)]),
     ]);
   return shape(before) !== shape(after);

@@ -103,6 +103,18 @@ test('typing 10 as the length passes through 1 and loses no days', () => {
   expect(strip(withStep(form, 9, form.duties), 11)).toBe('DDNN.....(DN)D');
 });
 
+test('typing a length keeps the day of the cycle that the pattern starts on', () => {
+  const form = { ...presetForm('4 on 4 off', MONDAY), startOffset: 6 };
+  const typed = withCycleDays(withCycleDays(form, 1), 10);
+  expect(strip(typed, 10)).toBe('....DDDD..');
+});
+
+test('a start past the end of a shortened cycle is stored within it', () => {
+  const form = { ...presetForm('4 on 4 off', MONDAY), startOffset: 6 };
+  const [{ record }] = addPattern(workedRota().rota, withCycleDays(form, 5));
+  expect(record).toMatchObject({ cycleDays: 5, startOffset: 1 });
+});
+
 test.each([
   ['no duty on any day', blankPattern(MONDAY), 'duties'],
   [

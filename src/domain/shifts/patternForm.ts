@@ -24,7 +24,7 @@ const patternFields = v.pick(patternSchema, [
   'duties',
 ]);
 
-/** A pattern as it is being drawn. Its masks keep any days past the cycle's end until it is saved. */
+/** A pattern as it is being drawn. Its masks and its offset may run past the cycle's end until it is saved. */
 export type PatternForm = v.InferOutput<typeof patternFields>;
 export type PatternDuty = PatternForm['duties'][number];
 
@@ -123,12 +123,12 @@ export function withPreset(
   return { ...form, cycleDays: preset.cycle.length, startOffset, duties };
 }
 
+/** Typing 21 passes through 2, so nothing is cut to fit yet. */
 export function withCycleDays(
   form: PatternForm,
   cycleDays: number,
 ): PatternForm {
-  const startOffset = Math.min(form.startOffset, cycleDays - 1);
-  return { ...form, cycleDays, startOffset };
+  return { ...form, cycleDays };
 }
 
 export function dutiesOnStep(form: PatternForm, step: number): PatternDuty[] {
