@@ -17,6 +17,11 @@ export function setAsideKey(pageKey: string, now: number): string {
   return `${SET_ASIDE_PREFIX}${now}/${pageKey}`;
 }
 
+/** Holds a damaged page's text from when the user dismisses the warning until the page is replaced. */
+export function dismissedKey(pageKey: string): string {
+  return `${SET_ASIDE_PREFIX}dismissed/${pageKey}`;
+}
+
 export function isSetAsideKey(key: string): boolean {
   return key.startsWith(SET_ASIDE_PREFIX);
 }

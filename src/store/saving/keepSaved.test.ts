@@ -125,6 +125,17 @@ test('damage is reported at each launch until it is dismissed, and again if it i
   expect(await reported()).toEqual([MARCH, 'page/bills/all/a']);
 });
 
+test('a page that is replaced and then damaged in the same way is reported again', async () => {
+  const storage = memoryStorage({ format: '1', [MARCH]: '' });
+  const store = await launchStore({ storage });
+  store.dispatch(damageAcknowledged());
+  store.dispatch(commit([aShift('2027-03-20')]));
+  await settled();
+  storage.texts[MARCH] = '';
+  const next = await launchStore({ storage });
+  expect(next.getState().saving.damagedKeys).toEqual([MARCH]);
+});
+
 test('data from a newer version is never written to', async () => {
   const storage = memoryStorage({ format: '2', [MARCH]: 'a later shape' });
   const store = await launchStore({ storage });

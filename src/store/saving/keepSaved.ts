@@ -1,4 +1,5 @@
 import {
+  dismissedKey,
   isSetAsideKey,
   pagesToWrite,
   setAsideKey,
@@ -20,6 +21,7 @@ import type { ListenerKit } from '../state';
 import { readDevice } from './readDevice';
 
 const RETRY_MS = 5000;
+const BLANK = '[]';
 
 /**
  * Opens the device's records, then writes every change to them. Nothing is
@@ -54,20 +56,29 @@ export function keepSaved({
     dispatch(opened(contents.newlyDamaged));
   });
 
-  /** A damaged page is copied once the user knows of it, and in any write that replaces it. */
-  const setAside = (pageKeys: string[]) =>
-    Object.fromEntries(
+  /** A damaged page is set aside in the same write that replaces it. */
+  const setAside = (texts: Record<string, string>) =>
+    Object.fromEntries<string>(
       [...damaged]
-        .filter(([key]) => pageKeys.includes(key))
-        .map(([key, text]) => [setAsideKey(key, Date.now()), text]),
+        .filter(([key]) => key in texts)
+        .flatMap(([key, text]) => [
+          [setAsideKey(key, Date.now()), text],
+          [dismissedKey(key), BLANK],
+        ]),
     );
+
+  /** If this fails, the next launch warns again. */
+  function noteDismissal() {
+    const notes = [...damaged].map(([key, text]) => [dismissedKey(key), text]);
+    return services.storage.setMany(Object.fromEntries(notes)).catch(() => {});
+  }
 
   /** Damaged text is the user's too, so it goes with the rest. */
   const damageBlanked = async () =>
     Object.fromEntries(
       (await services.storage.getAllKeys())
         .filter(key => isSetAsideKey(key) || damaged.has(key))
-        .map(key => [key, '[]']),
+        .map(key => [key, BLANK]),
     );
 
   async function write() {
@@ -79,9 +90,7 @@ export function keepSaved({
     const texts = pagesToWrite(onDevice, records);
     const erasing = [...erasures];
     try {
-      const extra = erasing.length
-        ? await damageBlanked()
-        : setAside(Object.keys(texts));
+      const extra = erasing.length ? await damageBlanked() : setAside(texts);
       const written = { ...extra, ...texts };
       await services.storage.setMany(written);
       Object.keys(written).forEach(key => damaged.delete(key));
@@ -107,12 +116,7 @@ export function keepSaved({
   });
 
   listen({ actionCreator: openRequested, effect: open });
-  listen({
-    actionCreator: damageAcknowledged,
-    // If this fails, the next launch warns again.
-    effect: () =>
-      services.storage.setMany(setAside([...damaged.keys()])).catch(() => {}),
-  });
+  listen({ actionCreator: damageAcknowledged, effect: noteDismissal });
   listen({
     actionCreator: recordsErased,
     effect: ({ payload }) => {

@@ -1,5 +1,6 @@
 import { FORMAT_VERSION } from '../../domain/records/decode';
 import {
+  dismissedKey,
   FORMAT_KEY,
   isPageKey,
   isSetAsideKey,
@@ -15,7 +16,7 @@ interface DeviceContents {
   entries: Entry[];
   /** The text of each page that could not be read whole, by its key. */
   damaged: Map<string, string>;
-  /** The keys of those whose text has not been set aside yet. */
+  /** The keys of those whose warning has not been dismissed. */
   newlyDamaged: string[];
 }
 
@@ -44,18 +45,14 @@ export async function readDevice(
   }
   const pages = (await Promise.all(reads)).flat();
   const damaged = pages.filter(page => !page.whole);
-  const copies = damaged.length
-    ? Object.entries(await storage.getMany(allKeys.filter(isSetAsideKey)))
-    : [];
+  const dismissed = damaged.length
+    ? await storage.getMany(allKeys.filter(isSetAsideKey))
+    : {};
   return {
     entries: pages.flatMap(page => page.entries),
     damaged: new Map(damaged.map(({ key, text }) => [key, text])),
     newlyDamaged: damaged
-      .filter(page =>
-        copies.every(
-          ([key, text]) => !key.endsWith(page.key) || text !== page.text,
-        ),
-      )
+      .filter(({ key, text }) => dismissed[dismissedKey(key)] !== text)
       .map(page => page.key),
   };
 }
