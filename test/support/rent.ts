@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { answersFor, billFormSchema } from '../../src/domain/bills/billForm';
 import { billSaved } from '../../src/domain/bills/edits';
+import { datesAfterMove } from '../../src/domain/bills/formDates';
 import { duesIn, ledgerOf, markedAs } from '../../src/domain/bills/ledger';
 import { liveById } from '../../src/domain/records/tables';
 import { aBill } from './money';
@@ -33,6 +34,17 @@ export function rentFrom(firstDue, fields = {}) {
     },
     edit(today, changed) {
       rent.apply(billSaved(rent.ledger(), rent.entry(changed), today));
+    },
+    /** An edit in which the date is picked, which can move the last due date too. */
+    move(today, changed) {
+      const shown = answersFor(rent.ledger().bill, changed.from);
+      const dates = datesAfterMove(
+        rent.ledger(),
+        shown,
+        changed.firstDue,
+        today,
+      );
+      rent.edit(today, { ...changed, ...dates });
     },
   };
   return rent;

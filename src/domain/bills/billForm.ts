@@ -3,12 +3,11 @@ import type { Day } from '../../types/days';
 import { dayField } from '../../types/records/fields';
 import type { Draft } from '../../types/records/kind';
 import { billSchema, type Bill } from '../../types/records/money';
-import { dayOfMonth, monthLength } from '../days';
 import { figureOf } from '../money/amounts';
 import { parseAmount } from '../money/parseAmount';
-import { dateAtTurn, termsOn, turnAt } from './dueDates';
+import { termsOn } from './dueDates';
 import { suggestedLogo } from './logos';
-import { lastDueUnder, pairedTurn } from './terms';
+import { lastDueFrom } from './terms';
 
 const answersSchema = v.object({
   ...v.pick(billSchema, [
@@ -78,7 +77,7 @@ export function answersFor(bill: Draft<Bill>, from?: Day): BillAnswers {
     currency: terms.currency,
     frequency: terms.frequency,
     firstDue: from ?? bill.firstDue,
-    lastDue: lastDueUnder(terms, bill),
+    lastDue: lastDueFrom(bill, from),
     accountId,
     logoKey: bill.logoKey === suggestedLogo(name) ? undefined : bill.logoKey,
     helpSave: !!bill.helpSave,
@@ -86,25 +85,4 @@ export function answersFor(bill: Draft<Bill>, from?: Day): BillAnswers {
     autoPaid: !!bill.autoPaid,
     from,
   };
-}
-
-/**
- * A last due date moves with the others, so that no payment is lost or added.
- * Without `isSamePayment`, `day` stands for whichever payment it falls beside.
- */
-export function datesMovedTo(
-  answers: BillAnswers,
-  day: Day,
-  isSamePayment = true,
-): Pick<BillAnswers, 'firstDue' | 'lastDue'> {
-  const { frequency, firstDue, lastDue } = answers;
-  const chosen = isSamePayment ? firstDue : undefined;
-  const last = lastDue ? turnAt(frequency, firstDue, lastDue) : NaN;
-  // 30 June may stand for the 31st.
-  const endsOnPayment =
-    Number.isInteger(last) || dayOfMonth(firstDue) === monthLength(firstDue);
-  const left = Math.floor(last) - pairedTurn(answers, day, chosen);
-  return endsOnPayment && left >= 0
-    ? { firstDue: day, lastDue: dateAtTurn(frequency, day, left) }
-    : { firstDue: day };
 }

@@ -187,6 +187,9 @@ export function slotsOfYear(bill: Scheduled, year: number): Slot[] {
   });
 }
 
-export function hasPeriod(bill: Scheduled, period: string): boolean {
-  return slotsOfYear(bill, yearOf(period)).some(slot => slot.period === period);
+export function slotOfPeriod(
+  bill: Scheduled,
+  period: string,
+): Slot | undefined {
+  return slotsOfYear(bill, yearOf(period)).find(slot => slot.period === period);
 }

@@ -5,9 +5,8 @@ import { line, rentFrom } from '../../../test/support/rent';
 import { KINDS } from '../../types/records';
 import { addDays } from '../days';
 import { liveInTable } from '../records/tables';
-import { answersFor, datesMovedTo } from './billForm';
 import { deletionOf } from './deletions';
-import { newPastDates, replacedDate } from './edits';
+import { newPastDates } from './edits';
 import { markedAs, nextUnpaid, overdueOn, withOwnAmount } from './ledger';
 import { timelineOf } from './timeline';
 
@@ -124,6 +123,8 @@ test('a last due date in the past ends the debts after it, and lifting it brings
 test.each([
   ['2027-05-25', '20', '2027-05-05'],
   ['2027-05-25', '20', '2027-06-05'],
+  ['2027-05-10', '20', '2027-06-05'],
+  ['2027-05-10', '20', '2027-09-20'],
   ['2027-05-25', '01', '2027-03-28'],
   ['2027-05-25', '01', '2027-05-28'],
   ['2027-03-10', '01', '2027-03-31'],
@@ -134,9 +135,7 @@ test.each([
     for (const paid of [`2027-04-${day}`, `2027-05-${day}`]) {
       const rent = rentFrom(`2027-04-${day}`, { lastDue: `2028-01-${day}` });
       rent.mark('paid', paid);
-      const shown = answersFor(rent.ledger().bill);
-      const replaced = replacedDate(rent.ledger(), { firstDue }, today);
-      rent.edit(today, datesMovedTo(shown, firstDue, !!replaced));
+      rent.move(today, { firstDue });
       expect(rent.lines('2029-01-01')).toHaveLength(10);
     }
   },

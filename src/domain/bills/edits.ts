@@ -15,12 +15,13 @@ import {
   slotFrom,
   termsOn,
 } from './dueDates';
-import { duesIn, nextUnpaid, withoutOwnAmount } from './ledger';
+import { duesIn, recorded, withoutOwnAmount } from './ledger';
+import { unmovedStart } from './moves';
 import {
+  lastDueFrom,
   lastDueUnder,
   termsFrom,
   termsIn,
-  unmovedStart,
   withoutBlanks,
 } from './terms';
 
@@ -39,40 +40,40 @@ export function hasPayments({ bill, shelf }: Ledger): boolean {
   );
 }
 
-/** A date taken as paid has no record to hold its price, so a change starts after the last one. */
-function afterAssumedPayments(ledger: Ledger, from: Day): Day {
-  const to = allTermsOf(ledger.bill)
-    .map(({ paidBefore = from }) => paidBefore)
-    .reduce(laterOf);
-  const last = duesIn(ledger, { from, to })
-    .filter(({ status, record }) => status === 'paid' && !record)
+/** The day after the last past payment from `start` on, or else `start`. */
+function afterPastPayments(ledger: Ledger, start: Day, today: Day): Day {
+  const last = duesIn(ledger, { ...before(today), from: start })
+    .filter(({ status }) => status === 'paid')
     .pop();
-  return last ? addDays(last.date, 1) : from;
+  return last ? addDays(last.date, 1) : start;
 }
 
 /**
  * New terms start at the chosen due date, or at a change already planned, or
- * else today. Bringing their first payment forward brings them with it.
+ * else today. Bringing their first payment forward brings them with it. A new
+ * frequency never reaches back over past payments: it would charge for their time again.
  */
 export function startOfChange(
   ledger: Ledger,
-  { from, firstDue }: BillEntry,
+  { from, firstDue, frequency }: BillEntry,
   today: Day,
 ): Day {
   const { bill } = ledger;
-  const start = from ?? laterOf(today, bill.plannedFrom ?? today);
-  const isMovable = (from ?? bill.firstDue) >= start && firstDue >= today;
-  return afterAssumedPayments(
-    ledger,
-    isMovable ? earlierOf(start, firstDue) : start,
-  );
+  const named = from ?? laterOf(today, bill.plannedFrom ?? today);
+  const isMovable = (from ?? bill.firstDue) >= named && firstDue >= today;
+  const start = isMovable ? earlierOf(named, firstDue) : named;
+  return frequency === termsOn(bill, from).frequency
+    ? start
+    : afterPastPayments(ledger, start, today);
 }
 
-/** With nothing paid and nothing due before it, an edit simply replaces the terms. */
+/** With one set of terms, nothing paid and nothing due before it, an edit simply replaces the terms. */
 function hasBegun(ledger: Ledger, entry: BillEntry, today: Day): boolean {
   const start = laterOf(today, startOfChange(ledger, entry, today));
   return (
-    lastSlots(ledger.bill, before(start)).length > 0 || hasPayments(ledger)
+    allTermsOf(ledger.bill).length > 1 ||
+    lastSlots(ledger.bill, before(start)).length > 0 ||
+    hasPayments(ledger)
   );
 }
 
@@ -110,30 +111,17 @@ export function keepsPast(
   );
 }
 
-/**
- * The due date that the form's date replaces: the chosen one, or a first that is
- * still to come. Once the first is past, or paid, the date may be a later payment's.
- */
-export function replacedDate(
-  ledger: Ledger,
-  { from, firstDue }: Pick<BillEntry, 'from' | 'firstDue'>,
-  today: Day,
-): Day | undefined {
-  const first = ledger.bill.firstDue;
-  if (from || first < today) {
-    return from;
-  }
-  const isUnpaid = nextUnpaid(ledger, first)?.date === first;
-  return isUnpaid || firstDue < first ? first : undefined;
-}
-
-/** A due date left alone keeps its anchor: 28 February may stand for the 31st. */
-function enteredTerms(old: Terms, entry: BillEntry): Terms {
-  const entered = termsIn(entry);
-  if (entry.firstDue !== entry.from || entry.frequency !== old.frequency) {
+/** The form's terms, on the bill's periods. A date left alone keeps its anchor: 28 February may stand for the 31st. */
+function enteredTerms(ledger: Ledger, entry: BillEntry, today: Day): Terms {
+  const { frequency, firstDue, movedFrom } = termsOn(ledger.bill, entry.from);
+  const entered = {
+    ...termsIn(entry),
+    movedFrom: unmovedStart(ledger, entry, today),
+  };
+  if (entry.firstDue !== entry.from || entry.frequency !== frequency) {
     return entered;
   }
-  const anchored = { ...entered, firstDue: old.firstDue };
+  const anchored = { ...entered, firstDue, movedFrom };
   return { ...anchored, lastDue: lastDueUnder(anchored, entered) };
 }
 
@@ -145,8 +133,8 @@ function amendedTerms(
 ): Partial<Bill> {
   const { bill } = ledger;
   const old = termsOn(bill, entry.from);
-  const next = enteredTerms(old, entry);
-  const shown = { ...old, lastDue: lastDueUnder(old, bill) };
+  const next = enteredTerms(ledger, entry, today);
+  const shown = { ...old, lastDue: lastDueFrom(bill, entry.from) };
   if (ENTERED_TERMS.every(field => shown[field] === next[field])) {
     return {};
   }
@@ -155,13 +143,12 @@ function amendedTerms(
     return { ...next, appliesFrom, paidBefore, movedFrom };
   }
   const start = startOfChange(ledger, entry, today);
-  const movedFrom = unmovedStart(old, next, replacedDate(ledger, entry, today));
   // A bill that ends before its planned change resumes from that end, if ever.
   const resumesOn = next.lastDue
     ? earlierOf(start, addDays(next.lastDue, 1))
     : start;
   return {
-    ...termsFrom(bill, { ...next, movedFrom }, start),
+    ...termsFrom(ledger, next, start),
     plannedFrom: resumesOn > today ? resumesOn : undefined,
   };
 }
@@ -186,19 +173,10 @@ export function billAfter(
     changedOn: today,
   };
   if (!ledger || !hasBegun(ledger, entry, today)) {
-    // A skip, or an amount of its own, moves with its date.
-    const movedFrom =
-      ledger && liveOnShelf(ledger.shelf).length > 0
-        ? unmovedStart(
-            termsOn(ledger.bill, entry.from),
-            entry,
-            replacedDate(ledger, entry, today),
-          )
-        : undefined;
     return withoutBlanks({
       ...details,
       ...termsIn(entry),
-      movedFrom,
+      movedFrom: ledger && unmovedStart(ledger, entry, today),
       paidBefore,
     });
   }
@@ -220,9 +198,25 @@ export function repriced(ledger: Ledger, entry: BillEntry): Change[] {
     amountMinor === entry.amountMinor && currency === entry.currency;
   return !day || isSamePrice
     ? []
-    : duesIn(ledger, { from: afterAssumedPayments(ledger, day), to: day })
+    : duesIn(ledger, { from: day, to: day })
         .filter(due => due.status === 'unpaid' && due.record?.ownAmount)
         .map(withoutOwnAmount);
+}
+
+/** A date taken as paid has no record to hold its day and price. It gets one when its terms are replaced. */
+function keptAsPaid(ledger: Ledger, edited: Draft<Bill>, from: Day): Change[] {
+  const takenAsPaid = (bill: Draft<Bill>) => {
+    const to = allTermsOf(bill)
+      .map(({ paidBefore = from }) => paidBefore)
+      .reduce(laterOf);
+    return duesIn({ ...ledger, bill }, { from, to }).filter(
+      ({ status, record }) => status === 'paid' && !record,
+    );
+  };
+  const kept = new Set(takenAsPaid(edited).map(({ id }) => id));
+  return takenAsPaid(ledger.bill)
+    .filter(({ id }) => !kept.has(id))
+    .map(due => recorded(due, {}));
 }
 
 export function billSaved(
@@ -231,8 +225,13 @@ export function billSaved(
   today: Day,
   paidBefore?: Day,
 ): Change[] {
+  const bill = billAfter(ledger, entry, today, paidBefore);
+  if (!ledger) {
+    return [put('bills', bill)];
+  }
   return [
-    put('bills', billAfter(ledger, entry, today, paidBefore)),
-    ...(ledger ? repriced(ledger, entry) : []),
+    put('bills', bill),
+    ...repriced(ledger, entry),
+    ...keptAsPaid(ledger, bill, startOfChange(ledger, entry, today)),
   ];
 }

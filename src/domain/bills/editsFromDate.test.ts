@@ -1,8 +1,7 @@
 import fc from 'fast-check';
 import { line, rentFrom } from '../../../test/support/rent';
 import { addDays } from '../days';
-import { answersFor, datesMovedTo } from './billForm';
-import { markedAs, withOwnAmount } from './ledger';
+import { markedAs, overdueOn, withOwnAmount } from './ledger';
 
 const brief = (rent, to) =>
   rent
@@ -33,8 +32,7 @@ test.each([
 test('picking 30 June again keeps a final payment on the 31st', () => {
   const rent = rentFrom('2027-05-31', { lastDue: '2027-07-31' });
   const from = '2027-06-30';
-  const dates = datesMovedTo(answersFor(rent.ledger().bill, from), from);
-  rent.edit('2027-06-10', { from, ...dates, amount: '2' });
+  rent.move('2027-06-10', { from, firstDue: from, amount: '2' });
   expect(brief(rent, '2027-12-31')).toBe('05-31 100, 06-30 2, 07-31 2');
 });
 
@@ -112,7 +110,9 @@ test.each([
   ['2027-02-10', '2027-02-10', '01-10 100, 02-10 2, 03-10 2'],
   ['2027-02-10', '2027-02-08', '01-10 100, 02-10 2, 03-08 2'],
   ['2027-02-10', '2027-02-12', '01-10 100, 02-12 2, 03-12 2'],
-  ['2027-01-10', '2027-01-08', '01-10 100, 02-10 100, 03-08 2'],
+  ['2027-01-10', '2027-01-10', '01-10 2, 02-10 100, 03-10 2'],
+  ['2027-01-10', '2027-01-08', '01-10 2, 02-10 100, 03-08 2'],
+  ['2027-01-10', '2027-01-12', '01-12 2, 02-10 100, 03-12 2'],
 ])(
   'taken as paid, then unticked, %s changed to %s is owed once and alters no payment',
   (from, firstDue, expected) => {
@@ -120,6 +120,23 @@ test.each([
     rent.mark('unpaid', from);
     rent.edit('2027-03-01', { from, firstDue, amount: '2' });
     expect(brief(rent, '2027-03-31')).toBe(expected);
+    expect(overdueOn(rent.ledger(), '2027-03-01')).toHaveLength(1);
+  },
+);
+
+test.each(['ticked', 'taken as paid'])(
+  'a new frequency from an overdue date makes no debts among later ones %s',
+  how => {
+    const rent = rentFrom('2027-01-10', { paidBefore: '2027-03-11' });
+    rent.mark('unpaid', '2027-01-10');
+    if (how === 'ticked') {
+      rent.mark('paid', '2027-02-10', '2027-03-10');
+    }
+    const changed = { from: '2027-01-10', frequency: 'weekly', amount: '2' };
+    rent.edit('2027-03-11', changed);
+    expect(brief(rent, '2027-03-20')).toBe(
+      '01-10 100, 02-10 100, 03-10 100, 03-14 2',
+    );
   },
 );
 
@@ -186,11 +203,7 @@ test('a bill of ten payments still has ten after moves of a few days', () => {
         rent.apply([markedAs(all()[paid], 'paid', 1)]);
         const unpaid = all().filter(({ status }) => status === 'unpaid');
         const from = unpaid[chosen % unpaid.length].date;
-        const shown = answersFor(rent.ledger().bill, from);
-        rent.edit(today, {
-          from,
-          ...datesMovedTo(shown, addDays(from, moved)),
-        });
+        rent.move(today, { from, firstDue: addDays(from, moved) });
         expect(all().map(line)).toHaveLength(10);
       }
     }),

@@ -1,4 +1,5 @@
 import { rentFrom } from '../../../test/support/rent';
+import { overdueOn } from './ledger';
 
 function withSecondWeekPaid() {
   const rent = rentFrom('2027-03-12', { frequency: 'weekly' });
@@ -21,3 +22,23 @@ test('a day paid in advance is not owed again under a new frequency', () => {
   rent.edit('2027-03-10', { firstDue: '2027-03-19', frequency: 'monthly' });
   expect(rent.lines('2027-03-31')).toEqual(['2027-03-19 GBP 100 paid']);
 });
+
+test.each([
+  ['2026-12-30', '2027-01-02'],
+  ['2027-01-02', '2026-12-30'],
+])(
+  'nor is one that was moved from %s to %s, until it is unticked',
+  (from, firstDue) => {
+    const rent = rentFrom(from);
+    const overdue = () =>
+      overdueOn(rent.ledger(), '2027-01-03').map(({ date }) => date);
+    rent.mark('skipped', rent.until('2027-06-30').pop().date);
+    rent.edit('2026-12-20', { from, firstDue });
+    rent.mark('paid', firstDue);
+    rent.edit('2026-12-21', { frequency: 'weekly' });
+    expect(rent.lines('2027-01-03')).toEqual([`${firstDue} GBP 100 paid`]);
+    expect(overdue()).toEqual([]);
+    rent.mark('unpaid', firstDue);
+    expect(overdue()).toEqual([firstDue]);
+  },
+);

@@ -10,9 +10,9 @@ import { rememberBy } from '../remember';
 import {
   ALL_TIME,
   before,
-  hasPeriod,
   periodYears,
   slotFrom,
+  slotOfPeriod,
   slotsIn,
   slotsOfYear,
   type Slot,
@@ -43,17 +43,20 @@ export function recordFor(
 }
 
 /** Paid in advance, for a period that the bill no longer has, a payment stands for its date. */
-function isPaidByDate({ bill, shelf }: Ledger, { date, period }: Slot) {
-  const paidAs = paymentsOn(shelf[yearOf(period)] ?? BLANK).periods.get(date);
-  return !!paidAs && !hasPeriod(bill, paidAs);
+function isPaidByDate({ bill, shelf }: Ledger, { date, period }: Due): boolean {
+  // A payment that was moved across New Year is paged under the year it left.
+  const year = yearOf(date);
+  return [yearOf(period), year - 1, year + 1].some(pageYear => {
+    const paidAs = paymentsOn(shelf[pageYear] ?? BLANK).periods.get(date);
+    return !!paidAs && !slotOfPeriod(bill, paidAs);
+  });
 }
 
-/** Nothing where a payment's record stands in the slot's place. */
-function openDue(ledger: Ledger, slot: Slot): Due[] {
+/** A slot under its own period's record. Nothing where that is a payment. */
+function dueOfSlot(ledger: Ledger, { terms, date, period }: Slot): Due[] {
   const { bill } = ledger;
-  const { terms, date, period } = slot;
   const record = recordFor(ledger, period);
-  if (record?.status === 'paid' || isPaidByDate(ledger, slot)) {
+  if (record?.status === 'paid') {
     return [];
   }
   const id = `${bill.id}_${period}`;
@@ -63,6 +66,11 @@ function openDue(ledger: Ledger, slot: Slot): Due[] {
   return bill.historyOnly && status !== 'paid'
     ? []
     : [{ id, bill, period, date, amountMinor, currency, status, record }];
+}
+
+/** Nothing where a payment's record stands in the slot's place. */
+function openDue(ledger: Ledger, slot: Slot): Due[] {
+  return dueOfSlot(ledger, slot).filter(due => !isPaidByDate(ledger, due));
 }
 
 /** A page's payments with their bounds, by which most pages are passed over. */
@@ -114,6 +122,16 @@ export function duesIn(ledger: Ledger, range: DayRange): Due[] {
   );
 }
 
+/** A period's due date, wherever it has been moved to, and even if it is skipped. */
+export function dueOrSkipOf(ledger: Ledger, period: string): Due | undefined {
+  const record = recordFor(ledger, period);
+  if (record?.status === 'paid') {
+    return recordedDue(ledger.bill, record);
+  }
+  const slot = slotOfPeriod(ledger.bill, period);
+  return slot && openDue(ledger, slot)[0];
+}
+
 /** No payment's record is dated later. */
 export function lastPaidDate({ shelf }: Ledger): Day {
   return Object.values(shelf)
@@ -147,11 +165,11 @@ export function overdueOn(ledger: Ledger, today: Day): Due[] {
     .flatMap(year => {
       const known = unpaidByYear(bill)(shelf[year] ?? BLANK);
       known[year] ??= slotsOfYear(bill, year)
-        .flatMap(slot => openDue(ledger, slot))
+        .flatMap(slot => dueOfSlot(ledger, slot))
         .filter(({ status }) => status === 'unpaid');
       return known[year];
     })
-    .filter(({ date }) => date < today);
+    .filter(due => due.date < today && !isPaidByDate(ledger, due));
 }
 
 export function nextUnpaid(ledger: Ledger, from: Day): Due | undefined {

@@ -1,13 +1,8 @@
 import type { Day } from '../../types/days';
+import type { Ledger } from '../../types/money';
 import type { Draft } from '../../types/records/kind';
 import type { Bill, Terms } from '../../types/records/money';
-import {
-  addDays,
-  daysBetween,
-  earlierOf,
-  laterOf,
-  monthsBetween,
-} from '../days';
+import { addDays, earlierOf, laterOf } from '../days';
 import {
   ALL_TIME,
   allTermsOf,
@@ -15,11 +10,12 @@ import {
   dateAtTurn,
   lastSlots,
   slotFrom,
+  slotsIn,
   turnAt,
+  type Slot,
 } from './dueDates';
-
-/** A date moved further than this many days is a different payment. */
-const LONGEST_MOVE = 31;
+import { nextUnpaid } from './ledger';
+import { pairedTurn } from './moves';
 
 /** Names every field, so that spreading it over a bill also clears the absent ones. */
 export function termsIn(source: Terms): Terms {
@@ -35,48 +31,15 @@ export function withoutBlanks<Fields extends object>(fields: Fields): Fields {
   ) as Fields;
 }
 
-/**
- * The old payment that a new date stands for: the chosen one, unless it has
- * passed a neighbour. Otherwise a monthly bill's in that month, or the nearest.
- */
-export function pairedTurn(
-  { frequency, firstDue }: Pick<Terms, 'frequency' | 'firstDue'>,
-  day: Day,
-  chosen?: Day,
-) {
-  if (frequency === 'once') {
-    return 0;
-  }
-  const turn = turnAt(frequency, firstDue, day);
-  const chosenTurn = chosen ? turnAt(frequency, firstDue, chosen) : Infinity;
-  if (Math.abs(turn - chosenTurn) < 1) {
-    return chosenTurn;
-  }
-  return frequency === 'monthly'
-    ? monthsBetween(firstDue, day)
-    : Math.round(turn);
+/** A whole number only if the terms end on a payment's day. */
+function finalTurn({ frequency, firstDue, lastDue }: Terms): number {
+  return lastDue ? turnAt(frequency, firstDue, lastDue) : NaN;
 }
 
-/** Pairs the new first due date with an old one, whose period it takes. */
-export function unmovedStart(
-  old: Terms,
-  { frequency, firstDue }: Terms,
-  chosen?: Day,
-): Day | undefined {
-  if (frequency !== old.frequency) {
-    return undefined;
-  }
-  const turn = pairedTurn(old, firstDue, chosen);
-  const paired = dateAtTurn(frequency, old.firstDue, turn);
-  const start = dateAtTurn(frequency, old.movedFrom ?? old.firstDue, turn);
-  const isNear = Math.abs(daysBetween(paired, firstDue)) <= LONGEST_MOVE;
-  return isNear && start !== firstDue ? start : undefined;
-}
-
-/** Where the bill's final payment would fall under terms that a planned change replaces. */
+/** Where the bill's final payment would fall under other terms for the same periods. */
 export function lastDueUnder(terms: Terms, bill: Terms): Day | undefined {
   const { frequency, firstDue, movedFrom = firstDue, lastDue } = bill;
-  const final = lastDue ? turnAt(frequency, firstDue, lastDue) : NaN;
+  const final = finalTurn(bill);
   if (terms.frequency !== frequency || !Number.isInteger(final)) {
     return lastDue;
   }
@@ -85,6 +48,22 @@ export function lastDueUnder(terms: Terms, bill: Terms): Day | undefined {
     dateAtTurn(frequency, movedFrom, final),
   );
   return dateAtTurn(frequency, terms.firstDue, turn);
+}
+
+/** The last due date to show beside `from`: under its terms, it leaves as many payments as the bill has. */
+export function lastDueFrom(bill: Draft<Bill>, from?: Day): Day | undefined {
+  const { frequency, lastDue } = bill;
+  const left =
+    from && lastDue && Number.isInteger(finalTurn(bill))
+      ? slotsIn(bill, { ...ALL_TIME, from })
+      : [];
+  const [first] = left;
+  if (!first || left.some(({ terms }) => terms.frequency !== frequency)) {
+    return lastDue;
+  }
+  const { firstDue } = first.terms;
+  const turn = turnAt(frequency, firstDue, first.date) + left.length - 1;
+  return dateAtTurn(frequency, firstDue, turn);
 }
 
 /** A new last due date takes neither its own period's payment nor those taken as paid. */
@@ -109,29 +88,44 @@ function closedTerms(bill: Draft<Bill>, next: Terms, start: Day): Terms[] {
     .filter(terms => lastSlots(terms, ALL_TIME).length > 0);
 }
 
-/** A coming payment whose new date has already passed keeps its old date, at the new price. */
-function heldOver(bill: Draft<Bill>, next: Terms, start: Day): Terms[] {
-  const coming = slotFrom(bill, start);
-  if (!coming || coming.period !== lastSlots(next, before(start))[0]?.period) {
-    return [];
+/**
+ * The payments from `start` that keep their old dates: those whose new date has
+ * passed, and those that come before the new first payment. Putting that first
+ * off drops the unpaid ones it jumps; a paid or skipped one may be made due again.
+ */
+function heldOver(ledger: Ledger, next: Terms, start: Day): Slot[] {
+  const { bill } = ledger;
+  const first = slotFrom(next, next.firstDue)?.period ?? '';
+  const passed = lastSlots(next, before(start))[0]?.period ?? '';
+  const isDropped = ({ period, date }: Slot) =>
+    period < first &&
+    next.firstDue !== bill.firstDue &&
+    nextUnpaid(ledger, date)?.date === date;
+  const slots: Slot[] = [];
+  let slot = slotFrom(bill, start);
+  while (
+    slot?.terms.frequency === next.frequency &&
+    (slot.period < first || slot.period <= passed)
+  ) {
+    slots.push(slot);
+    slot = slotFrom(bill, addDays(slot.date, 1));
   }
+  return slots.filter(each => !isDropped(each));
+}
+
+/** Terms for one payment on its old date, at the new price. */
+function soleTerms({ terms, date }: Slot, next: Terms): Terms {
+  const { frequency, firstDue, movedFrom } = terms;
   const { amountMinor, currency } = next;
-  return [
-    {
-      ...termsIn(coming.terms),
-      amountMinor,
-      currency,
-      appliesFrom: coming.date,
-      lastDue: coming.date,
-    },
-  ];
+  const dates = { firstDue, movedFrom, appliesFrom: date, lastDue: date };
+  return { amountMinor, currency, frequency, ...dates };
 }
 
 /** The new terms apply from `start`, or after any period that earlier terms have already charged for. */
-export function termsFrom(bill: Draft<Bill>, next: Terms, start: Day) {
+export function termsFrom(ledger: Ledger, next: Terms, start: Day) {
   const earlierTerms = [
-    ...closedTerms(bill, next, start),
-    ...heldOver(bill, next, start),
+    ...closedTerms(ledger.bill, next, start),
+    ...heldOver(ledger, next, start).map(slot => soleTerms(slot, next)),
   ].map(withoutBlanks);
   let appliesFrom = start;
   for (const last of earlierTerms.flatMap(terms =>

@@ -8,12 +8,12 @@ import FormScreen from '../../components/common/FormScreen';
 import {
   answersFor,
   billFormSchema,
-  datesMovedTo,
   type BillAnswers,
   type BillEntry,
 } from '../../domain/bills/billForm';
 import { previewOf } from '../../domain/bills/editPreview';
-import { newPastDates, replacedDate } from '../../domain/bills/edits';
+import { newPastDates } from '../../domain/bills/edits';
+import { datesAfterMove } from '../../domain/bills/formDates';
 import { shortDay } from '../../domain/dayWords';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useForm } from '../../hooks/useForm';
@@ -50,9 +50,7 @@ function BillEditorScreen({ navigation, route }: RootProps<'BillEditor'>) {
   const preview = previewOf(ledger, form.values, today);
 
   function move(firstDue: Day) {
-    const isSamePayment =
-      !ledger || !!replacedDate(ledger, { from: date, firstDue }, today);
-    form.patch(datesMovedTo(form.values, firstDue, isSamePayment));
+    form.patch(datesAfterMove(ledger, form.values, firstDue, today));
   }
 
   function finish(entry: BillEntry, paidBefore?: Day) {
