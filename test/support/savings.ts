@@ -1,4 +1,7 @@
-import { ledgerOf } from '../../src/domain/bills/ledger';
+import * as v from 'valibot';
+import { answersFor, billFormSchema } from '../../src/domain/bills/billForm';
+import { billSaved } from '../../src/domain/bills/edits';
+import { dueOrSkipOf, ledgerOf, markedAs } from '../../src/domain/bills/ledger';
 import { suggestedLogo } from '../../src/domain/bills/logos';
 import { put, stamped } from '../../src/domain/records/changes';
 import { liveById, withEntries } from '../../src/domain/records/tables';
@@ -59,6 +62,18 @@ export function saver(
     enter(rule, value, period = undefined) {
       const at = { today: device.today, now: ++now };
       return device.write(rule(device.plan(period), value, at));
+    },
+    mark(status, period) {
+      const due = dueOrSkipOf(device.book().ledger, period);
+      return device.write([markedAs(due, status, ++now)]);
+    },
+    edit(changed) {
+      const { ledger } = device.book();
+      const entry = v.parse(billFormSchema, {
+        ...answersFor(ledger.bill, changed.from),
+        ...changed,
+      });
+      return device.write(billSaved(ledger, entry, device.today));
     },
   };
   return device;

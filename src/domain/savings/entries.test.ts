@@ -59,6 +59,24 @@ describe('on one device', () => {
     expect(tick(device).plan().savedMinor).toBe(9600);
   });
 
+  test.each([
+    [undefined, 50000],
+    [10000, 54000],
+  ])(
+    'a skipped date’s contribution, with %s set there, is removed from that date’s savings alone',
+    (set, left) => {
+      const device = add(saver(), 6000);
+      const [{ period, deposits }] = device.plan().pots;
+      if (set) {
+        device.enter(savedSet, set);
+      }
+      device.enter(savedSet, 50000, RENEWAL).mark('skipped', period);
+      expect(device.enter(withdrawn, deposits[0]).plan().savedMinor).toBe(left);
+      device.mark('unpaid', period);
+      expect(device.plan(RENEWAL).savedMinor).toBe(50000);
+    },
+  );
+
   test('typed carry-over is set, and counts beside the saved amount', () => {
     const device = saver()
       .enter(heldSet, 5000)

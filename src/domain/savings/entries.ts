@@ -2,11 +2,11 @@ import type { Day } from '../../types/days';
 import type { Due } from '../../types/money';
 import type { Change, RecordOf, Records } from '../../types/records';
 import type { Contribution, Goal } from '../../types/records/savings';
-import type { Plan, SavingsStep } from '../../types/savings';
+import type { Plan, Pot, SavingsStep } from '../../types/savings';
 import { addDays, daysBetween, earlierOf } from '../days';
 import { drop, freshId, put } from '../records/changes';
 import { liveOnShelf, storedVersion } from '../records/tables';
-import { isCountedIn, latestSetting } from './pots';
+import { isCountedIn } from './pots';
 
 // Whatever must count once takes its id from the due date, so that two devices
 // write the same record. Only an added contribution has an id of its own.
@@ -108,23 +108,29 @@ export function movedOn(plan: Plan, amountMinor: number, at: Moment) {
     : [];
 }
 
+/** The saved amount that was set with a deposit in it, and the inherited pots' that were emptied into it. */
+function settingsAround(pots: readonly Pot[], deposit: Contribution) {
+  const own = pots.find(({ deposits }) =>
+    deposits.some(({ id }) => id === deposit.id),
+  )?.setting;
+  return own && isCountedIn(own, deposit)
+    ? pots.flatMap(({ setting }) =>
+        setting?.enteredAt === own.enteredAt ? setting : [],
+      )
+    : [];
+}
+
 /** A saved amount that was set with the contribution in it comes down by as much. */
 export function withdrawn(plan: Plan, contribution: Contribution): Change[] {
-  const setting = contribution.source === 'saved' && latestSetting(plan.pots);
-  const changes: Change[] = [drop('contributions', contribution)];
-  if (setting && isCountedIn(setting, contribution)) {
-    const rest = setting.amountMinor - contribution.amountMinor;
-    changes.push(
-      put('savingsPlans', {
-        ...setting,
-        amountMinor: Math.max(0, rest),
-        paydays: setting.paydays.filter(
-          usual => usual !== contribution.payday?.usual,
-        ),
-      }),
-    );
-  }
-  return changes;
+  const { amountMinor, payday } = contribution;
+  const lowered = settingsAround(plan.pots, contribution).map(setting =>
+    put('savingsPlans', {
+      ...setting,
+      amountMinor: Math.max(0, setting.amountMinor - amountMinor),
+      paydays: setting.paydays.filter(usual => usual !== payday?.usual),
+    }),
+  );
+  return [drop('contributions', contribution), ...lowered];
 }
 
 export function savingsDropped(records: Records, billId: string): Change[] {

@@ -1,12 +1,46 @@
 import fc from 'fast-check';
-import * as v from 'valibot';
 import { FREQUENCIES } from '../../../test/support/money';
-import { saver } from '../../../test/support/savings';
-import { answersFor, billFormSchema } from '../bills/billForm';
-import { billSaved } from '../bills/edits';
+import { fridayPay, insurance, saver } from '../../../test/support/savings';
 import { duesIn, markedAs, nextUnpaid } from '../bills/ledger';
 import { addDays } from '../days';
-import { contributed, movedOn } from './entries';
+import { contributed, movedOn, savedSet } from './entries';
+
+const splitRent = firstDue =>
+  saver([fridayPay, insurance({ frequency: 'monthly', firstDue })]);
+
+test.each([
+  ['2027-04-01', '2027-03-28'],
+  ['2027-03-28', '2027-04-01'],
+])('savings move with a first due date, from %s to %s', (was, firstDue) => {
+  const phone = splitRent(was).enter(savedSet, 24000);
+  phone.enter(savedSet, 500, phone.plan().renewal.period).edit({ firstDue });
+  const { due, reachedMinor, renewal } = phone.plan();
+  expect([due.date, reachedMinor]).toEqual([firstDue, 24000]);
+  expect(phone.plan(renewal.period).reachedMinor).toBe(500);
+});
+
+test('a skipped date’s savings go to the date after it, never to one before', () => {
+  const phone = splitRent('2027-04-01')
+    .mark('skipped', '2027-04-monthly')
+    .enter(savedSet, 24000, '2027-05-monthly')
+    .mark('paid', '2027-04-monthly')
+    .mark('skipped', '2027-05-monthly');
+  expect(phone.plan()).toMatchObject({
+    due: { date: '2027-06-01' },
+    reachedMinor: 24000,
+  });
+  expect(phone.plan('2027-04-monthly').reachedMinor).toBe(0);
+});
+
+test('carry-over reaches a renewal beyond two skipped years', () => {
+  const phone = saver()
+    .enter(savedSet, 24000)
+    .enter(movedOn, 4000)
+    .mark('skipped', '2028-05-yearly')
+    .mark('skipped', '2029-05-yearly');
+  expect(phone.plan().reachedMinor).toBe(20000);
+  expect(phone.plan('2030-05-yearly').reachedMinor).toBe(4000);
+});
 
 test('no edit, skip, payment or carry-over loses or doubles what was put aside', () => {
   const steps = fc.record({
@@ -28,12 +62,11 @@ test('no edit, skip, payment or carry-over loses or doubles what was put aside',
         phone.today = addDays(phone.today, wait);
         phone.write([markedAs(next(), status, 1)]);
         const { date } = next();
-        const entry = v.parse(billFormSchema, {
-          ...answersFor(ledger().bill, isChosen ? date : undefined),
+        phone.edit({
+          from: isChosen ? date : undefined,
           firstDue: addDays(date, moved),
           frequency,
         });
-        phone.write(billSaved(ledger(), entry, phone.today));
       }
       const reached = duesIn(ledger(), { from: '2026-01-01', to: '2034-01-01' })
         .map(({ period }) => phone.plan(period).reachedMinor)

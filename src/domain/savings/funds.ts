@@ -2,8 +2,15 @@ import type { Day } from '../../types/days';
 import type { Due, Ledger } from '../../types/money';
 import type { Contribution, Goal } from '../../types/records/savings';
 import type { Pot, SavingsBook } from '../../types/savings';
-import { duesIn } from '../bills/ledger';
-import { addDays, yearOf } from '../days';
+import { ALL_TIME } from '../bills/dueDates';
+import {
+  dueOrSkipOf,
+  duesAndSkipsIn,
+  duesIn,
+  lastPaidDate,
+  nextUnpaid,
+} from '../bills/ledger';
+import { addDays, isWithin, laterOf } from '../days';
 import { addedUp, heldIn, potsIn, savedIn } from './pots';
 
 /** Far enough to see past a yearly bill's skipped renewal. */
@@ -15,31 +22,35 @@ export function dueBefore(ledger: Ledger, day: Day): Due | undefined {
 }
 
 export function dueAfter(ledger: Ledger, day: Day): Due | undefined {
-  const range = { from: addDays(day, 1), to: addDays(day, REACH_DAYS) };
-  return duesIn(ledger, range)[0];
+  const from = addDays(day, 1);
+  const to =
+    nextUnpaid(ledger, from)?.date ??
+    laterOf(addDays(day, REACH_DAYS), lastPaidDate(ledger));
+  return duesIn(ledger, { from, to })[0];
 }
 
-/** A moved date can fall outside the year that names its period. */
 export function dueOfPeriod(ledger: Ledger, period: string): Due | undefined {
-  const year = yearOf(period);
-  const range = { from: `${year - 1}-01-01`, to: `${year + 1}-12-31` };
-  return duesIn(ledger, range).find(due => due.period === period);
+  const due = dueOrSkipOf(ledger, period);
+  return due?.status === 'skipped' ? undefined : due;
 }
 
-/** A due date has its own savings, and those whose period has gone since the date before. */
-function claimOf(ledger: Ledger, due: Due) {
-  const since = dueBefore(ledger, due.date)?.date ?? '';
-  return ({ period, passesOnFrom }: Goal) =>
-    period === due.period ||
-    (passesOnFrom > since &&
-      passesOnFrom <= due.date &&
-      !dueOfPeriod(ledger, period));
-}
-
+/** The due date that has a goal's money: its own, the one after it if skipped, or the one that took its place. */
 function heirOf(ledger: Ledger, { period, passesOnFrom }: Goal) {
-  return (
-    dueOfPeriod(ledger, period) ?? dueAfter(ledger, addDays(passesOnFrom, -1))
-  );
+  const own = dueOrSkipOf(ledger, period);
+  return own && own.status !== 'skipped'
+    ? own
+    : dueAfter(ledger, own?.date ?? addDays(passesOnFrom, -1));
+}
+
+/** Whether `due` is a goal's heir. Most goals are ruled out without asking, so a long history costs little. */
+function claimOf(ledger: Ledger, due: Due) {
+  const from = dueBefore(ledger, due.date)?.date ?? ALL_TIME.from;
+  const since = { from, to: due.date };
+  const periods = duesAndSkipsIn(ledger, since).map(({ period }) => period);
+  return (goal: Goal) =>
+    goal.period === due.period ||
+    ((periods.includes(goal.period) || isWithin(goal.passesOnFrom, since)) &&
+      heirOf(ledger, goal)?.period === due.period);
 }
 
 interface Funds {
