@@ -1,2 +1,2 @@
 /** Importing it from package.json would put that whole file in the app. */
-export const VERSION = '1.0.0';
+export const VERSION = '1.1.0';
