@@ -1,15 +1,14 @@
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { TONES } from './colors';
+import { TOPIC_LOOKS } from './topicLooks';
 
 /** What can be added, as the centre button and setup offer it. */
 export const ADDITIONS = {
   shift: {
     label: 'Add shift',
     detail: 'One day, several or a pattern',
-    icon: CalendarPlus,
-    tone: TONES.amber,
+    ...TOPIC_LOOKS.shifts,
   },
   bill: {
     label: 'Add bill',

@@ -5,9 +5,8 @@ import {
   selectAlarmState,
   type AlarmState,
 } from '../../store/selectors/alarms';
-import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
-import { ALARM_LOOKS } from './alarmLooks';
+import TopicTile from '../common/TopicTile';
 
 const DETAILS: Record<AlarmState, string> = {
   on: 'Automatic alarms are on',
@@ -23,7 +22,7 @@ function AlarmsRow() {
     <ListRow
       title="Alarms"
       detail={DETAILS[useAppSelector(selectAlarmState)]}
-      leading={<IconTile {...ALARM_LOOKS.wake} />}
+      leading={<TopicTile topic="alarms" />}
       onPress={() => navigation.navigate('Alarms')}
     />
   );

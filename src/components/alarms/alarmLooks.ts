@@ -1,13 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { TONES, type Tone } from '../../constants/colors';
+import { TOPIC_LOOKS } from '../../constants/topicLooks';
 import type { AlarmKind } from '../../types/alarms';
 
 export const ALARM_LOOKS: Record<AlarmKind, { icon: LucideIcon; tone: Tone }> =
   {
-    wake: { icon: AlarmClock, tone: TONES.violet },
+    wake: TOPIC_LOOKS.alarms,
     ready: { icon: Shirt, tone: TONES.blue },
     leave: { icon: DoorOpen, tone: TONES.green },
   };

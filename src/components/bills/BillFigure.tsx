@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SIZE, SPACE } from '../../constants/layout';
+import { SIZE } from '../../constants/layout';
 import type { Ledger } from '../../types/money';
+import HeaderLead from '../common/HeaderLead';
 import Text from '../common/Text';
 import Figure from '../money/Figure';
 import BillLogo from './BillLogo';
@@ -16,21 +16,13 @@ interface Props {
 /** A header's sum, beside the logo of the bill that it belongs to. */
 function BillFigure({ bill, caption, sum, meaning }: Props) {
   return (
-    <View style={styles.line}>
-      <BillLogo bill={bill} size={SIZE.touch} />
-      <View style={styles.words}>
-        <Text variant="detail" tone="onHeaderQuiet">
-          {caption}
-        </Text>
-        <Figure sum={sum} meaning={meaning} />
-      </View>
-    </View>
+    <HeaderLead tile={<BillLogo bill={bill} size={SIZE.touch} />}>
+      <Text variant="detail" tone="onHeaderQuiet">
+        {caption}
+      </Text>
+      <Figure sum={sum} meaning={meaning} />
+    </HeaderLead>
   );
 }
 
 export default memo(BillFigure);
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  words: { flex: 1, paddingLeft: SPACE.xxs },
-});

@@ -1,9 +1,7 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../constants/layout';
 import type { DayMark } from '../../types/calendar';
 import Marks from '../calendar/Marks';
-import Text from '../common/Text';
+import MonthKey from '../calendar/MonthKey';
 
 const BILL_MARKS: DayMark[] = [
   { words: 'Unpaid', bill: 'due' },
@@ -19,27 +17,13 @@ interface Props {
 function BillsKey({ coin }: Props) {
   const marks = coin ? [...BILL_MARKS, { words: 'Payday', coin }] : BILL_MARKS;
   return (
-    <View aria-hidden style={styles.line}>
-      {marks.map(mark => (
-        <View key={mark.words} style={styles.pair}>
-          <Marks mark={mark} />
-          <Text variant="label" tone="quiet">
-            {mark.words}
-          </Text>
-        </View>
-      ))}
-    </View>
+    <MonthKey
+      entries={marks.map(mark => ({
+        words: mark.words,
+        mark: <Marks mark={mark} />,
+      }))}
+    />
   );
 }
 
 export default memo(BillsKey);
-
-const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: SPACE.lg,
-  },
-  pair: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-});

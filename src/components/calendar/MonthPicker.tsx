@@ -1,16 +1,13 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { monthIn, yearOf } from '../../domain/days';
 import { monthTitle, shortMonthName } from '../../domain/dayWords';
 import type { Month } from '../../types/days';
+import ArrowStepper from '../common/ArrowStepper';
 import Button from '../common/Button';
 import Chip from '../common/Chip';
-import IconButton from '../common/IconButton';
 import Sheet from '../common/Sheet';
-import Text from '../common/Text';
 
 interface Props {
   month: Month;
@@ -41,23 +38,12 @@ function MonthPicker({ month, onPressIn, onPick, onToday, onClose }: Props) {
         />
       }
     >
-      <View style={styles.years}>
-        <IconButton
-          variant="tinted"
-          icon={ChevronLeft}
-          label="Previous year"
-          onPress={() => setYear(year - 1)}
-        />
-        <Text variant="heading" aria-live="polite">
-          {year}
-        </Text>
-        <IconButton
-          variant="tinted"
-          icon={ChevronRight}
-          label="Next year"
-          onPress={() => setYear(year + 1)}
-        />
-      </View>
+      <ArrowStepper
+        noun="year"
+        title={String(year)}
+        onPrevious={() => setYear(year - 1)}
+        onNext={() => setYear(year + 1)}
+      />
       <View style={styles.months}>
         {months.map((each, place) => (
           <View key={place} style={styles.third}>
@@ -78,11 +64,6 @@ function MonthPicker({ month, onPressIn, onPick, onToday, onClose }: Props) {
 export default memo(MonthPicker);
 
 const styles = StyleSheet.create({
-  years: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
   months: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
   third: { flexGrow: 1, flexBasis: '30%' },
 });

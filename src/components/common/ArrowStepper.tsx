@@ -9,7 +9,7 @@ interface Props {
   /** What is stepped through, such as "due date". */
   noun: string;
   title: string;
-  detail: string;
+  detail?: string;
   /** An arrow with no handler is disabled. */
   onPrevious?(): void;
   onNext?(): void;
@@ -29,9 +29,11 @@ function ArrowStepper({ noun, title, detail, onPrevious, onNext }: Props) {
         <Text centred variant="row">
           {title}
         </Text>
-        <Text centred variant="detail" tone="quiet">
-          {detail}
-        </Text>
+        {!!detail && (
+          <Text centred variant="detail" tone="quiet">
+            {detail}
+          </Text>
+        )}
       </View>
       <IconButton
         variant="tinted"

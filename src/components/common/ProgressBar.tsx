@@ -7,9 +7,10 @@ interface Props {
   /** From 0 to 1. */
   value: number;
   label: string;
+  onHeader?: boolean;
 }
 
-function ProgressBar({ value, label }: Props) {
+function ProgressBar({ value, label, onHeader }: Props) {
   const styles = useStyles();
   const percent = Math.round(Math.min(Math.max(value, 0), 1) * 100);
   return (
@@ -20,9 +21,15 @@ function ProgressBar({ value, label }: Props) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={styles.groove}
+      style={[styles.groove, onHeader && styles.glass]}
     >
-      <View style={[styles.reached, { width: `${percent}%` }]} />
+      <View
+        style={[
+          styles.reached,
+          onHeader && styles.bright,
+          { width: `${percent}%` },
+        ]}
+      />
     </View>
   );
 }
@@ -40,4 +47,6 @@ const useStyles = themedStyles(palette => ({
     borderRadius: RADIUS.round,
     backgroundColor: palette.accent,
   },
+  glass: { backgroundColor: palette.headerGlass },
+  bright: { backgroundColor: palette.tabOn },
 }));

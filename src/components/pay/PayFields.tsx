@@ -6,10 +6,10 @@ import {
   type PayAnswers,
 } from '../../domain/paydays/payAnswers';
 import type { PayForm } from '../../hooks/usePayForm';
+import ChipChoice from '../common/ChipChoice';
 import Columns from '../common/Columns';
 import Segmented from '../common/Segmented';
 import SelectField from '../common/SelectField';
-import ChipChoice from './ChipChoice';
 import DayOfMonthField from './DayOfMonthField';
 import {
   FREQUENCY_OPTIONS,

@@ -1,14 +1,12 @@
-import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { memo, useState } from 'react';
-import { TONES } from '../../constants/colors';
 import { comingPaydays, movesWith } from '../../domain/paydays/handMoves';
 import type { Payday } from '../../domain/paydays/paydays';
 import type { PayForm } from '../../hooks/usePayForm';
 import Button from '../common/Button';
 import Card from '../common/Card';
-import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
 import Section from '../common/Section';
+import TopicTile from '../common/TopicTile';
 import MovePaydaySheet from './MovePaydaySheet';
 import PaydayRow from './PaydayRow';
 
@@ -47,7 +45,7 @@ function PaydayPreview({ form: { schedule, today, set } }: Props) {
           <ListRow
             title="Choose your day to see them"
             detail="You can move any that come early or late."
-            leading={<IconTile icon={HandCoins} tone={TONES.amber} />}
+            leading={<TopicTile topic="paydays" />}
           />
         )}
       </Card>

@@ -1,10 +1,10 @@
-import AlarmClockCheck from 'lucide-react-native/icons/alarm-clock-check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import { memo } from 'react';
 import { TONES } from '../../constants/colors';
 import { SIZE } from '../../constants/layout';
+import { TOPIC_LOOKS } from '../../constants/topicLooks';
 import { useTheme } from '../../hooks/useTheme';
 import Card from '../common/Card';
 import IconTile from '../common/IconTile';
@@ -15,7 +15,7 @@ const BENEFITS = [
     title: 'Automatic shift alarms',
     detail:
       'Wake-up, get-ready and leave-by alarms that move with your shifts.',
-    tile: { icon: AlarmClockCheck, tone: TONES.cyan },
+    tile: TOPIC_LOOKS.alarms,
   },
   {
     title: 'No ads',

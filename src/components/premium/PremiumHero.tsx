@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../constants/layout';
+import { SIZE } from '../../constants/layout';
 import { useLayout } from '../../hooks/useLayout';
+import HeaderLead from '../common/HeaderLead';
 import IconTile from '../common/IconTile';
 import Text from '../common/Text';
 import { PREMIUM_LOOK } from './premiumLooks';
@@ -20,28 +20,19 @@ function PremiumHero({ standing }: Props) {
   const { isNarrow } = useLayout();
   const [claim, terms] = WORDS[standing];
   return (
-    <View style={styles.line}>
-      <IconTile {...PREMIUM_LOOK} size={isNarrow ? 44 : 56} />
-      <View accessible aria-live="polite" style={styles.words}>
-        <Text variant={isNarrow ? 'row' : 'heading'} tone="onHeader">
-          {claim}
-        </Text>
-        <Text variant={isNarrow ? 'detail' : 'body'} tone="onHeaderQuiet">
-          {terms}
-        </Text>
-      </View>
-    </View>
+    <HeaderLead
+      accessible
+      aria-live="polite"
+      tile={<IconTile {...PREMIUM_LOOK} size={SIZE.touch} />}
+    >
+      <Text variant={isNarrow ? 'row' : 'heading'} tone="onHeader">
+        {claim}
+      </Text>
+      <Text variant="detail" tone="onHeaderQuiet">
+        {terms}
+      </Text>
+    </HeaderLead>
   );
 }
 
 export default memo(PremiumHero);
-
-const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.lg,
-    paddingVertical: SPACE.xs,
-  },
-  words: { flex: 1, gap: SPACE.xxs },
-});

@@ -9,8 +9,8 @@ import type { Plan } from '../../types/savings';
 import Card from '../common/Card';
 import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
+import TopicTile from '../common/TopicTile';
 import AmountSheet from '../money/AmountSheet';
-import PiggyTile from './PiggyTile';
 
 interface Props {
   plan: Plan;
@@ -32,7 +32,7 @@ function PlanBalances({ plan }: Props) {
       <Card divided>
         <ListRow
           title="Saved so far"
-          leading={<PiggyTile />}
+          leading={<TopicTile topic="savings" />}
           trailing={amountFor(due, savedMinor)}
           onPress={() => setOpen('saved')}
         />

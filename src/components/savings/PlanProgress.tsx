@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { View } from 'react-native';
-import { RADIUS, SPACE } from '../../constants/layout';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/layout';
 import { moneyInWords } from '../../domain/money/amounts';
 import { amountFor } from '../../domain/savings/savingsWords';
-import { themedStyles } from '../../hooks/useTheme';
 import type { Plan } from '../../types/savings';
 import BillFigure from '../bills/BillFigure';
+import ProgressBar from '../common/ProgressBar';
 import Spread from '../common/Spread';
 import Text from '../common/Text';
 
@@ -15,7 +15,6 @@ interface Props {
 
 /** The header's figure, over a line like the one that leads to payday on Money. */
 function PlanProgress({ plan: { due, reachedMinor, leftMinor } }: Props) {
-  const styles = useStyles();
   const reached = amountFor(due, reachedMinor);
   const target = moneyInWords(due);
   const percent = Math.min(100, (100 * reachedMinor) / due.amountMinor);
@@ -27,9 +26,7 @@ function PlanProgress({ plan: { due, reachedMinor, leftMinor } }: Props) {
         sum={reached}
         meaning={`of ${target} put aside`}
       />
-      <View style={styles.groove}>
-        <View style={[styles.reached, { width: `${percent}%` }]} />
-      </View>
+      <ProgressBar onHeader label="Put aside" value={percent / 100} />
       <Spread>
         <Text variant="detail" tone="onHeaderQuiet">
           {Math.floor(percent)}% of {target}
@@ -46,16 +43,4 @@ function PlanProgress({ plan: { due, reachedMinor, leftMinor } }: Props) {
 
 export default memo(PlanProgress);
 
-const useStyles = themedStyles(palette => ({
-  block: { gap: SPACE.sm },
-  groove: {
-    height: 8,
-    borderRadius: RADIUS.round,
-    backgroundColor: palette.headerGlass,
-  },
-  reached: {
-    flex: 1,
-    borderRadius: RADIUS.round,
-    backgroundColor: palette.tabOn,
-  },
-}));
+const styles = StyleSheet.create({ block: { gap: SPACE.sm } });

@@ -7,7 +7,7 @@ import type { Plan } from '../../types/savings';
 import BillLogo from '../bills/BillLogo';
 import ListRow from '../common/ListRow';
 import ProgressBar from '../common/ProgressBar';
-import PiggyTile from './PiggyTile';
+import TopicTile from '../common/TopicTile';
 
 interface Props {
   plan: Plan;
@@ -23,7 +23,9 @@ function PlanRow({ plan, unnamed }: Props) {
     <ListRow
       title={unnamed ? 'Savings plan' : bill.name}
       detail={progressInWords(plan, today)}
-      leading={unnamed ? <PiggyTile /> : <BillLogo bill={bill} />}
+      leading={
+        unnamed ? <TopicTile topic="savings" /> : <BillLogo bill={bill} />
+      }
       onPress={() =>
         navigation.navigate('SavingsPlan', { billId: bill.id, period })
       }

@@ -6,7 +6,7 @@ import { amountFor } from '../../domain/savings/savingsWords';
 import { useAppSelector } from '../../hooks/store';
 import { selectToday } from '../../store/selectors/surroundings';
 import ListRow from '../common/ListRow';
-import PiggyTile from './PiggyTile';
+import TopicTile from '../common/TopicTile';
 
 interface Props {
   row: StepDue;
@@ -21,7 +21,7 @@ function PutAsideRow({ row: { due, step } }: Props) {
     <ListRow
       title={`Put aside ${amountFor(due, step.amountMinor)}`}
       detail={`${bill.name} · ${day}`}
-      leading={<PiggyTile />}
+      leading={<TopicTile topic="savings" />}
       onPress={() =>
         navigation.navigate('SavingsPlan', { billId: bill.id, period })
       }

@@ -3,7 +3,7 @@ import { GUIDES } from '../../constants/helpGuides';
 import Card from '../common/Card';
 import ListRow from '../common/ListRow';
 import Text from '../common/Text';
-import TopicTile from '../help/TopicTile';
+import TopicTile from '../common/TopicTile';
 
 const TOPICS = ['shifts', 'people', 'paydays', 'backup'] as const;
 

@@ -18,7 +18,7 @@ import Text from '../common/Text';
 import SmallMonth from './SmallMonth';
 
 /** Room for six weeks, so that the arrows stay put from month to month. */
-const TALLEST_MONTH = 346;
+const TALLEST_MONTH = 342;
 
 interface Props {
   rota: Rota;

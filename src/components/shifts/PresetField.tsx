@@ -1,9 +1,8 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import { SPACE } from '../../constants/layout';
 import { PRESETS, type Preset } from '../../domain/shifts/presets';
-import Chip from '../common/Chip';
-import RadioField from '../common/RadioField';
+import ChipChoice from '../common/ChipChoice';
+
+const OPTIONS = PRESETS.map(value => ({ value, label: value.name }));
 
 interface Props {
   value?: Preset;
@@ -12,25 +11,13 @@ interface Props {
 
 function PresetField({ value, onChange }: Props) {
   return (
-    <RadioField
+    <ChipChoice
       label="Pick a common pattern, or draw your own below"
-      style={styles.flow}
-    >
-      {PRESETS.map(preset => (
-        <Chip
-          key={preset.name}
-          role="radio"
-          label={preset.name}
-          selected={preset === value}
-          onPress={() => preset !== value && onChange(preset)}
-        />
-      ))}
-    </RadioField>
+      options={OPTIONS}
+      value={value}
+      onChange={preset => preset !== value && onChange(preset)}
+    />
   );
 }
 
 export default memo(PresetField);
-
-const styles = StyleSheet.create({
-  flow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-});

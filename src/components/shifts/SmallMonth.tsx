@@ -1,13 +1,11 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useState, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/layout';
 import { addMonths } from '../../domain/days';
 import { monthTitle } from '../../domain/dayWords';
 import type { Month } from '../../types/days';
 import MonthGrid from '../calendar/MonthGrid';
-import IconButton from '../common/IconButton';
-import Text from '../common/Text';
+import ArrowStepper from '../common/ArrowStepper';
 
 interface Props extends Omit<ComponentProps<typeof MonthGrid>, 'month'> {
   opensAt: Month;
@@ -17,33 +15,20 @@ interface Props extends Omit<ComponentProps<typeof MonthGrid>, 'month'> {
 function SmallMonth({ opensAt, ...grid }: Props) {
   const [month, setMonth] = useState(opensAt);
   return (
-    <>
-      <View style={styles.turner}>
-        <IconButton
-          icon={ChevronLeft}
-          label="Previous month"
-          onPress={() => setMonth(addMonths(month, -1))}
-        />
-        <Text role="heading" aria-live="polite" variant="row">
-          {monthTitle(month)}
-        </Text>
-        <IconButton
-          icon={ChevronRight}
-          label="Next month"
-          onPress={() => setMonth(addMonths(month, 1))}
-        />
-      </View>
+    <View style={styles.stack}>
+      <ArrowStepper
+        noun="month"
+        title={monthTitle(month)}
+        onPrevious={() => setMonth(addMonths(month, -1))}
+        onNext={() => setMonth(addMonths(month, 1))}
+      />
       <MonthGrid {...grid} grow month={month} />
-    </>
+    </View>
   );
 }
 
 export default memo(SmallMonth);
 
 const styles = StyleSheet.create({
-  turner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
+  stack: { flexGrow: 1, gap: SPACE.sm },
 });

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { Activity, memo } from 'react';
 import Card from '../../components/common/Card';
-import IconTile from '../../components/common/IconTile';
 import ListRow from '../../components/common/ListRow';
+import TopicTile from '../../components/common/TopicTile';
 import DueTotalRow from '../../components/money/DueTotalRow';
 import NextFreeCard from '../../components/overlap/NextFreeCard';
 import KnownCard from '../../components/people/KnownCard';
@@ -39,7 +38,7 @@ function CalendarFooter() {
         {isEmpty && (
           <Card divided>
             <ListRow
-              leading={<IconTile icon={CalendarPlus} />}
+              leading={<TopicTile topic="shifts" />}
               title="Add your first shift"
               detail="Enter one, or a pattern that repeats"
               onPress={() =>

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import RotaSwitch from '../../components/calendar/RotaSwitch';
 import Header from '../../components/common/Header';
+import HeaderArrows from '../../components/common/HeaderArrows';
 import IconButton from '../../components/common/IconButton';
 import { SPACE } from '../../constants/layout';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
@@ -69,20 +68,7 @@ function CalendarHeader({ onBeginTurn, onTurn }: Props) {
       }
       actions={
         <>
-          <IconButton
-            variant="header"
-            icon={ChevronLeft}
-            label={`Previous ${view}`}
-            onPressIn={() => onBeginTurn(-1)}
-            onPress={() => onTurn(-1)}
-          />
-          <IconButton
-            variant="header"
-            icon={ChevronRight}
-            label={`Next ${view}`}
-            onPressIn={() => onBeginTurn(1)}
-            onPress={() => onTurn(1)}
-          />
+          <HeaderArrows noun={view} onPressIn={onBeginTurn} onTurn={onTurn} />
           <IconButton
             variant="header"
             icon={Share2}

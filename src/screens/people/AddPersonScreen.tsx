@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import FileDown from 'lucide-react-native/icons/file-down';
+import Download from 'lucide-react-native/icons/download';
 import { memo } from 'react';
 import Card from '../../components/common/Card';
 import FormScreen from '../../components/common/FormScreen';
@@ -60,7 +60,7 @@ function AddPersonScreen({ navigation }: RootProps<'AddPerson'>) {
           <ListRow
             title="Import rota"
             detail="From a rota file or a code"
-            leading={<IconTile icon={FileDown} tone={TONES.cyan} />}
+            leading={<IconTile icon={Download} tone={TONES.cyan} />}
             onPress={() => importRota(false)}
           />
         </Card>

@@ -3,7 +3,7 @@ import Card from '../../components/common/Card';
 import Header from '../../components/common/Header';
 import ListRow from '../../components/common/ListRow';
 import Screen from '../../components/common/Screen';
-import TopicTile from '../../components/help/TopicTile';
+import TopicTile from '../../components/common/TopicTile';
 import { GUIDES } from '../../constants/helpGuides';
 import { HELP_TOPICS } from '../../types/help';
 import type { RootProps } from '../../types/navigation';

@@ -1,8 +1,5 @@
-import Archive from 'lucide-react-native/icons/archive';
-import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Info from 'lucide-react-native/icons/info';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import Users from 'lucide-react-native/icons/users';
 import { memo } from 'react';
 import AccountRow from '../../components/account/AccountRow';
 import AlarmsRow from '../../components/alarms/AlarmsRow';
@@ -12,6 +9,7 @@ import IconTile from '../../components/common/IconTile';
 import ListRow from '../../components/common/ListRow';
 import Screen from '../../components/common/Screen';
 import Section from '../../components/common/Section';
+import TopicTile from '../../components/common/TopicTile';
 import PremiumRow from '../../components/premium/PremiumRow';
 import PreferencesCard from '../../components/settings/PreferencesCard';
 import { TONES } from '../../constants/colors';
@@ -59,13 +57,13 @@ function SettingsScreen({ navigation }: TabbedProps<'Settings'>) {
           <ListRow
             title="Pay schedule"
             detail={schedule ? scheduleInWords(schedule) : 'Not set yet'}
-            leading={<IconTile icon={HandCoins} tone={TONES.amber} />}
+            leading={<TopicTile topic="paydays" />}
             onPress={() => navigation.navigate('PaySchedule')}
           />
           <ListRow
             title="People"
             detail={who || 'See someone’s rota beside yours'}
-            leading={<IconTile icon={Users} tone={TONES.pink} />}
+            leading={<TopicTile topic="people" />}
             onPress={() => navigation.navigate('People')}
           />
           <AlarmsRow />
@@ -77,7 +75,7 @@ function SettingsScreen({ navigation }: TabbedProps<'Settings'>) {
           <ListRow
             title="Backup"
             detail="Export or import a locked file"
-            leading={<IconTile icon={Archive} tone={TONES.violet} />}
+            leading={<TopicTile topic="backup" />}
             onPress={() => navigation.navigate('Backup')}
           />
           <PremiumRow />

@@ -1,5 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { memo } from 'react';
@@ -7,7 +5,7 @@ import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
 import Columns from '../../components/common/Columns';
 import Header from '../../components/common/Header';
-import IconButton from '../../components/common/IconButton';
+import HeaderArrows from '../../components/common/HeaderArrows';
 import Screen from '../../components/common/Screen';
 import FreeWeeksQuestion from '../../components/sharing/FreeWeeksQuestion';
 import OtherWays from '../../components/sharing/OtherWays';
@@ -37,22 +35,7 @@ function ShareCardScreen({ route }: RootProps<'ShareCard'>) {
       title="Share rota"
       eyebrow={rangeTitle(shared)}
       onClose={close}
-      actions={
-        <>
-          <IconButton
-            variant="header"
-            icon={ChevronLeft}
-            label="Previous week"
-            onPress={() => outgoing.moveByWeeks(-1)}
-          />
-          <IconButton
-            variant="header"
-            icon={ChevronRight}
-            label="Next week"
-            onPress={() => outgoing.moveByWeeks(1)}
-          />
-        </>
-      }
+      actions={<HeaderArrows noun="week" onTurn={outgoing.moveByWeeks} />}
     />
   );
 

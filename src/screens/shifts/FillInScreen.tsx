@@ -1,10 +1,8 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { rotaCell } from '../../components/calendar/rotaCell';
 import Header from '../../components/common/Header';
-import IconButton from '../../components/common/IconButton';
+import HeaderArrows from '../../components/common/HeaderArrows';
 import LeaveDialog from '../../components/common/LeaveDialog';
 import Screen from '../../components/common/Screen';
 import DutyPalette from '../../components/shifts/DutyPalette';
@@ -77,20 +75,10 @@ function FillInScreen({ route: { params } }: RootProps<'FillIn'>) {
       }
       onClose={guard.close}
       actions={
-        <>
-          <IconButton
-            variant="header"
-            icon={ChevronLeft}
-            label="Previous month"
-            onPress={() => setMonth(addMonths(month, -1))}
-          />
-          <IconButton
-            variant="header"
-            icon={ChevronRight}
-            label="Next month"
-            onPress={() => setMonth(addMonths(month, 1))}
-          />
-        </>
+        <HeaderArrows
+          noun="month"
+          onTurn={count => setMonth(addMonths(month, count))}
+        />
       }
     />
   );

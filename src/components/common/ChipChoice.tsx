@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import Chip from '../common/Chip';
-import type { OneOf } from '../common/ChoiceList';
-import RadioField from '../common/RadioField';
+import Chip from './Chip';
+import type { OneOf } from './ChoiceList';
+import RadioField from './RadioField';
 
 /** One of a few choices whose words are too long for one line. */
 function ChipChoice<const Value>({

@@ -6,28 +6,16 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Users from 'lucide-react-native/icons/users';
-import { memo } from 'react';
-import { TONES } from '../../constants/colors';
-import type { HelpTopic } from '../../types/help';
-import IconTile from '../common/IconTile';
+import { TONES } from './colors';
 
-const LOOKS = {
-  shifts: { icon: CalendarPlus, tone: TONES.orange },
-  patterns: { icon: Repeat, tone: TONES.indigo },
-  people: { icon: Users, tone: TONES.pink },
+/** Each part of the app has one icon and colour, wherever it is named. */
+export const TOPIC_LOOKS = {
+  shifts: { icon: CalendarPlus, tone: TONES.amber },
+  patterns: { icon: Repeat, tone: TONES.cyan },
+  people: { icon: Users, tone: TONES.green },
   paydays: { icon: HandCoins, tone: TONES.amber },
-  savings: { icon: PiggyBank, tone: TONES.green },
-  alarms: { icon: AlarmClock, tone: TONES.cyan },
+  savings: { icon: PiggyBank, tone: TONES.violet },
+  alarms: { icon: AlarmClock, tone: TONES.pink },
   sync: { icon: Cloud, tone: TONES.blue },
   backup: { icon: Archive, tone: TONES.violet },
 };
-
-interface Props {
-  topic: HelpTopic;
-}
-
-function TopicTile({ topic }: Props) {
-  return <IconTile {...LOOKS[topic]} />;
-}
-
-export default memo(TopicTile);
