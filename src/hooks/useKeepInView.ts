@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useRef } from 'react';
 import type { ComponentRef } from 'react';
 import { AccessibilityInfo, type View } from 'react-native';
+import { SaveGateContext } from './useSaveGate';
 
 export type Measurable = ComponentRef<typeof View>;
 
@@ -13,16 +14,13 @@ export interface Viewport {
 
 export const ViewportContext = createContext<Viewport | null>(null);
 
-/** Counts presses of Save, so that each refusal shows its field again. */
-export const SaveAttemptContext = createContext(0);
-
 /**
  * A ref for a field that is shown and read out when it gains an error, and
  * stays above the keyboard while it has the focus.
  */
 export function useKeepInView(focused: boolean, error: string | undefined) {
   const viewport = useContext(ViewportContext);
-  const attempt = useContext(SaveAttemptContext);
+  const { attempt } = useContext(SaveGateContext);
   const field = useRef<Measurable>(null);
 
   useEffect(() => {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { ALARM_NAMES } from '../../domain/alarms/alarmWords';
 import { USUAL_PLAN } from '../../domain/alarms/plans';
+import { readMinutes } from '../../domain/counts';
 import { useLayout } from '../../hooks/useLayout';
 import type { AlarmKind } from '../../types/alarms';
 import { LONGEST_OFFSET } from '../../types/records/alarms';
@@ -44,6 +45,7 @@ function OffsetField({ kind, time, value, onChange, error }: Props) {
           value={value}
           onChange={onChange}
           error={error}
+          read={readMinutes}
           min={0}
           max={LONGEST_OFFSET}
           step={5}

@@ -1,7 +1,7 @@
-import { memo, useEffect, useState, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { useAppDispatch } from '../../hooks/store';
-import { SaveAttemptContext } from '../../hooks/useKeepInView';
 import type { LeaveGuard } from '../../hooks/useLeaveGuard';
+import { SaveGateContext, useSaveGate } from '../../hooks/useSaveGate';
 import { toastDismissed } from '../../store/slices/toast';
 import Button from './Button';
 import Header from './Header';
@@ -29,7 +29,7 @@ function FormScreen({
   aside,
   children,
 }: Props) {
-  const [attempt, setAttempt] = useState(0);
+  const { gate, trySave } = useSaveGate();
   const dispatch = useAppDispatch();
 
   // An earlier Undo would seem to undo what is being edited here.
@@ -37,13 +37,8 @@ function FormScreen({
     dispatch(toastDismissed());
   }, [dispatch]);
 
-  function save() {
-    setAttempt(attempt + 1);
-    onSave();
-  }
-
   return (
-    <SaveAttemptContext value={attempt}>
+    <SaveGateContext value={gate}>
       <Screen
         aside={aside}
         header={
@@ -54,12 +49,12 @@ function FormScreen({
             actions={actions}
           />
         }
-        footer={<Button label={saveLabel} onPress={save} />}
+        footer={<Button label={saveLabel} onPress={() => trySave(onSave)} />}
       >
         {children}
       </Screen>
       <LeaveDialog guard={guard} />
-    </SaveAttemptContext>
+    </SaveGateContext>
   );
 }
 

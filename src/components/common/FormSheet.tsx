@@ -1,5 +1,5 @@
 import { memo, useState, type ReactNode } from 'react';
-import { SaveAttemptContext } from '../../hooks/useKeepInView';
+import { SaveGateContext, useSaveGate } from '../../hooks/useSaveGate';
 import Button from './Button';
 import LeaveDialog from './LeaveDialog';
 import Sheet from './Sheet';
@@ -23,20 +23,15 @@ function FormSheet({
   children,
 }: Props) {
   const [asking, setAsking] = useState(false);
-  const [attempt, setAttempt] = useState(0);
-
-  function save() {
-    setAttempt(attempt + 1);
-    onSave();
-  }
+  const { gate, trySave } = useSaveGate();
 
   return (
     <Sheet
       title={title}
       onClose={() => (dirty ? setAsking(true) : onClose())}
-      footer={<Button label={saveLabel} onPress={save} />}
+      footer={<Button label={saveLabel} onPress={() => trySave(onSave)} />}
     >
-      <SaveAttemptContext value={attempt}>{children}</SaveAttemptContext>
+      <SaveGateContext value={gate}>{children}</SaveGateContext>
       <LeaveDialog
         guard={{ asking, stay: () => setAsking(false), discard: onClose }}
       />

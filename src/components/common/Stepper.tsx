@@ -1,20 +1,24 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useRef, useState } from 'react';
+import { memo, useContext, useRef, useState } from 'react';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 import { SIZE, SPACE } from '../../constants/layout';
 import { GROWTH, TYPE } from '../../constants/typography';
+import { SaveGateContext, useRefuseSave } from '../../hooks/useSaveGate';
 import { themedStyles } from '../../hooks/useTheme';
 import Field, { type FieldWords } from './Field';
 import FieldBox from './FieldBox';
 import IconButton from './IconButton';
 import Text from './Text';
 
-const WHOLE = /^\d+$/;
+/** Room for a typed character, at normal text size. */
+const LETTER_WIDTH = 10;
 
 interface Props extends FieldWords {
   value: number;
   onChange(value: number): void;
+  /** Gives the number in what was typed, if there is one. */
+  read(text: string): number | undefined;
   min: number;
   max: number;
   step?: number;
@@ -22,9 +26,19 @@ interface Props extends FieldWords {
   unit?: string;
 }
 
+interface Typed {
+  text: string;
+  isRead: boolean;
+  /** What the form was given for it. */
+  value: number;
+  /** How often Save had been pressed by then. */
+  attempt: number;
+}
+
 function Stepper({
   value,
   onChange,
+  read,
   min,
   max,
   step = 1,
@@ -34,33 +48,54 @@ function Stepper({
   const { label, error } = words;
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const [typed, setTyped] = useState<string>();
+  const { attempt } = useContext(SaveGateContext);
+  const [typed, setTyped] = useState<Typed>();
+  const [focused, setFocused] = useState(false);
   const beforeTyping = useRef(value);
-  const within = (wanted: number) => Math.min(Math.max(wanted, min), max);
-  const isUnusable =
-    !!typed && !(WHOLE.test(typed) && within(+typed) === +typed);
-  const fault = isUnusable ? `Use a whole number from ${min} to ${max}` : error;
+  if (typed && typed.value !== value) {
+    // Something else has set the value, such as a preset.
+    setTyped(undefined);
+  }
+  const text = typed?.text ?? String(value);
+  const width = Math.max(SIZE.touch, text.length * LETTER_WIDTH);
+  const isUnread = !!typed && !typed.isRead;
+  const isBetweenNumbers = focused && !text && typed?.attempt === attempt;
+  const fault =
+    isUnread && !isBetweenNumbers
+      ? `Use a whole number from ${min} to ${max}`
+      : error;
+  useRefuseSave(isUnread);
 
   function begin() {
     beforeTyping.current = value;
-    setTyped(String(value));
+    setFocused(true);
   }
 
-  function type(text: string) {
-    setTyped(text.trim());
-    // "1:30" begins as a number, and that 1 must not be what is saved.
-    onChange(WHOLE.test(text.trim()) ? within(+text) : beforeTyping.current);
+  function type(entered: string) {
+    const number = read(entered);
+    const isRead = number !== undefined && number >= min && number <= max;
+    // "5.5" begins as a number, and the form must not be left with that 5.
+    const next = isRead ? number : beforeTyping.current;
+    setTyped({ text: entered, isRead, value: next, attempt });
+    onChange(next);
+  }
+
+  function end() {
+    setFocused(false);
+    if (!isUnread) {
+      setTyped(undefined);
+    }
   }
 
   function nudge(by: number) {
     setTyped(undefined);
-    beforeTyping.current = within(value + by);
+    beforeTyping.current = Math.min(Math.max(value + by, min), max);
     onChange(beforeTyping.current);
   }
 
   return (
-    <Field {...words} error={fault} focused={typed !== undefined}>
-      <FieldBox focused={typed !== undefined} invalid={!!fault}>
+    <Field {...words} error={fault} focused={focused}>
+      <FieldBox focused={focused} invalid={!!fault}>
         <View style={styles.line}>
           <IconButton
             variant="tinted"
@@ -75,16 +110,15 @@ function Stepper({
               inputMode="numeric"
               selectTextOnFocus
               maxFontSizeMultiplier={GROWTH.full}
-              value={
-                typed === undefined || +typed > max ? String(value) : typed
-              }
+              value={text}
               onFocus={begin}
               onChangeText={type}
-              onBlur={() => setTyped(undefined)}
+              aria-invalid={!!fault}
+              onBlur={end}
               style={[
                 styles.digits,
                 !!unit && styles.beforeUnit,
-                { width: SIZE.touch * fontScale },
+                { width: width * fontScale },
               ]}
             />
             {!!unit && (

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { readWeeks } from '../../domain/counts';
 import { shortDay } from '../../domain/dayWords';
 import type { Day } from '../../types/days';
 import { NAME_LIMIT } from '../../types/records/fields';
@@ -40,6 +41,7 @@ function ShareOptions({ value, lastDay, onChange }: Props) {
         />
         <Stepper
           label="Weeks"
+          read={readWeeks}
           min={1}
           max={MOST_WEEKS}
           value={value.weeks}

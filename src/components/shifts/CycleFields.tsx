@@ -1,6 +1,7 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
+import { readDays } from '../../domain/counts';
 import { addDays, weekdayOf } from '../../domain/days';
 import { shortWeekdayName, weekdayName } from '../../domain/dayWords';
 import {
@@ -90,6 +91,7 @@ function CycleFields({ form, error, suggestions, clock, onChange }: Props) {
       <Stepper
         label="Cycle length"
         unit={form.cycleDays === 1 ? 'day' : 'days'}
+        read={readDays}
         min={1}
         max={LONGEST_CYCLE}
         value={form.cycleDays}
@@ -98,7 +100,7 @@ function CycleFields({ form, error, suggestions, clock, onChange }: Props) {
       {brush && (
         <Card style={styles.strip}>
           <PaintHint
-            guidance={`Tap a day to add or remove ${brush.templateShift.dutyName}.`}
+            guidance={`Tap a day to add or remove “${brush.templateShift.dutyName}”.`}
             replaced={templatesOf(fresh?.replaced ?? [])}
             onKeepBoth={() => fresh && keepBoth(fresh)}
           />

@@ -17,7 +17,9 @@ import { useAppSelector } from '../../hooks/store';
 import { useLayout } from '../../hooks/useLayout';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useOutgoingRota } from '../../hooks/useOutgoingRota';
+import { SaveGateContext, useSaveGate } from '../../hooks/useSaveGate';
 import { selectClock } from '../../store/selectors/surroundings';
+import type { WayToSend } from '../../store/thunks/sharing';
 import type { RootProps } from '../../types/navigation';
 
 function ShareCardScreen({ route }: RootProps<'ShareCard'>) {
@@ -26,9 +28,11 @@ function ShareCardScreen({ route }: RootProps<'ShareCard'>) {
   // An upright tablet has the height for a large picture, with the options under it.
   const isUpright = isTablet && !isWide;
   const { close } = useLeaveGuard(false);
-  const { choices, choose, shared, send, ...outgoing } = useOutgoingRota(
+  const { choices, choose, shared, ...outgoing } = useOutgoingRota(
     route.params.date,
   );
+  const { gate, trySave } = useSaveGate();
+  const send = (way: WayToSend) => trySave(() => outgoing.send(way));
 
   const header = (
     <Header
@@ -55,10 +59,10 @@ function ShareCardScreen({ route }: RootProps<'ShareCard'>) {
   );
 
   const options = (
-    <>
+    <SaveGateContext value={gate}>
       <ShareOptions value={choices} lastDay={shared.to} onChange={choose} />
       <OtherWays onSend={send} />
-    </>
+    </SaveGateContext>
   );
 
   return (
