@@ -21,7 +21,14 @@ export function browserServices(databaseName: string): Services {
     verifier: browserVerifier,
     ads: browserAds,
     crypto,
-    alarms: memoryAlarms(() => ({ device: outcomes().alarms })),
+    alarms: memoryAlarms(() => {
+      const { alarms, alarmRoom, notifications } = outcomes();
+      return {
+        device: alarms,
+        limit: alarmRoom === 'two' ? 2 : undefined,
+        notifications: notifications === 'on',
+      };
+    }),
     cloud: null,
   };
 }

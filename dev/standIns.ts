@@ -57,6 +57,14 @@ export const STAND_INS = {
       unsupported: 'Not supported',
     },
   },
+  alarmRoom: {
+    label: 'The device holds',
+    outcomes: { plenty: 'Plenty of alarms', two: 'Only two alarms' },
+  },
+  notifications: {
+    label: 'Notifications are',
+    outcomes: { on: 'Allowed', off: 'Off' },
+  },
   ad: {
     label: 'The ad slot',
     outcomes: { none: 'Is empty', sample: 'Shows a sample ad' },

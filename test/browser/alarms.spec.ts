@@ -93,6 +93,45 @@ test('an alarm that the device refuses is never shown as set', async ({
   await expectAccessible(page);
 });
 
+test('a full device with notifications off warns of both', async ({ page }) => {
+  await openApp(page, { changes: [aShift('2027-03-11')] });
+  await setStandIns(page, { alarmRoom: 'two', notifications: 'off' });
+  await openAlarms(page);
+  await toggle(page).click();
+  await expect(page.getByRole('note')).toContainText([
+    'Open Rotapenny before Thu 11 Mar at 06:30',
+    'Notifications are off',
+  ]);
+  await expect(button(page, 'Partly set, Thu 11 Mar')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('a plan takes hours and minutes, and is not saved with text that it cannot read', async ({
+  page,
+}) => {
+  const offset = name => page.getByRole('textbox', { name });
+  await openApp(page);
+  await openAlarms(page);
+  await button(page, 'Day shifts').click();
+  await offset('Wake up').fill('20');
+  await expect(page.getByRole('note')).toContainText(
+    '“Wake up” comes after “Get ready”',
+  );
+  await offset('Wake up').fill('1.45');
+  await offset('Get ready').fill('75 min');
+  await button(page, 'Save plan').click();
+  await expect(page.getByRole('alert')).toHaveText(
+    'Use a whole number from 0 to 600',
+  );
+  await expect(offset('Wake up')).toHaveValue('1.45');
+  await offset('Wake up').clear();
+  await offset('Wake up').pressSequentially('1:45');
+  await button(page, 'Save plan').click();
+  await expect(button(page, 'Day shifts')).toContainText(
+    'Wake 105, ready 75, leave 30 min before',
+  );
+});
+
 test('a device that cannot buy says so before the preview starts', async ({
   page,
 }) => {

@@ -1,10 +1,10 @@
-import type { AlarmKind } from '../../types/alarms';
+import { ALARM_KINDS, type AlarmKind } from '../../types/alarms';
 import type { ClockStyle } from '../../types/conventions';
 import type { Day } from '../../types/days';
 import type { PlanTimes } from '../../types/records/alarms';
 import { dayAt, daysBetween, timeAt } from '../days';
 import { clockTime, distanceInWords, shortDay } from '../dayWords';
-import { listed } from '../words';
+import { capitalised } from '../words';
 import { offsetsOf, type PlannedTime, type TimedShift } from './plans';
 
 export const ALARM_NAMES: Record<AlarmKind, string> = {
@@ -99,12 +99,24 @@ export function timesInBrief(
     .join(' · ');
 }
 
-/** "90, 60 and 30 minutes before" */
+/** "Wake 90, ready 60, leave 30 min before" */
 export function planInWords(plan: PlanTimes): string {
-  const minutes = listed(offsetsOf(plan).map(o => `${o.minutesBefore}`));
-  if (!minutes) {
+  const offsets = offsetsOf(plan).map(
+    ({ kind, minutesBefore }) => `${BRIEF_NAMES[kind]} ${minutesBefore}`,
+  );
+  if (offsets.length === 0) {
     return 'No times planned';
   }
-  const unit = minutes === '1' ? 'minute' : 'minutes';
-  return `${minutes} ${unit} before${plan.enabled ? '' : ' · never rings'}`;
+  const times = capitalised(offsets.join(', ').toLowerCase());
+  return `${times} min before${plan.enabled ? '' : ' · never rings'}`;
+}
+
+/** Points out a time that comes after one that usually follows it. */
+export function orderNote(plan: PlanTimes): string | undefined {
+  const offsets = offsetsOf(plan);
+  const usual = ALARM_KINDS.filter(kind => plan[`${kind}Min`] !== null);
+  const place = usual.findIndex((kind, at) => kind !== offsets[at]!.kind);
+  return place < 0
+    ? undefined
+    : `“${ALARM_NAMES[usual[place]!]}” comes after “${ALARM_NAMES[offsets[place]!.kind]}”`;
 }

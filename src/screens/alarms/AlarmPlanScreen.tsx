@@ -3,9 +3,10 @@ import OffsetField from '../../components/alarms/OffsetField';
 import PlanTimeline from '../../components/alarms/PlanTimeline';
 import Card from '../../components/common/Card';
 import FormScreen from '../../components/common/FormScreen';
+import FormWarning from '../../components/common/FormWarning';
 import SwitchRow from '../../components/common/SwitchRow';
 import Text from '../../components/common/Text';
-import { shiftOnDay, timeFor } from '../../domain/alarms/alarmWords';
+import { orderNote, shiftOnDay, timeFor } from '../../domain/alarms/alarmWords';
 import { timesBefore } from '../../domain/alarms/plans';
 import { TYPE_NAMES } from '../../domain/shifts/dutyWords';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
@@ -62,6 +63,7 @@ function AlarmPlanScreen({ route }: RootProps<'AlarmPlan'>) {
             : 'An example, as no such shift is coming up'}
         </Text>
         <PlanTimeline shift={shift} plan={form.values} clock={clock} />
+        <FormWarning note={orderNote(form.values)} />
       </Card>
       <Card divided>
         {ALARM_KINDS.map(kind => (

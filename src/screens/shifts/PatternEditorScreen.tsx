@@ -1,9 +1,9 @@
 import { memo, useMemo, useState } from 'react';
 import Card from '../../components/common/Card';
 import FormScreen from '../../components/common/FormScreen';
+import FormWarning from '../../components/common/FormWarning';
 import SwitchRow from '../../components/common/SwitchRow';
 import CycleFields from '../../components/shifts/CycleFields';
-import OverlapWarning from '../../components/shifts/OverlapWarning';
 import PatternDates from '../../components/shifts/PatternDates';
 import PatternPreview from '../../components/shifts/PatternPreview';
 import PresetField from '../../components/shifts/PresetField';
@@ -111,7 +111,7 @@ function PatternEditorScreen({
 
   const outcome = (
     <>
-      <OverlapWarning note={preview.overlapFrom(firstChanged)} />
+      <FormWarning note={preview.overlapFrom(firstChanged)} />
       <PatternPreview
         from={firstChanged}
         today={today}

@@ -4,11 +4,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo, useMemo, useState } from 'react';
 import Chip from '../../components/common/Chip';
 import FormScreen from '../../components/common/FormScreen';
+import FormWarning from '../../components/common/FormWarning';
 import IconButton from '../../components/common/IconButton';
 import Segmented from '../../components/common/Segmented';
 import DutyFields from '../../components/shifts/DutyFields';
 import LocationField from '../../components/shifts/LocationField';
-import OverlapWarning from '../../components/shifts/OverlapWarning';
 import RecentDuties from '../../components/shifts/RecentDuties';
 import RotaField from '../../components/shifts/RotaField';
 import { SCOPES } from '../../components/shifts/scopes';
@@ -153,6 +153,19 @@ function ShiftEditorScreen({
     />
   );
 
+  const dutyFields = (
+    <>
+      <DutyFields
+        values={form.values}
+        errors={form.errors}
+        date={scope === 'day' && dates.length === 1 ? dates[0] : undefined}
+        onChange={form.patch}
+      />
+      <FormWarning note={overlapNote(overlaps)} />
+      <LocationField {...form.field('location')} />
+    </>
+  );
+
   return (
     <FormScreen
       title={shift ? 'Edit shift' : 'New shift'}
@@ -160,6 +173,7 @@ function ShiftEditorScreen({
       guard={guard}
       saveLabel="Save shift"
       onSave={save}
+      aside={dutyFields}
       actions={
         shift && (
           <IconButton
@@ -203,14 +217,6 @@ function ShiftEditorScreen({
           onPick={picked => form.patch(formOfDuty(picked))}
         />
       )}
-      <DutyFields
-        values={form.values}
-        errors={form.errors}
-        date={scope === 'day' && dates.length === 1 ? dates[0] : undefined}
-        onChange={form.patch}
-      />
-      <OverlapWarning note={overlapNote(overlaps)} />
-      <LocationField {...form.field('location')} />
       {askingTimeOff && (
         <TimeOffQuestion
           work={work}

@@ -1,14 +1,15 @@
 import { memo } from 'react';
-import Banner from '../common/Banner';
+import Banner from './Banner';
 
 interface Props {
   note?: string;
 }
 
-function OverlapWarning({ note }: Props) {
+/** Something odd in a form, which does not stop Save. */
+function FormWarning({ note }: Props) {
   return note ? (
     <Banner kind="warning" message={`${note}. You can still save it.`} />
   ) : null;
 }
 
-export default memo(OverlapWarning);
+export default memo(FormWarning);
