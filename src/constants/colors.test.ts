@@ -32,6 +32,7 @@ describe.each(Object.entries(PALETTES))('the %s theme', (_, palette) => {
     ['onHeader', 'header'],
     ['onHeaderQuiet', 'header'],
     ['onPrimary', 'primary'],
+    ['onPrimary', 'toast'],
     ['onAccent', 'accent'],
     ['tabOn', 'tabBar'],
     ['tabOff', 'tabBar'],

@@ -29,6 +29,7 @@ const LIGHT = {
   primary: '#312E81',
   /** A wash behind link-coloured icons and text. */
   tint: '#E0E7FF',
+  toast: '#1E293B',
   accentText: '#6D28D9',
   danger: '#B91C1C',
   success: '#166534',
@@ -52,6 +53,7 @@ export const PALETTES: Record<'light' | 'dark', Palette> = {
     link: '#A5B4FC',
     primary: '#4F46E5',
     tint: '#262C5C',
+    toast: '#3A466E',
     accentText: '#C4B5FD',
     danger: '#FCA5A5',
     success: '#86EFAC',

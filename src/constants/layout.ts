@@ -14,6 +14,8 @@ export const SIZE = {
   control: 52,
   icon: 20,
   iconSmall: 16,
+  /** With its raised button, and without the home bar. */
+  tabBar: 70,
   /** The widest that a column of cards or fields grows. */
   content: 640,
   sheet: 520,

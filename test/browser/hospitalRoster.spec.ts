@@ -11,7 +11,15 @@ import {
   tickDates,
   typeDuty,
 } from './shiftSteps';
-import { expect, field, openApp, openTab, tap, test } from './support';
+import {
+  expect,
+  expectAccessible,
+  field,
+  openApp,
+  openTab,
+  tap,
+  test,
+} from './support';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
@@ -112,6 +120,7 @@ test('three months of a hospital roster with leave and swaps, pay on the last Th
   await tickDates(page, [13, 14, 15, 16, 17], 'April');
   await tap(page, 'Done');
   await tap(page, 'Save shift');
+  await expectAccessible(page);
   await tap(page, 'Replace 3 shifts');
   await expectDatesWith(page, 'Ward 7').toEqual([3]);
   await pasteSistersCode(page, [lateOn('2027-04-11'), nightOn('2027-04-16')], {

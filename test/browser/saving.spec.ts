@@ -105,3 +105,43 @@ test('data from a newer version asks for an update', async ({ page }) => {
   await expectAccessible(page);
   expect(await inStorage(page, 'getAll')).toEqual(before);
 });
+
+test('storage that is slow and then fails says so, and opens on another try', async ({
+  page,
+}) => {
+  await openApp(page, { changes: [aShift('2027-03-10')] });
+  await page.addInitScript(() => {
+    const { transaction } = IDBDatabase.prototype;
+    IDBDatabase.prototype.transaction = function (...given) {
+      if (localStorage.getItem('mended')) {
+        return transaction.apply(this, given);
+      }
+      throw new DOMException('Lost', 'UnknownError');
+    };
+    // The first opening is not heard of until the test sends `answer`.
+    const { open } = IDBFactory.prototype;
+    IDBFactory.prototype.open = function (...given) {
+      const request = open.apply(this, given);
+      request.addEventListener(
+        'success',
+        event => event.stopImmediatePropagation(),
+        { once: true },
+      );
+      window.addEventListener('answer', () =>
+        request.dispatchEvent(new Event('success')),
+      );
+      IDBFactory.prototype.open = open;
+      return request;
+    };
+  });
+  await page.reload();
+  await expect(page.getByLabel('Opening Rotapenny')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.evaluate(() => window.dispatchEvent(new Event('answer')));
+  await expect(heading(page, 'Your data couldn’t be opened')).toBeVisible();
+  await expectAccessible(page);
+  await page.evaluate(() => localStorage.setItem('mended', 'yes'));
+  await tap(page, 'Try again');
+  await expect(page.getByText('Ward A · Early')).toBeVisible();
+});

@@ -1,8 +1,16 @@
-import { memo, useLayoutEffect, useState, type ReactNode } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import {
+  memo,
+  useContext,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+} from 'react';
 import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACE } from '../../constants/layout';
 import { shieldLatestTap } from '../../hooks/tapShield';
+import { useToastsAbove } from '../../hooks/toastFloor';
 import { useLayout } from '../../hooks/useLayout';
 import { themedStyles } from '../../hooks/useTheme';
 import FieldScroller from './FieldScroller';
@@ -46,6 +54,10 @@ function Screen({
     </CentredColumnContext>
   );
   const sides = { marginLeft: left, marginRight: right };
+  const [footerHeight, setFooterHeight] = useState(0);
+  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const tabsHeight = isInTab ? SIZE.tabBar : 0;
+  useToastsAbove(footer ? footerHeight : tabsHeight);
   useLayoutEffect(shieldLatestTap, []);
   return (
     // An edge-to-edge Android window does not resize for the keyboard, so both
@@ -79,8 +91,17 @@ function Screen({
         <View style={[styles.rest, sides]}>{children}</View>
       )}
       {!!footer && (
-        <View style={[styles.edged, sides, { marginBottom: bottom }]}>
-          <View style={[styles.column, styles.capped, styles.foot]}>
+        <View
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.edged, sides, { marginBottom: bottom }]}
+        >
+          <View
+            style={[
+              styles.column,
+              isSplit ? styles.underAside : styles.capped,
+              styles.foot,
+            ]}
+          >
             {footer}
           </View>
         </View>
@@ -113,4 +134,9 @@ const useStyles = themedStyles(palette => ({
   grown: { flexGrow: 1 },
   edged: { borderTopWidth: 1, borderTopColor: palette.hairline },
   foot: { paddingTop: SPACE.md },
+  underAside: {
+    width: '50%',
+    alignSelf: 'flex-end',
+    paddingLeft: SPACE.lg / 2,
+  },
 }));

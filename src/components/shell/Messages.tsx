@@ -5,6 +5,7 @@ import { SPACE } from '../../constants/layout';
 import { damageMessage } from '../../domain/records/damage';
 import { latestMountedHook } from '../../hooks/latestMounted';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useToastFloor } from '../../hooks/toastFloor';
 import { undoLastChange } from '../../store/commit';
 import {
   damageAcknowledged,
@@ -24,14 +25,12 @@ const useIsInFront = latestMountedHook();
 const PLAIN_MS = 4000;
 const UNDO_MS = 10_000;
 
-/** Clear of the tab bar's centre button, and of a form's Save. */
-const LIFT = 80;
-
 /** The latest action's toast, and anything that is wrong with saving. */
 function Messages({ atTop }: Props) {
   const inFront = useIsInFront();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
+  const floor = useToastFloor();
   const toast = useAppSelector(state =>
     state.toast?.unsaved ? null : state.toast,
   );
@@ -55,7 +54,7 @@ function Messages({ atTop }: Props) {
   }
   const edge = atTop
     ? { top: insets.top + SPACE.md }
-    : { bottom: insets.bottom + LIFT };
+    : { bottom: insets.bottom + floor + SPACE.md };
   return (
     <View style={[styles.stack, edge]}>
       {damagedKeys.length > 0 && (

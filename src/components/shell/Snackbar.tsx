@@ -59,7 +59,7 @@ const useStyles = themedStyles(palette => ({
     paddingLeft: SPACE.lg,
     paddingRight: SPACE.xs,
     borderRadius: RADIUS.button,
-    backgroundColor: palette.primary,
+    backgroundColor: palette.toast,
     boxShadow: `0 4px 14px -4px ${palette.scrim}`,
   },
   urgent: { backgroundColor: TONES.red.fill },

@@ -1,10 +1,12 @@
+import Trash from 'lucide-react-native/icons/trash';
 import { memo, useState } from 'react';
 import AccountField from '../../components/billEditor/AccountField';
 import BillFields from '../../components/billEditor/BillFields';
 import BillSwitches from '../../components/billEditor/BillSwitches';
-import DeleteBill from '../../components/billEditor/DeleteBill';
+import DeleteBillQuestion from '../../components/billEditor/DeleteBillQuestion';
 import PastDatesQuestion from '../../components/billEditor/PastDatesQuestion';
 import FormScreen from '../../components/common/FormScreen';
+import IconButton from '../../components/common/IconButton';
 import {
   answersFor,
   billFormSchema,
@@ -12,19 +14,21 @@ import {
   type BillEntry,
 } from '../../domain/bills/billForm';
 import { previewOf } from '../../domain/bills/editPreview';
-import { newPastDates } from '../../domain/bills/edits';
+import { hasPayments, newPastDates } from '../../domain/bills/edits';
 import { datesAfterMove } from '../../domain/bills/formDates';
 import { shortDay } from '../../domain/dayWords';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { selectLedger } from '../../store/selectors/money';
+import { selectHasSavings } from '../../store/selectors/savings';
 import {
   selectCurrency,
   selectToday,
 } from '../../store/selectors/surroundings';
-import { saveBill } from '../../store/thunks/money';
+import { removeBill, saveBill } from '../../store/thunks/money';
 import type { Day } from '../../types/days';
+import type { Ledger } from '../../types/money';
 import type { RootProps } from '../../types/navigation';
 
 function BillEditorScreen({ navigation, route }: RootProps<'BillEditor'>) {
@@ -47,6 +51,10 @@ function BillEditorScreen({ navigation, route }: RootProps<'BillEditor'>) {
   );
   const guard = useLeaveGuard(form.dirty);
   const [pastDates, setPastDates] = useState<Day[]>();
+  const [deleting, setDeleting] = useState(false);
+  const hasSavings = useAppSelector(
+    state => !!billId && selectHasSavings(state, billId),
+  );
   const preview = previewOf(ledger, form.values, today);
 
   function move(firstDue: Day) {
@@ -56,6 +64,12 @@ function BillEditorScreen({ navigation, route }: RootProps<'BillEditor'>) {
   function finish(entry: BillEntry, paidBefore?: Day) {
     dispatch(saveBill(billId, entry, paidBefore));
     guard.leave();
+  }
+
+  function erase(saved: Ledger, keepHistory: boolean) {
+    setDeleting(false);
+    dispatch(removeBill(saved, keepHistory));
+    guard.leave(() => navigation.popToTop());
   }
 
   const save = form.submit(entry => {
@@ -76,9 +90,15 @@ function BillEditorScreen({ navigation, route }: RootProps<'BillEditor'>) {
       onSave={save}
       actions={
         ledger && (
-          <DeleteBill
-            ledger={ledger}
-            onDeleted={() => guard.leave(() => navigation.popToTop())}
+          <IconButton
+            variant="header"
+            icon={Trash}
+            label="Delete bill"
+            onPress={() =>
+              hasPayments(ledger) || hasSavings
+                ? setDeleting(true)
+                : erase(ledger, false)
+            }
           />
         )
       }
@@ -103,6 +123,14 @@ function BillEditorScreen({ navigation, route }: RootProps<'BillEditor'>) {
             form.submit(entry => finish(entry, paidBefore))()
           }
           onClose={() => setPastDates(undefined)}
+        />
+      )}
+      {ledger && deleting && (
+        <DeleteBillQuestion
+          ledger={ledger}
+          hasSavings={hasSavings}
+          onDelete={keepHistory => erase(ledger, keepHistory)}
+          onClose={() => setDeleting(false)}
         />
       )}
     </FormScreen>
