@@ -11,7 +11,8 @@ import Section from '../common/Section';
 import ShiftTile from '../common/ShiftTile';
 
 interface Props {
-  title: string;
+  /** Left out under the calendar's caption, which heads it instead. */
+  title?: string;
   entries: readonly DayEntry[];
   onPressShift(shift: RotaShift): void;
 }
@@ -20,26 +21,25 @@ function DayEntryList({ title, entries, onPressShift }: Props) {
   if (entries.length === 0) {
     return null;
   }
-  return (
-    <Section title={title}>
-      <Card divided>
-        {entries.map(({ key, person, shift, note, ...words }) => (
-          <ListRow
-            key={key}
-            {...words}
-            leading={<Avatar person={person} />}
-            trailing={shift && <ShiftTile type={shift.type} />}
-            chevron={false}
-            onPress={shift && (() => onPressShift(shift))}
-          >
-            {!!note && (
-              <Pill icon={TriangleAlert} label={note} tone={TONES.orange} />
-            )}
-          </ListRow>
-        ))}
-      </Card>
-    </Section>
+  const card = (
+    <Card divided>
+      {entries.map(({ key, person, shift, note, ...words }) => (
+        <ListRow
+          key={key}
+          {...words}
+          leading={<Avatar person={person} />}
+          trailing={shift && <ShiftTile type={shift.type} />}
+          chevron={false}
+          onPress={shift && (() => onPressShift(shift))}
+        >
+          {!!note && (
+            <Pill icon={TriangleAlert} label={note} tone={TONES.orange} />
+          )}
+        </ListRow>
+      ))}
+    </Card>
   );
+  return title ? <Section title={title}>{card}</Section> : card;
 }
 
 export default memo(DayEntryList);

@@ -10,6 +10,7 @@ import type { DayMark, RotaDay } from '../../types/calendar';
 import type { ClockStyle } from '../../types/conventions';
 import type { Day } from '../../types/days';
 import DateTile from '../common/DateTile';
+import Spread from '../common/Spread';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 import { hatching } from './cellStyles';
@@ -42,6 +43,7 @@ function RotaWeekDay({
         stint => `${stint.shift.dutyName} ${runningWords(stint, clock)}`,
       );
   const filling = running.find(fillsDay);
+  const note = filling ? '' : notes.join(', ');
   const sentence = [
     longDayWithYear(day),
     ...notes,
@@ -57,13 +59,27 @@ function RotaWeekDay({
     >
       <DateTile day={day} isToday={isToday} selected={selected} />
       <View style={styles.plans}>
+        {(!!note || mark) && (
+          <View style={styles.inset}>
+            <Spread>
+              {!!note && (
+                <Text variant="detail" tone="quiet" style={styles.wrapping}>
+                  {note}
+                </Text>
+              )}
+              {mark && (
+                <View style={styles.money}>
+                  <Marks mark={mark} />
+                  <Text variant="label" tone="quiet" style={styles.wrapping}>
+                    {mark.words}
+                  </Text>
+                </View>
+              )}
+            </Spread>
+          </View>
+        )}
         {filling && (
           <ShiftBlock duty={filling.shift} hours="Continues all day" />
-        )}
-        {!filling && notes.length > 0 && (
-          <Text variant="detail" tone="quiet" style={styles.inset}>
-            {notes.join(', ')}
-          </Text>
         )}
         {shifts.map((shift, place) => (
           <ShiftBlock
@@ -79,14 +95,6 @@ function RotaWeekDay({
             </Text>
           </View>
         )}
-        {mark && (
-          <View style={[styles.money, styles.inset]}>
-            <Marks mark={mark} />
-            <Text variant="label" tone="quiet">
-              {mark.words}
-            </Text>
-          </View>
-        )}
       </View>
     </Touchable>
   );
@@ -96,15 +104,23 @@ export default memo(RotaWeekDay);
 
 const useStyles = themedStyles(palette => ({
   line: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    marginHorizontal: -SPACE.sm,
-    paddingVertical: 3,
+    paddingHorizontal: SPACE.xxs,
+    paddingVertical: SPACE.xs,
   },
-  plans: { flex: 1, gap: SPACE.xs },
-  inset: { paddingLeft: SPACE.md },
-  money: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  plans: { flex: 1, gap: SPACE.xxs },
+  inset: { paddingHorizontal: SPACE.md },
+  wrapping: { flexShrink: 1 },
+  money: {
+    flexShrink: 1,
+    marginLeft: 'auto',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+  },
   unknown: {
     ...hatching(palette),
     minHeight: 50,

@@ -13,13 +13,14 @@ import {
 import { dayFocused, dayOpened } from '../../store/slices/calendar';
 import type { Day } from '../../types/days';
 import DayActions from './DayActions';
-import DayDetail from './DayDetail';
+import DayExtras from './DayExtras';
+import DayShifts from './DayShifts';
 import MonthPages from './MonthPages';
 import RotaWeek from './RotaWeek';
 
 function CalendarBody() {
   const dispatch = useAppDispatch();
-  const { isTablet } = useLayout();
+  const { isTablet, isWide } = useLayout();
   const view = useAppSelector(selectView);
   const period = useAppSelector(selectPeriod);
   const comparison = useAppSelector(selectShownComparison);
@@ -51,8 +52,9 @@ function CalendarBody() {
           {comparison && (
             <OverlapDay comparison={comparison} day={period.from} />
           )}
-          <DayDetail />
-          <DayActions />
+          <DayShifts />
+          {!isWide && <DayExtras />}
+          {!isWide && <DayActions />}
         </>
       )}
     </>

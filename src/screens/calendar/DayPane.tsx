@@ -9,7 +9,8 @@ import { themedStyles } from '../../hooks/useTheme';
 import { selectFocusedDay, selectView } from '../../store/selectors/calendar';
 import CalendarFooter from './CalendarFooter';
 import DayActions from './DayActions';
-import DayDetail from './DayDetail';
+import DayExtras from './DayExtras';
+import DayShifts from './DayShifts';
 
 /** A tablet's focused day: beside the calendar, or under it when held upright. */
 function DayPane() {
@@ -27,6 +28,7 @@ function DayPane() {
       style={isWide ? styles.beside : styles.under}
     >
       <ScrollView
+        style={styles.fitted}
         contentContainerStyle={[styles.column, isWide && styles.close]}
       >
         {isWide && <CalendarFooter />}
@@ -42,11 +44,16 @@ function DayPane() {
                 </View>
               )}
             </View>
-            <DayDetail />
-            {isWide && <DayActions />}
+            <DayShifts />
           </>
         )}
+        <DayExtras />
       </ScrollView>
+      {isWide && (
+        <View style={[styles.close, styles.foot]}>
+          <DayActions />
+        </View>
+      )}
     </View>
   );
 }
@@ -57,7 +64,14 @@ const useStyles = themedStyles(palette => ({
   beside: { width: '31%' },
   under: { height: '30%', borderTopWidth: 1, borderTopColor: palette.hairline },
   column: { gap: SPACE.md, padding: SPACE.lg, paddingBottom: SPACE.xl },
-  close: { paddingLeft: SPACE.xs },
+  close: { paddingLeft: SPACE.xs, paddingBottom: SPACE.xs },
+  // The buttons follow a short day, and stay in view under a long one.
+  fitted: { flexGrow: 0 },
+  foot: {
+    paddingTop: SPACE.sm,
+    paddingRight: SPACE.lg,
+    paddingBottom: SPACE.lg,
+  },
   line: { minHeight: SIZE.touch, flexDirection: 'row', alignItems: 'center' },
   half: { flex: 1 },
 }));

@@ -5,7 +5,8 @@ import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { selectOpenDay } from '../../store/selectors/calendar';
 import { closeDay } from '../../store/thunks/calendar';
 import DayActions from './DayActions';
-import DayDetail from './DayDetail';
+import DayExtras from './DayExtras';
+import DayShifts from './DayShifts';
 
 function DaySheet() {
   const dispatch = useAppDispatch();
@@ -17,7 +18,8 @@ function DaySheet() {
         onClose={() => dispatch(closeDay())}
         footer={<DayActions />}
       >
-        <DayDetail />
+        <DayShifts />
+        <DayExtras />
       </Sheet>
     )
   );

@@ -1,6 +1,8 @@
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import RotaWeekDay from '../../components/calendar/RotaWeekDay';
 import Card from '../../components/common/Card';
+import { SPACE } from '../../constants/layout';
 import { useAppSelector } from '../../hooks/store';
 import {
   selectShownDays,
@@ -20,7 +22,7 @@ function RotaWeek({ selectedDay, onPressDay }: Props) {
   const today = useAppSelector(selectToday);
   const clock = useAppSelector(selectClock);
   return (
-    <Card divided>
+    <Card divided style={styles.week}>
       {days.map((rotaDay, place) => (
         <RotaWeekDay
           key={place}
@@ -37,3 +39,7 @@ function RotaWeek({ selectedDay, onPressDay }: Props) {
 }
 
 export default memo(RotaWeek);
+
+const styles = StyleSheet.create({
+  week: { flexGrow: 1, paddingHorizontal: SPACE.sm },
+});

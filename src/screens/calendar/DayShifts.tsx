@@ -1,11 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import DayAlarms from '../../components/alarms/DayAlarms';
-import DayBills from '../../components/bills/DayBills';
 import DayEntryList from '../../components/calendar/DayEntryList';
 import OverlapNote from '../../components/overlap/OverlapNote';
-import PaydayCard from '../../components/pay/PaydayCard';
-import { rotaName } from '../../domain/shifts/dutyWords';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import {
   selectDayEntries,
@@ -17,8 +13,8 @@ import {
 import { closeDay } from '../../store/thunks/calendar';
 import type { RotaShift } from '../../types/rota';
 
-/** Everything on the focused day: the body of its sheet, its pane and the day view. */
-function DayDetail() {
+/** Everyone's shifts on the focused day, for its sheet, its pane and the day view. */
+function DayShifts() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const day = useAppSelector(selectFocusedDay);
@@ -40,7 +36,6 @@ function DayDetail() {
       {isDayView && !comparison ? (
         <>
           <DayEntryList
-            title={rotaName(shown ?? undefined)}
             entries={entries.filter(({ person }) => person === shown)}
             onPressShift={edit}
           />
@@ -53,11 +48,8 @@ function DayDetail() {
       ) : (
         <DayEntryList title="Shifts" entries={entries} onPressShift={edit} />
       )}
-      <DayAlarms day={day} onLeave={() => dispatch(closeDay())} />
-      <DayBills day={day} onLeave={() => dispatch(closeDay())} />
-      <PaydayCard day={day} />
     </>
   );
 }
 
-export default memo(DayDetail);
+export default memo(DayShifts);
