@@ -12,7 +12,7 @@ export const ADDITIONS = {
   },
   bill: {
     label: 'Add bill',
-    detail: 'Rent, energy or a one-off',
+    detail: 'Rent, energy or insurance',
     icon: ReceiptText,
     tone: TONES.violet,
   },

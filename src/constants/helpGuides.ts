@@ -3,11 +3,11 @@ import type { Guide, HelpTopic } from '../types/help';
 export const GUIDES: Record<HelpTopic, Guide> = {
   shifts: {
     title: 'Shifts',
-    summary: 'Enter one shift, or a whole roster',
+    summary: 'Enter one shift, or a whole rota',
     steps: [
       'Tap the purple plus, then Add shift. Give it a name, a type and its times.',
       'Use Assign to dates to put the same shift on several days.',
-      'For a whole roster, tap Fill in on the calendar. Pick a duty, tap or drag across its dates, and save.',
+      'For a whole rota, tap Fill in on the calendar. Pick a duty, tap or drag across its dates, and save.',
       'To change or delete a shift, tap its day, then the shift.',
     ],
     answers: [
@@ -34,7 +34,7 @@ export const GUIDES: Record<HelpTopic, Guide> = {
     steps: [
       'Start a new shift and tap Repeat.',
       'Choose a preset such as 4 on 4 off, or mark your own duties on a cycle of up to 56 days.',
-      'Say which day of the cycle your start date is, and check the preview against your roster.',
+      'Say which day of the cycle your start date is, and check the preview against your rota.',
       'Save. The pattern runs on until you give it an end date.',
     ],
     answers: [

@@ -1,12 +1,13 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import { memo } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { TONES } from '../../constants/colors';
-import { SIZE, SPACE } from '../../constants/layout';
+import { SIZE } from '../../constants/layout';
 import { breakable, PROVIDER_NAMES } from '../../domain/account/userWords';
 import { listed } from '../../domain/words';
 import { useTheme } from '../../hooks/useTheme';
 import type { CloudUser } from '../../types/account';
+import HeaderLead from '../common/HeaderLead';
 import IconTile from '../common/IconTile';
 import Text from '../common/Text';
 
@@ -32,41 +33,31 @@ function linesFor(user: Props['user']) {
 function Identity({ user }: Props) {
   const palette = useTheme();
   const [standing, detail] = linesFor(user);
-  return (
-    <View accessible style={styles.line}>
-      <IconTile
-        round
-        icon={UserRound}
-        size={SIZE.control}
-        tone={
-          user
-            ? TONES.cyan
-            : { ink: palette.onHeader, fill: palette.headerGlass }
-        }
+  const tone = user
+    ? TONES.cyan
+    : { ink: palette.onHeader, fill: palette.headerGlass };
+  const tile =
+    user === undefined ? (
+      <ActivityIndicator
+        aria-hidden
+        color={palette.onHeader}
+        style={styles.spinner}
       />
-      <View style={styles.words}>
-        <Text variant="heading" tone="onHeader">
-          {standing}
-        </Text>
-        <Text variant="detail" tone="onHeaderQuiet">
-          {detail}
-        </Text>
-      </View>
-      {user === undefined && (
-        <ActivityIndicator aria-hidden color={palette.onHeader} />
-      )}
-    </View>
+    ) : (
+      <IconTile round icon={UserRound} size={SIZE.touch} tone={tone} />
+    );
+  return (
+    <HeaderLead accessible tile={tile}>
+      <Text variant="heading" tone="onHeader">
+        {standing}
+      </Text>
+      <Text variant="detail" tone="onHeaderQuiet">
+        {detail}
+      </Text>
+    </HeaderLead>
   );
 }
 
 export default memo(Identity);
 
-const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    paddingVertical: SPACE.xs,
-  },
-  words: { flex: 1 },
-});
+const styles = StyleSheet.create({ spinner: { width: SIZE.touch } });

@@ -91,7 +91,7 @@ function BillsMonth({ month, onPressDay }: Props) {
         month={month}
         weekStart={weekStart}
         today={today}
-        rowHeight={isTablet ? 84 : 60}
+        rowHeight={isTablet ? 72 : 60}
         cellFor={cellFor}
         onPressDay={onPressDay}
       />

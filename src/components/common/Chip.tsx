@@ -17,7 +17,7 @@ interface Props {
   onPressIn?(): void;
   selected?: boolean;
   icon?: LucideIcon;
-  role?: 'button' | 'radio' | 'checkbox' | 'switch';
+  role?: 'button' | 'radio';
   selectedTone?: Tone;
   /** An accessible name, where the label alone is unclear. */
   name?: string;
@@ -39,7 +39,8 @@ function Chip({
     ink: palette.onPrimary,
     fill: palette.primary,
   };
-  const ink = selected ? chosen.ink : palette.link;
+  const restingInk = role === 'button' ? palette.link : palette.quiet;
+  const ink = selected ? chosen.ink : restingInk;
   const state =
     role === 'button'
       ? { [BUTTON_IS_ON]: selected }

@@ -22,7 +22,10 @@ function FieldFace({ wording, blank, invalid, icon: Icon, leading }: Props) {
     <FieldBox invalid={invalid}>
       <View style={styles.line}>
         {leading}
-        <Text tone={blank ? 'quiet' : 'text'} style={styles.words}>
+        <Text
+          color={blank ? palette.outline : palette.text}
+          style={styles.words}
+        >
           {wording}
         </Text>
         <Icon size={SIZE.icon} color={palette.quiet} />

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TONES } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
+import { hasBills } from '../../domain/bills/standing';
 import { beyondTotalInWords } from '../../domain/bills/totalWords';
 import { shortDay } from '../../domain/dayWords';
 import { currencySymbol } from '../../domain/money/currencies';
@@ -34,10 +35,13 @@ function DueCard() {
   const today = useAppSelector(selectToday);
   const { overdue, due, onPayday } = standing;
   const unpaid = [...overdue, ...due, ...onPayday];
-  const beyond = beyondTotalInWords(standing, currency, today);
+  const beyond =
+    (payday || hasBills(standing)) &&
+    beyondTotalInWords(standing, currency, today);
+  const endsInRow = !payday && !beyond && overdue.length === 0;
   return (
     <Card divided>
-      <View style={styles.summary}>
+      <View style={[styles.summary, endsInRow && styles.flush]}>
         <Spread>
           <Text variant="caps" tone="quiet">
             Due before payday
@@ -82,4 +86,5 @@ export default memo(DueCard);
 
 const styles = StyleSheet.create({
   summary: { gap: SPACE.xs, paddingVertical: SPACE.md },
+  flush: { paddingBottom: 0 },
 });

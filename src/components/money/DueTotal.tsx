@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { whenDue } from '../../domain/bills/totalWords';
 import { totalInWords } from '../../domain/money/amounts';
 import { useAppSelector } from '../../hooks/store';
@@ -26,7 +27,9 @@ function DueTotal({ standing, periodsAhead, tone = 'text' }: Props) {
       {window.payday ? (
         <Figure sum={total} meaning={`due ${whenDue(window)}`} tone={tone} />
       ) : (
-        <SetPayday />
+        <View style={styles.across}>
+          <SetPayday onHeader={tone === 'onHeader'} />
+        </View>
       )}
       <OverduePill overdue={standing.overdue} currency={currency} />
     </Spread>
@@ -34,3 +37,5 @@ function DueTotal({ standing, periodsAhead, tone = 'text' }: Props) {
 }
 
 export default memo(DueTotal);
+
+const styles = StyleSheet.create({ across: { width: '100%' } });

@@ -1,21 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
-import Wallet from 'lucide-react-native/icons/wallet';
 import { memo } from 'react';
-import { TONES } from '../../constants/colors';
 import { withOverdue } from '../../domain/bills/totalWords';
 import { shortDay } from '../../domain/dayWords';
 import { totalInWords } from '../../domain/money/amounts';
+import { currencySymbol } from '../../domain/money/currencies';
 import { useAppSelector } from '../../hooks/store';
 import { useShowMoney } from '../../hooks/useShowMoney';
 import { selectHasBills, selectStanding } from '../../store/selectors/money';
 import { selectNextPayday } from '../../store/selectors/pay';
 import { selectCurrency } from '../../store/selectors/surroundings';
 import Card from '../common/Card';
-import IconTile from '../common/IconTile';
+import Coin from '../common/Coin';
 import ListRow from '../common/ListRow';
+import SetPayday from './SetPayday';
 
 function DueTotalRow() {
-  const navigation = useNavigation();
   const showMoney = useShowMoney();
   const hasBills = useAppSelector(selectHasBills);
   const { due, overdue } = useAppSelector(selectStanding);
@@ -24,24 +22,22 @@ function DueTotalRow() {
   if (!hasBills) {
     return null;
   }
-  const row = payday
-    ? {
-        title: `${totalInWords(due, currency)} due before payday`,
-        detail: `Payday ${shortDay(payday.date)}`,
-        onPress: showMoney,
-      }
-    : {
-        title: 'Set your payday',
-        detail: 'See what is due before it',
-        onPress: () => navigation.navigate('PaySchedule'),
-      };
   return (
     <Card divided>
-      <ListRow
-        {...row}
-        detail={withOverdue(row.detail, overdue, currency)}
-        leading={<IconTile icon={Wallet} tone={TONES.amber} />}
-      />
+      {payday ? (
+        <ListRow
+          title={`${totalInWords(due, currency)} due before payday`}
+          detail={withOverdue(
+            `Payday ${shortDay(payday.date)}`,
+            overdue,
+            currency,
+          )}
+          leading={<Coin symbol={currencySymbol(currency)} size={40} />}
+          onPress={showMoney}
+        />
+      ) : (
+        <SetPayday overdue={overdue} />
+      )}
     </Card>
   );
 }

@@ -1,41 +1,45 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import { TONES } from '../../constants/colors';
-import { RADIUS, SIZE, SPACE } from '../../constants/layout';
+import { withOverdue } from '../../domain/bills/totalWords';
+import { currencySymbol } from '../../domain/money/currencies';
+import { useAppSelector } from '../../hooks/store';
+import { selectCurrency } from '../../store/selectors/surroundings';
+import type { Due } from '../../types/money';
+import Coin from '../common/Coin';
+import HeaderStrip from '../common/HeaderStrip';
+import ListRow from '../common/ListRow';
 import Text from '../common/Text';
-import Touchable from '../common/Touchable';
 
-/** In the payday coin's gold, which stands out on a card and in the header, light or dark. */
-function SetPayday() {
+const TITLE = 'Set your payday';
+const DETAIL = 'See what is due before it';
+
+interface Props {
+  onHeader?: boolean;
+  /** Mentioned where nothing else on the screen does. */
+  overdue?: readonly Due[];
+}
+
+/** Stands in the total's place while there is no pay schedule. */
+function SetPayday({ onHeader, overdue = [] }: Props) {
   const navigation = useNavigation();
-  return (
-    <Touchable
-      onPress={() => navigation.navigate('PaySchedule')}
-      style={styles.gold}
-    >
-      <CalendarClock size={SIZE.icon} color={TONES.coin.ink} />
-      <Text variant="row" color={TONES.coin.ink} style={styles.words}>
-        Set your payday
+  const currency = useAppSelector(selectCurrency);
+  const open = () => navigation.navigate('PaySchedule');
+  return onHeader ? (
+    <HeaderStrip icon={HandCoins} label={TITLE} onPress={open}>
+      <Text variant="row" tone="onHeader">
+        {TITLE}
       </Text>
-    </Touchable>
+    </HeaderStrip>
+  ) : (
+    <ListRow
+      title={TITLE}
+      label={overdue.length === 0 ? TITLE : undefined}
+      detail={withOverdue(DETAIL, overdue, currency)}
+      leading={<Coin symbol={currencySymbol(currency)} size={40} />}
+      onPress={open}
+    />
   );
 }
 
 export default memo(SetPayday);
-
-const styles = StyleSheet.create({
-  gold: {
-    flexDirection: 'row',
-    flexShrink: 1,
-    alignItems: 'center',
-    gap: SPACE.sm,
-    minHeight: SIZE.touch,
-    marginVertical: SPACE.xxs,
-    paddingHorizontal: SPACE.lg,
-    borderRadius: RADIUS.button,
-    backgroundColor: TONES.coin.fill,
-  },
-  words: { flexShrink: 1 },
-});

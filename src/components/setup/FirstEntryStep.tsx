@@ -13,10 +13,11 @@ import { selectClock } from '../../store/selectors/surroundings';
 import BillLogo from '../bills/BillLogo';
 import Button from '../common/Button';
 import Card from '../common/Card';
-import IconTile from '../common/IconTile';
+import Columns from '../common/Columns';
 import ListRow from '../common/ListRow';
 import Section from '../common/Section';
 import ShiftTile from '../common/ShiftTile';
+import EntryCard from './EntryCard';
 import SetupFrame, { type SetupPlace } from './SetupFrame';
 
 interface Props {
@@ -31,13 +32,6 @@ function FirstEntryStep({ place }: Props) {
   const bills = useAppSelector(selectBills);
   const started = duties.length + bills.length > 0;
   const tick = <CircleCheck color={palette.success} />;
-  const choices = [
-    {
-      ...ADDITIONS.shift,
-      onPress: () => navigate('ShiftEditor', { personId: null }),
-    },
-    { ...ADDITIONS.bill, onPress: () => navigate('BillEditor') },
-  ];
   return (
     <SetupFrame
       place={place}
@@ -47,7 +41,7 @@ function FirstEntryStep({ place }: Props) {
       purpose={
         started
           ? 'Add more now, or whenever you like.'
-          : 'One is enough to begin with. Start with whichever comes next.'
+          : 'One is enough. Pick whichever comes next.'
       }
       footer={
         <Button
@@ -81,18 +75,13 @@ function FirstEntryStep({ place }: Props) {
           </Card>
         </Section>
       )}
-      <Card divided>
-        {choices.map(({ label, detail, icon, tone, onPress }) => (
-          <ListRow
-            key={label}
-            title={label}
-            label={label}
-            detail={detail}
-            leading={<IconTile icon={icon} tone={tone} />}
-            onPress={onPress}
-          />
-        ))}
-      </Card>
+      <Columns>
+        <EntryCard
+          {...ADDITIONS.shift}
+          onPress={() => navigate('ShiftEditor', { personId: null })}
+        />
+        <EntryCard {...ADDITIONS.bill} onPress={() => navigate('BillEditor')} />
+      </Columns>
     </SetupFrame>
   );
 }

@@ -20,7 +20,7 @@ function OtherWays({ onSend }: Props) {
       />
       <ListRow
         title="Send a rota file"
-        detail="For e-mail, or a nearby phone"
+        detail="For email, or a nearby phone"
         leading={<IconTile icon={FileText} />}
         onPress={() => onSend('file')}
       />

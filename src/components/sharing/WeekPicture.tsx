@@ -1,5 +1,5 @@
 import { memo, useState, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import { APP_MARK } from '../../constants/appMark';
 import {
@@ -25,6 +25,9 @@ const HEAD = 72;
 const FOOT = 28;
 const BAR = { left: 80, height: 32, gap: 3, inset: 12, baseline: 21 };
 const DAY_GAP = 3;
+/** Past a phone's width, it grows only while the whole week stays in view. */
+const PHONE_WIDTH = 420;
+const MOST_OF_SCREEN = 0.72;
 /** The most characters that fit at full size. SVG text does not wrap, so longer text shrinks. */
 const ROOM = { owner: 33, hours: 23 };
 
@@ -141,13 +144,15 @@ function WeekPicture({ wording, ref }: Props) {
   const [width, setWidth] = useState(WIDTH);
   const { days } = wording;
   const height = HEAD + MARGIN + heightOf(days) + FOOT;
+  const room = useWindowDimensions().height * MOST_OF_SCREEN;
+  const maxWidth = Math.max(PHONE_WIDTH, (WIDTH * room) / height);
   return (
     <View
       accessible
       role="img"
       aria-label={spokenWeek(wording)}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      style={styles.mount}
+      style={[styles.mount, { maxWidth }]}
     >
       <Svg
         ref={ref}
@@ -175,5 +180,10 @@ function WeekPicture({ wording, ref }: Props) {
 export default memo(WeekPicture);
 
 const styles = StyleSheet.create({
-  mount: { borderRadius: RADIUS.card, overflow: 'hidden' },
+  mount: {
+    width: '100%',
+    alignSelf: 'center',
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+  },
 });

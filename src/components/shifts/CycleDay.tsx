@@ -36,7 +36,7 @@ function CycleDay({ caption, name, step, onPress }: Props) {
       onPress={onPress}
       style={[styles.day, { backgroundColor: fill }]}
     >
-      <Text {...inked} variant="cell">
+      <Text {...inked} variant="label">
         {caption}
       </Text>
       <Text {...inked} variant="row">

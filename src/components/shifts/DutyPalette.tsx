@@ -106,6 +106,6 @@ const styles = StyleSheet.create({
   half: { width: '50%' },
   quarter: { width: '25%' },
   eighth: { width: '12.5%' },
-  fitted: { minWidth: 84, maxWidth: 130 },
+  fitted: { minWidth: 88, maxWidth: 130 },
   slim: { width: 58 },
 });

@@ -1,3 +1,4 @@
+import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 import {
   BLANK_DUTY,
@@ -63,6 +64,7 @@ function DutySheet({
         <Button
           compact
           variant="danger"
+          icon={Trash}
           label="Remove duty"
           onPress={onRemove}
         />

@@ -42,7 +42,12 @@ function DutySwatch({ duty, clock, chosen, onPress, style }: Props) {
         >
           {duty.dutyName}
         </Text>
-        <Text variant="cell" color={ink} maxFontSizeMultiplier={GROWTH.large}>
+        <Text
+          variant="label"
+          color={ink}
+          style={styles.hours}
+          maxFontSizeMultiplier={GROWTH.large}
+        >
           {briefHours(duty, clock)}
         </Text>
       </View>

@@ -1,4 +1,5 @@
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
+import { FONTS } from '../../constants/typography';
 import { themedStyles } from '../../hooks/useTheme';
 
 const tile = {
@@ -21,6 +22,7 @@ export const useSwatchStyles = themedStyles(palette => ({
     paddingRight: SPACE.xs,
     boxShadow: `0 0 0 1px ${palette.hairline}`,
   },
+  hours: { fontFamily: FONTS.regular, letterSpacing: -0.2 },
   tool: {
     ...tile,
     alignItems: 'center',

@@ -29,7 +29,7 @@ export interface OutlookProps {
 /** The shift that matters most, large, in the header. */
 function LeadingShift({ entry, today, clock, onOpen }: OutlookProps) {
   const palette = useTheme();
-  const { isNarrow, isWide } = useLayout();
+  const { hasTwoColumns, isNarrow, isWide } = useLayout();
   const { shift } = entry;
   const roomy = isWide || (clock === 24 && !isNarrow);
   const stage = [stageInWords(entry, today), finishInWords(entry, today)];
@@ -66,7 +66,9 @@ function LeadingShift({ entry, today, clock, onOpen }: OutlookProps) {
           </View>
         )}
       </View>
-      <ChevronRight size={SIZE.icon} color={palette.onHeaderQuiet} />
+      {!hasTwoColumns && (
+        <ChevronRight size={SIZE.icon} color={palette.onHeaderQuiet} />
+      )}
     </Touchable>
   );
 }

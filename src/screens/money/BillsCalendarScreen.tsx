@@ -62,7 +62,7 @@ function BillsCalendarScreen({ navigation }: TabbedProps<'BillsCalendar'>) {
       <ArrowStepper
         noun="month"
         title={monthTitle(month)}
-        detail={counted(dues.length, 'bill')}
+        detail={dues[0] && counted(dues.length, 'bill')}
         onPrevious={() => turn(-1)}
         onNext={() => turn(1)}
       />
@@ -81,13 +81,12 @@ function BillsCalendarScreen({ navigation }: TabbedProps<'BillsCalendar'>) {
   );
   const lists = (
     <View key={month} style={styles.stack}>
-      {dues.length === 0 && (
-        <Text centred tone="quiet">
-          Tap a day to add a bill.
-        </Text>
-      )}
       <DueList title="Overdue" dues={those('overdue')} />
-      <DueList title="Unpaid" dues={those('due')} />
+      <DueList
+        title="Unpaid"
+        dues={those('due')}
+        empty={dues.length === 0 ? 'Tap a day to add a bill.' : undefined}
+      />
       <DueList title="Paid" dues={those('paid')} />
     </View>
   );

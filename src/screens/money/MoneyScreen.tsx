@@ -63,6 +63,16 @@ function MoneyScreen({ navigation }: TabbedProps<'Money'>) {
   const later = periodsAhead === 0 && <LaterBills later={standing.later} />;
   const lists = (
     <>
+      {!anyBills && (
+        <EmptyState
+          icon={Wallet}
+          title="No bills yet"
+          message="Add your bills to see what each account has to cover before payday."
+        >
+          <Button {...newBill} label="Add your first bill" />
+          {cards.length === 0 && <Button variant="outline" {...newAccount} />}
+        </EmptyState>
+      )}
       <BillLists standing={standing} periodsAhead={periodsAhead}>
         {!hasTwoColumns && <SavingFor />}
       </BillLists>
@@ -73,7 +83,8 @@ function MoneyScreen({ navigation }: TabbedProps<'Money'>) {
 
   return (
     <Screen
-      aside={anyBills && lists}
+      wide
+      aside={cards.length > 0 && lists}
       header={
         <Header
           title="Money"
@@ -97,10 +108,7 @@ function MoneyScreen({ navigation }: TabbedProps<'Money'>) {
         <PeriodStepper periodsAhead={periodsAhead} onChange={setStepped} />
       )}
       {cards.length > 0 && (
-        <Section
-          title="Accounts"
-          trailing={<Button compact variant="ghost" {...newAccount} />}
-        >
+        <Section title="Accounts" action={newAccount}>
           {cards.map(card => (
             <AccountCard
               key={card.account?.id ?? ''}
@@ -110,19 +118,9 @@ function MoneyScreen({ navigation }: TabbedProps<'Money'>) {
           ))}
         </Section>
       )}
-      {!anyBills && (
-        <EmptyState
-          icon={Wallet}
-          title="No bills yet"
-          message="Add your bills to see what each account has to cover before payday."
-        >
-          <Button {...newBill} label="Add your first bill" />
-          {cards.length === 0 && <Button variant="outline" {...newAccount} />}
-        </EmptyState>
-      )}
       {hasTwoColumns && <SavingFor />}
       {hasTwoColumns && later}
-      {!anyBills && lists}
+      {cards.length === 0 && lists}
       {addingAccount && (
         <AccountSheet onClose={() => setAddingAccount(false)} />
       )}

@@ -38,6 +38,7 @@ function AddPersonScreen({ navigation }: RootProps<'AddPerson'>) {
   return (
     <FormScreen
       title="New person"
+      eyebrow="Find time together"
       guard={guard}
       saveLabel="Add person"
       onSave={save}

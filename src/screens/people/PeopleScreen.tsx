@@ -51,8 +51,8 @@ function PeopleScreen({ navigation }: RootProps<'People'>) {
       header={header}
       footer={
         <Columns>
-          {byName}
           {byCode}
+          {byName}
         </Columns>
       }
     >

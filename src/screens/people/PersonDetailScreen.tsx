@@ -1,6 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Download from 'lucide-react-native/icons/download';
 import Send from 'lucide-react-native/icons/send';
+import Trash from 'lucide-react-native/icons/trash';
 import { memo, useState } from 'react';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
@@ -86,6 +87,7 @@ function PersonDetailScreen({ navigation, route }: RootProps<'PersonDetail'>) {
       <Button
         label="Remove person"
         variant="danger"
+        icon={Trash}
         onPress={() => setQuestion('remove')}
       />
       {question === 'rename' && (

@@ -60,7 +60,7 @@ function AccountScreen({ navigation }: RootProps<'Account'>) {
         <EmptyState
           icon={Archive}
           title="Moving to a new phone?"
-          message="A backup file carries your shifts, people and bills across."
+          message="A backup file takes your shifts, people and bills from this device to the next."
         >
           <Button
             label="Make a backup"

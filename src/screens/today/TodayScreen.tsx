@@ -1,6 +1,7 @@
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import NextAlarmStrip from '../../components/alarms/NextAlarmStrip';
 import NoticesBell from '../../components/bills/NoticesBell';
 import Button from '../../components/common/Button';
@@ -17,6 +18,7 @@ import AdSpace from '../../components/premium/AdSpace';
 import PutAsideRow from '../../components/savings/PutAsideRow';
 import FurtherShift from '../../components/today/FurtherShift';
 import LeadingShift from '../../components/today/LeadingShift';
+import { SPACE } from '../../constants/layout';
 import { longDay } from '../../domain/dayWords';
 import { useAppSelector } from '../../hooks/store';
 import { useLayout } from '../../hooks/useLayout';
@@ -69,10 +71,10 @@ function TodayScreen({ navigation }: TabbedProps<'Today'>) {
       {leading && (
         <Halves
           aside={
-            <>
+            <View style={styles.strips}>
               {furtherRows.slice(0, inHeader)}
               <NextAlarmStrip />
-            </>
+            </View>
           }
         >
           <LeadingShift entry={leading} {...shared} />
@@ -127,3 +129,7 @@ function TodayScreen({ navigation }: TabbedProps<'Today'>) {
 }
 
 export default memo(TodayScreen);
+
+const styles = StyleSheet.create({
+  strips: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACE.md },
+});
