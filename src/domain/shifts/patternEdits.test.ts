@@ -88,6 +88,26 @@ describe('a pattern changed from one day on', () => {
     ]);
   });
 
+  test.each([
+    [{}, 'DDNNN...DWNNN...WWNN'],
+    [{ endDate: day(11) }, 'DDNNN...DWN.........'],
+    [{ endDate: day(5) }, 'DDNNN...............'],
+    [{ startDate: day(17) }, '................WWNN'],
+  ])(
+    'keeps each part’s duty when a night is added throughout, with %j',
+    (dates, expected) => {
+      for (const openedOn of [day(1), day(17)]) {
+        const mine = split();
+        const [{ patternId }] = mine.on(openedOn);
+        const opened = formOfPattern(mine.rota, patternId);
+        const [days, nights] = opened.duties;
+        const duties = [days, { ...nights, mask: nights.mask.with(4, true) }];
+        mine.run(editPattern, patternId, { ...opened, duties, ...dates });
+        expect(strip(mine)).toBe(expected);
+      }
+    },
+  );
+
   test('keeps its history when only its end moves', () => {
     const mine = split();
     expect(strip(redraw(mine, { endDate: day(17) }))).toBe(

@@ -12,6 +12,7 @@ import { gapIn, hasGap, isDayOff, patternShifts } from './rota';
 import {
   endParts,
   partsOfSeries,
+  redrawParts,
   runsOnOrAfter,
   sequelOf,
   startingOn,
@@ -131,10 +132,11 @@ function moveEnd(parts: Pattern[], endDate?: Day): Change[] {
     : [put('patterns', partOf({ ...last, endDate }, last))];
 }
 
-function redraw(parts: Pattern[], whole: Draft<Pattern>, from?: Day): Change[] {
-  if (!from) {
-    return [...endParts(parts.slice(1)), put('patterns', whole)];
-  }
+function redrawFrom(
+  parts: Pattern[],
+  whole: Draft<Pattern>,
+  from: Day,
+): Change[] {
   const { startDate, endDate } = whole;
   const start = laterOf(from, startDate);
   const cut = endDate ? earlierOf(start, addDays(endDate, 1)) : start;
@@ -165,7 +167,9 @@ export function editPattern(
     );
   if (changesCycle(before, form)) {
     return [
-      ...redraw(parts, whole, from),
+      ...(from
+        ? redrawFrom(parts, whole, from)
+        : redrawParts(parts, before.duties, whole)),
       ...leaveKeptFrom(from ?? form.startDate),
     ];
   }

@@ -3,7 +3,7 @@ import type { Change } from '../../types/records';
 import type { Draft } from '../../types/records/kind';
 import type { Duty, Pattern } from '../../types/records/rota';
 import type { Rota, RotaShift } from '../../types/rota';
-import { addDays, daysBetween, wrap } from '../days';
+import { addDays, daysBetween, laterOf, wrap } from '../days';
 import { drop, freshId, put } from '../records/changes';
 import { liveOnShelf } from '../records/tables';
 import { dutyOf, isIdenticalDuty, isSameDuty } from './duty';
@@ -61,6 +61,42 @@ function revised(template: Duty, before: Duty, after: Duty): Duty {
     ...(keptTiming ? template : after),
     dutyName: latest('dutyName'),
     location: latest('location'),
+  });
+}
+
+/**
+ * Gives every part the cycle and dates of `whole`. Its duties were `before`
+ * until the user edited them.
+ */
+export function redrawParts(
+  parts: readonly Part[],
+  before: Part['duties'],
+  whole: Part,
+): Change[] {
+  return parts.map((part, place) => {
+    const start = place
+      ? laterOf(part.startDate, whole.startDate)
+      : whole.startDate;
+    const next = parts[place + 1]?.startDate;
+    const endDate =
+      next && runsOnOrAfter(whole, next) ? addDays(next, -1) : whole.endDate;
+    if (endDate && endDate < start) {
+      return drop('patterns', part);
+    }
+    const duties = whole.duties.map(duty => {
+      const [own, unedited] = [part.duties, before].map(
+        list => list.find(({ key }) => key === duty.key)?.templateShift,
+      );
+      return own && unedited
+        ? { ...duty, templateShift: revised(own, unedited, duty.templateShift) }
+        : duty;
+    });
+    return put('patterns', {
+      ...startingOn(whole, start),
+      ...(place ? { id: part.id, seriesId: seriesOf(part) } : {}),
+      ...(endDate ? { endDate } : {}),
+      duties,
+    });
   });
 }
 
