@@ -14,11 +14,7 @@ import {
   selectView,
 } from '../../store/selectors/calendar';
 import { selectPeople } from '../../store/selectors/rotas';
-import {
-  expectRota,
-  leaveCalendar,
-  tapRota,
-} from '../../store/thunks/calendar';
+import { dayToShare, expectRota, tapRota } from '../../store/thunks/calendar';
 import type { RotaId } from '../../types/records/rota';
 import CalendarTitle from './CalendarTitle';
 
@@ -57,7 +53,7 @@ function CalendarHeader({ onBeginTurn, onTurn }: Props) {
   const { isShort, isTablet } = useLayout();
   const oneLine = isTablet || isShort;
   const share = () =>
-    navigation.navigate('ShareCard', { date: dispatch(leaveCalendar()).date });
+    navigation.navigate('ShareCard', { date: dispatch(dayToShare()) });
   return (
     <Header
       titleNode={

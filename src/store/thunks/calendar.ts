@@ -13,6 +13,7 @@ import {
   selectFocusedDay,
   selectFocusedMonth,
   selectShownRotaId,
+  selectShowsToday,
   selectView,
 } from '../selectors/calendar';
 import { selectPeople } from '../selectors/rotas';
@@ -109,6 +110,12 @@ export function expectTurn(count: number): Thunk {
   return (dispatch, getState) => {
     dispatch(expectPage({}, addMonths(selectFocusedMonth(getState()), count)));
   };
+}
+
+/** This week wherever it is on screen, whichever day was opened last. */
+export function dayToShare(): Thunk<Day> {
+  return (_, getState) =>
+    (selectShowsToday(getState()) ? selectToday : selectFocusedDay)(getState());
 }
 
 export function closeDay(): Thunk {
