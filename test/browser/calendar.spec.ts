@@ -142,11 +142,27 @@ test('a month drawn ahead shows a change made since', async ({ page }) => {
   await expect(day(page, '15 March')).toHaveAccessibleName(/1 bill paid$/);
 });
 
-test('the Tab key passes over the months drawn ahead', async ({ page }) => {
+test('Share starts on this week, whichever day was opened last', async ({
+  page,
+}) => {
+  await openCalendar(page);
+  await day(page, '2 March').click();
+  await button(page, 'Close').click();
+  await button(page, 'Share my rota').click();
+  await expect(
+    page.getByRole('img', { name: /^My week, 8 – 14 March/ }),
+  ).toBeVisible();
+});
+
+test('the Tab key passes over other tabs and the months drawn ahead', async ({
+  page,
+}) => {
   await openCalendar(page);
   await expect(page.getByLabel('Thursday 1 April 2027')).toBeAttached();
   await day(page, '31 March').press('Tab');
   await expect(button(page, /Set your payday/)).toBeFocused();
+  await button(page, 'March 2027').press('Shift+Tab');
+  await expect(page.locator('[aria-hidden="true"] :focus')).toHaveCount(0);
 });
 
 test('in Overlap the chips choose who is compared', async ({ page }) => {
