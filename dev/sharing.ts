@@ -33,6 +33,7 @@ export const browserSharing: SharingServices = {
     const url = URL.createObjectURL(new Blob([text], { type: mimeType }));
     download(name, url);
     URL.revokeObjectURL(url);
+    return true;
   },
 
   writeClipboard: copy,

@@ -22,7 +22,8 @@ export type FileChoice =
 export interface SharingServices {
   shareText(text: string): Promise<void>;
   sharePicture(picture: Picture, text: string): Promise<void>;
-  shareFile(file: TextFile): Promise<void>;
+  /** Resolves to whether the user chose somewhere for it. */
+  shareFile(file: TextFile): Promise<boolean>;
   writeClipboard(text: string): Promise<void>;
   readClipboard(): Promise<string>;
   /** A file over `byteLimit` is not read. */

@@ -116,14 +116,17 @@ export async function openBackup(
   return { ok: true, value: { madeAt: label.madeAt, entries } };
 }
 
-/** What the backup lacks is marked deleted, or sync would bring it back. */
+/**
+ * What the backup lacks is marked deleted, or sync would bring it back. The
+ * sender id stays, since other people's phones know the user by it.
+ */
 export function restoreChanges(
   records: Records,
   entries: readonly Entry[],
 ): Change[] {
   const restored = withEntries(NO_RECORDS, entries);
-  const dropped = entriesOf(records, BACKED_UP)
+  const lacking = entriesOf(records, BACKED_UP)
     .filter(entry => isLive(entry.record) && !storedVersion(restored, entry))
-    .map(({ kind, record }) => drop(kind, record));
-  return [...dropped, ...entries.map(({ kind, record }) => put(kind, record))];
+    .map(({ kind, record }) => (kind === 'sharer' ? put : drop)(kind, record));
+  return [...lacking, ...entries.map(({ kind, record }) => put(kind, record))];
 }

@@ -8,8 +8,8 @@ import { Dirs, FileSystem } from 'react-native-file-access';
 import Share, { type ShareOptions } from 'react-native-share';
 import type { SharingServices } from '../sharing';
 
-async function openShareSheet(options: ShareOptions): Promise<void> {
-  await Share.open({ ...options, failOnCancel: false });
+function openShareSheet(options: ShareOptions) {
+  return Share.open({ ...options, failOnCancel: false });
 }
 
 /** On Android, react-native-share's file provider serves the cache folder. */
@@ -40,7 +40,9 @@ async function pickUnlessCancelled() {
 }
 
 export const deviceSharing: SharingServices = {
-  shareText: message => openShareSheet({ message }),
+  async shareText(message) {
+    await openShareSheet({ message });
+  },
 
   async sharePicture({ name, drawing }, message) {
     // With no size given, this is in device pixels. iOS would pad to a size, not scale.
@@ -54,7 +56,7 @@ export const deviceSharing: SharingServices = {
 
   async shareFile({ name, mimeType, text }) {
     const url = await cachedUrl(name, text, 'utf8');
-    await openShareSheet({ url, type: mimeType });
+    return (await openShareSheet({ url, type: mimeType })).success;
   },
 
   writeClipboard: async text => Clipboard.setString(text),

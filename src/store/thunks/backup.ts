@@ -13,18 +13,23 @@ import {
 import type { Result } from '../../types/result';
 import { commitRestore } from '../commit';
 import { selectToday } from '../selectors/surroundings';
-import { toastHeld } from '../slices/toast';
+import { toastHeld, toastShown } from '../slices/toast';
 import type { Thunk } from '../state';
+import { ensureSharer } from './sharing';
 
 export function exportBackup(job: BackupJob): Thunk<Promise<Result<unknown>>> {
-  return async (_, getState, { sharing }) => {
+  return async (dispatch, getState, { sharing }) => {
+    dispatch(ensureSharer());
     const written = await writeBackup(getState().records, Date.now(), job);
     if (written.ok) {
-      await sharing.shareFile({
+      const isTaken = await sharing.shareFile({
         name: `Rotapenny-backup-${selectToday(getState())}.txt`,
         mimeType: 'text/plain',
         text: written.value,
       });
+      if (isTaken) {
+        dispatch(toastShown('Backup exported'));
+      }
     }
     return written;
   };

@@ -8,9 +8,9 @@ import {
 import { coveringNote, rotaFileStem } from '../../domain/rotaCode/shareWords';
 import { writeRotaCode, type SharedRota } from '../../domain/rotaCode/write';
 import type { Picture } from '../../services/sharing';
-import { ONLY } from '../../types/records/kind';
+import { ONLY, type Draft } from '../../types/records/kind';
 import type { Sharer } from '../../types/records/sharing';
-import { commit } from '../commit';
+import { commit, commitAutomatic } from '../commit';
 import { toastShown } from '../slices/toast';
 import type { Thunk } from '../state';
 
@@ -18,15 +18,26 @@ export type WayToSend = 'picture' | 'code' | 'clipboard' | 'file';
 
 type Habits = Pick<Sharer, 'name' | 'showTimes'>;
 
-/** Gives the user's sender id, which is made when they first share. */
-function rememberSharer({ name, showTimes }: Habits): Thunk<string> {
+/** The sender id is made when it first leaves the device, in a code or a backup. */
+export function ensureSharer(): Thunk<Draft<Sharer>> {
   return (dispatch, getState) => {
     const stored = liveById(getState().records.sharer);
-    const sender = stored?.sender ?? freshId();
-    if (!stored || stored.name !== name || stored.showTimes !== showTimes) {
-      dispatch(commit([put('sharer', { id: ONLY, sender, name, showTimes })]));
+    const sharer = stored ?? { id: ONLY, sender: freshId() };
+    if (!stored) {
+      dispatch(commitAutomatic([put('sharer', sharer)]));
     }
-    return sender;
+    return sharer;
+  };
+}
+
+/** Gives the user's sender id. */
+function rememberSharer({ name, showTimes }: Habits): Thunk<string> {
+  return dispatch => {
+    const sharer = dispatch(ensureSharer());
+    if (sharer.name !== name || sharer.showTimes !== showTimes) {
+      dispatch(commit([put('sharer', { ...sharer, name, showTimes })]));
+    }
+    return sharer.sender;
   };
 }
 
