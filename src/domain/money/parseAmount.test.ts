@@ -23,6 +23,12 @@ test.each([
   ['$20', 'NZD', 2000],
   ['99 kr', 'SEK', 9900],
   ['￥１，２００', 'JPY', 1200],
+  ['١٢٫٥', 'GBP', 1250],
+  ['\u061c١٬٢٣٤٫٥٦', 'GBP', 123456],
+  ['۷۸۹٫۴۰', 'GBP', 78940],
+  ['١٤،٩٩', 'GBP', 1499],
+  ['١٬٢٠٠', 'KWD', 1200000],
+  ['١٫٢٠٠', 'KWD', 1200],
   ['1200.00', 'JPY', 1200],
   ['12.345', 'KWD', 12345],
 ])('%j in %s is %i', (text, currency, value) => {
@@ -92,7 +98,11 @@ test('any text is refused in words, or read with every digit that was typed', ()
     }),
     fc.string({ unit: 'binary', maxLength: 60, size: 'max' }),
   );
-  const digits = text => text.replace(/\D/g, '').replace(/^0+|0+$/g, '');
+  const digits = text =>
+    text
+      .replace(/٣/g, '3')
+      .replace(/\D/g, '')
+      .replace(/^0+|0+$/g, '');
   fc.assert(
     fc.property(typed, fc.constantFrom('GBP', 'JPY', 'KWD'), (text, code) => {
       const { ok, value, reason } = parseAmount(text, code);
