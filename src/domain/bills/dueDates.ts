@@ -1,5 +1,6 @@
 import type { Day, DayRange, Month } from '../../types/days';
-import type { BillFrequency, Terms } from '../../types/records/money';
+import type { Draft } from '../../types/records/kind';
+import type { Bill, BillFrequency, Terms } from '../../types/records/money';
 import {
   addDays,
   addMonths,
@@ -107,6 +108,34 @@ function slotAt(terms: Terms, turn: number): Slot {
 
 export function allTermsOf(bill: Scheduled): Terms[] {
   return bill.earlierTerms ? [...bill.earlierTerms, bill] : [bill];
+}
+
+/** Names every field, so that spreading it over a bill also clears the absent ones. */
+export function termsIn(source: Terms): Terms {
+  const { amountMinor, currency, frequency, firstDue, lastDue } = source;
+  const { appliesFrom, movedFrom, paidBefore } = source;
+  const dates = { firstDue, lastDue, appliesFrom, movedFrom, paidBefore };
+  return { amountMinor, currency, frequency, ...dates };
+}
+
+export function withoutBlanks<Fields extends object>(fields: Fields): Fields {
+  return Object.fromEntries(
+    Object.entries(fields).filter(([, value]) => value !== undefined),
+  ) as Fields;
+}
+
+/** A change that would start after the bill has ended is none: the terms before it are the bill's own. */
+export function withoutLapsedChange(bill: Draft<Bill>): Draft<Bill> {
+  const { appliesFrom, lastDue, earlierTerms = [] } = bill;
+  const previous = earlierTerms[earlierTerms.length - 1];
+  return previous && appliesFrom && lastDue && lastDue < appliesFrom
+    ? withoutBlanks({
+        ...bill,
+        ...termsIn(previous),
+        plannedFrom: previous.appliesFrom,
+        earlierTerms: earlierTerms.slice(0, -1),
+      })
+    : bill;
 }
 
 function slotsBy(bill: Scheduled, turnsOf: (terms: Terms) => Turns): Slot[] {

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { Day } from '../../types/days';
 import type { Ledger } from '../../types/money';
+import { earlierOf } from '../days';
 import { keepDaysWhole, shortDay } from '../dayWords';
 import { moneyInWords, totalInWords } from '../money/amounts';
 import { counted } from '../words';
@@ -26,7 +27,7 @@ function remainingInWords(ledger: Ledger, today: Day) {
     : undefined;
 }
 
-/** The next payment, where the fields alone do not show it. */
+/** The first payment that the edit reaches, where the fields alone do not show it. */
 function changeInWords(
   ledger: Ledger,
   draft: Ledger,
@@ -37,14 +38,24 @@ function changeInWords(
     return undefined;
   }
   const start = startOfChange(ledger, entry, today);
-  const next = nextUnpaid(draft, start);
-  const isRepriced = repriced(ledger, entry).length > 0;
+  const changed = nextUnpaid(draft, start);
+  const next = nextUnpaid(draft, earlierOf(start, today));
   const inWords = (day: Day) => keepDaysWhole(shortDay(day, today));
+  const message = `Changes apply from ${start === today ? 'today' : inWords(start)}. Earlier and paid ones stay as they are.`;
+  if (!next) {
+    return { title: 'No more due dates', message };
+  }
+  if (!changed) {
+    return {
+      title: `Next: ${moneyInWords(next)} on ${inWords(next.date)}`,
+      message: `Nothing is due from ${inWords(start)} on. Earlier ones keep their day and price.`,
+    };
+  }
+  const isRepriced = repriced(ledger, entry).length > 0;
+  const price = moneyInWords(isRepriced ? entry : changed);
   return {
-    title: next
-      ? `Next: ${moneyInWords(isRepriced ? entry : next)} on ${inWords(next.date)}`
-      : 'No more due dates',
-    message: `Changes apply from ${start === today ? 'today' : inWords(start)}. Earlier and paid ones stay as they are.`,
+    title: `${next.id === changed.id ? 'Next' : 'Planned'}: ${price} on ${inWords(changed.date)}`,
+    message,
   };
 }
 

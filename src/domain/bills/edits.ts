@@ -13,17 +13,13 @@ import {
   dueDatesBetween,
   lastSlots,
   slotFrom,
+  termsIn,
   termsOn,
+  withoutBlanks,
 } from './dueDates';
 import { duesIn, recorded, withoutOwnAmount } from './ledger';
 import { unmovedStart } from './moves';
-import {
-  lastDueFrom,
-  lastDueUnder,
-  termsFrom,
-  termsIn,
-  withoutBlanks,
-} from './terms';
+import { lastDueFrom, lastDueUnder, termsFrom } from './terms';
 
 const ENTERED_TERMS = [
   'amountMinor',

@@ -15,6 +15,7 @@ import {
   slotOfPeriod,
   slotsIn,
   slotsOfYear,
+  withoutLapsedChange,
   type Slot,
 } from './dueDates';
 
@@ -22,9 +23,10 @@ type YearPage = Page<BillOccurrence>;
 
 const BLANK = {};
 
-const ledgers = rememberBy((bill: Draft<Bill>) =>
-  rememberBy((shelf: Ledger['shelf']): Ledger => ({ bill, shelf })),
-);
+const ledgers = rememberBy((stored: Draft<Bill>) => {
+  const bill = withoutLapsedChange(stored);
+  return rememberBy((shelf: Ledger['shelf']): Ledger => ({ bill, shelf }));
+});
 
 /** The same object until the bill or one of its due dates changes. */
 export function ledgerOf(

@@ -11,25 +11,13 @@ import {
   lastSlots,
   slotFrom,
   slotsIn,
+  termsIn,
   turnAt,
+  withoutBlanks,
   type Slot,
 } from './dueDates';
 import { nextUnpaid } from './ledger';
 import { pairedTurn } from './moves';
-
-/** Names every field, so that spreading it over a bill also clears the absent ones. */
-export function termsIn(source: Terms): Terms {
-  const { amountMinor, currency, frequency, firstDue, lastDue } = source;
-  const { appliesFrom, movedFrom, paidBefore } = source;
-  const dates = { firstDue, lastDue, appliesFrom, movedFrom, paidBefore };
-  return { amountMinor, currency, frequency, ...dates };
-}
-
-export function withoutBlanks<Fields extends object>(fields: Fields): Fields {
-  return Object.fromEntries(
-    Object.entries(fields).filter(([, value]) => value !== undefined),
-  ) as Fields;
-}
 
 /** A whole number only if the terms end on a payment's day. */
 function finalTurn({ frequency, firstDue, lastDue }: Terms): number {
