@@ -52,7 +52,7 @@ type RootRoutes = {
   FillIn: { personId: RotaId; date: Day };
 
   People: undefined;
-  AddPerson: undefined;
+  AddPerson: { forOverlap: boolean } | undefined;
   PersonDetail: { personId: string };
 
   ShareCard: { date: Day };

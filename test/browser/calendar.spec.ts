@@ -185,6 +185,7 @@ test('an empty calendar says where to begin', async ({ page }) => {
   await expect(button(page, /Add your first shift/)).toBeVisible();
   await button(page, 'Overlap').click();
   await expect(page.getByRole('textbox', { name: 'Name' })).toBeVisible();
+  await expect(page.getByRole('note')).toContainText('needs a second rota');
 });
 
 test('the tenth person’s chip is in view after a restart', async ({ page }) => {

@@ -8,7 +8,7 @@ function PremiumWarning() {
   return useAppSelector(selectPremiumLeavesWithAccount) ? (
     <Banner
       kind="warning"
-      message="Premium comes with your account, so it will stop on this device, and so will automatic alarms."
+      message="Premium and automatic alarms will stop on this device, as they come with your account."
     />
   ) : null;
 }

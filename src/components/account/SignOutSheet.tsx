@@ -36,14 +36,14 @@ function SignOutSheet({ onChoose, onClose }: Props) {
   }
   return (
     <Sheet title="Sign out" onClose={onClose}>
-      <Text tone="quiet">
-        Your account keeps everything that has been synced. What about the copy
-        on this device?
-      </Text>
       {unsynced > 0 && (
         <Banner kind="warning" message={`${unsyncedInWords(unsynced)} yet.`} />
       )}
       <PremiumWarning />
+      <Text tone="quiet">
+        Your account keeps everything that has been synced. What about the copy
+        on this device?
+      </Text>
       <Card divided>
         <ListRow
           title="Keep it on this device"

@@ -1,14 +1,16 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { whenDue } from '../../domain/bills/totalWords';
+import { TONES } from '../../constants/colors';
+import { overdueInWords, whenDue } from '../../domain/bills/totalWords';
 import { totalInWords } from '../../domain/money/amounts';
 import { useAppSelector } from '../../hooks/store';
 import { selectPayWindow } from '../../store/selectors/money';
 import { selectCurrency } from '../../store/selectors/surroundings';
 import type { Standing } from '../../types/money';
+import Pill from '../common/Pill';
 import Spread from '../common/Spread';
 import Figure from './Figure';
-import OverduePill from './OverduePill';
 import SetPayday from './SetPayday';
 
 interface Props {
@@ -21,6 +23,7 @@ interface Props {
 function DueTotal({ standing, periodsAhead, tone = 'text' }: Props) {
   const currency = useAppSelector(selectCurrency);
   const window = useAppSelector(state => selectPayWindow(state, periodsAhead));
+  const overdue = overdueInWords(standing.overdue, currency);
   const total = totalInWords(standing.due, currency);
   return (
     <Spread>
@@ -31,7 +34,13 @@ function DueTotal({ standing, periodsAhead, tone = 'text' }: Props) {
           <SetPayday onHeader={tone === 'onHeader'} />
         </View>
       )}
-      <OverduePill overdue={standing.overdue} currency={currency} />
+      {standing.overdue.length > 0 && (
+        <Pill
+          icon={CircleAlert}
+          tone={TONES.overdue}
+          label={window.payday ? `+ ${overdue}` : overdue}
+        />
+      )}
     </Spread>
   );
 }

@@ -4,8 +4,11 @@ import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useSurroundingsWatch } from '../../hooks/useSurroundingsWatch';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { openRequested } from '../../store/slices/saving';
+import AppMark from '../common/AppMark';
 import TapShield from '../common/TapShield';
 import Setback from './Setback';
+
+const MARK = 96;
 
 interface Props {
   children: ReactNode;
@@ -34,9 +37,11 @@ function OpenGate({ children }: Props) {
     case 'opening':
       return (
         <View style={styles.waiting}>
+          <AppMark size={MARK} />
           <ActivityIndicator
             aria-label="Opening Rotapenny"
             color={palette.onHeaderQuiet}
+            style={styles.underMark}
           />
         </View>
       );
@@ -63,7 +68,9 @@ export default memo(OpenGate);
 const useStyles = themedStyles(palette => ({
   waiting: {
     flex: 1,
+    alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: palette.header,
   },
+  underMark: { position: 'absolute', top: '50%', marginTop: MARK },
 }));

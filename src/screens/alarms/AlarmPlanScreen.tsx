@@ -63,7 +63,6 @@ function AlarmPlanScreen({ route }: RootProps<'AlarmPlan'>) {
             : 'An example, as no such shift is coming up'}
         </Text>
         <PlanTimeline shift={shift} plan={form.values} clock={clock} />
-        <FormWarning note={orderNote(form.values)} />
       </Card>
       <Card divided>
         {ALARM_KINDS.map(kind => (
@@ -75,6 +74,7 @@ function AlarmPlanScreen({ route }: RootProps<'AlarmPlan'>) {
           />
         ))}
       </Card>
+      <FormWarning note={orderNote(form.values)} />
       <Card divided>
         <SwitchRow
           label="Ring for these shifts"

@@ -53,7 +53,7 @@ function CalendarTools() {
             }
             onPress={() =>
               isAlone
-                ? navigation.navigate('AddPerson')
+                ? navigation.navigate('AddPerson', { forOverlap: true })
                 : dispatch(showInCalendar({ overlap: !overlap }))
             }
           />

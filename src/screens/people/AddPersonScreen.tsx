@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Download from 'lucide-react-native/icons/download';
 import { memo } from 'react';
+import Banner from '../../components/common/Banner';
 import Card from '../../components/common/Card';
 import FormScreen from '../../components/common/FormScreen';
 import IconTile from '../../components/common/IconTile';
@@ -19,7 +20,7 @@ import { selectPeople } from '../../store/selectors/rotas';
 import { addPerson } from '../../store/thunks/people';
 import type { RootProps } from '../../types/navigation';
 
-function AddPersonScreen({ navigation }: RootProps<'AddPerson'>) {
+function AddPersonScreen({ navigation, route }: RootProps<'AddPerson'>) {
   const dispatch = useAppDispatch();
   const showInCalendar = useShowInCalendar();
   const people = useAppSelector(selectPeople);
@@ -38,11 +39,17 @@ function AddPersonScreen({ navigation }: RootProps<'AddPerson'>) {
   return (
     <FormScreen
       title="New person"
-      eyebrow="Find time together"
+
       guard={guard}
       saveLabel="Add person"
       onSave={save}
     >
+      {route.params?.forOverlap && (
+        <Banner
+          title="Overlap needs a second rota"
+          message="Add someone, and it marks the days when you are both free."
+        />
+      )}
       <Section title="Enter their rota yourself">
         <Text tone="quiet">
           They don’t need the app. Add their shifts and patterns as you do your
