@@ -1,7 +1,16 @@
-import { useNavigationState } from '@react-navigation/native';
-import { memo, useLayoutEffect, useMemo, type ReactNode } from 'react';
+import {
+  createContext,
+  memo,
+  useContext,
+  useLayoutEffect,
+  useMemo,
+  type ReactNode,
+} from 'react';
 import { Provider, useStore } from 'react-redux';
 import { pausable } from '../store/pausable';
+
+/** The key of the tab being drawn. `useNavigationState` misses a tab chosen through nested params. */
+export const ChosenTabContext = createContext<string | undefined>(undefined);
 
 interface Props {
   routeKey: string;
@@ -12,9 +21,7 @@ interface Props {
 function RestingTab({ routeKey, children }: Props) {
   const store = useStore();
   const view = useMemo(() => pausable(store), [store]);
-  const isChosen = useNavigationState(
-    ({ routes, index }) => routes[index]?.key === routeKey,
-  );
+  const isChosen = useContext(ChosenTabContext) === routeKey;
   useLayoutEffect(
     () => (isChosen ? undefined : view.pause()),
     [isChosen, view],

@@ -142,6 +142,17 @@ test('a month drawn ahead shows a change made since', async ({ page }) => {
   await expect(day(page, '15 March')).toHaveAccessibleName(/1 bill paid$/);
 });
 
+test('a calendar that was left for Today wakes when Today leads back to it', async ({
+  page,
+}) => {
+  await openCalendar(page);
+  await page.getByRole('tab', { name: 'Today' }).click();
+  await button(page, /Free with Sister/).click();
+  await expect(day(page, '12 March')).toHaveAccessibleName(/Free together/);
+  await button(page, 'Next month').click();
+  await expect(button(page, 'April 2027')).toBeVisible();
+});
+
 test('Share starts on this week, whichever day was opened last', async ({
   page,
 }) => {
