@@ -9,6 +9,7 @@ import type { AccountStanding } from '../../domain/bills/standing';
 import { countInWords } from '../../domain/bills/totalWords';
 import { totalInWords } from '../../domain/money/amounts';
 import { useAppSelector } from '../../hooks/store';
+import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
 import { selectNextPayday } from '../../store/selectors/pay';
 import { selectCurrency } from '../../store/selectors/surroundings';
@@ -33,6 +34,7 @@ interface Props {
 function AccountCard({ standing, periodsAhead }: Props) {
   const navigation = useNavigation<TabbedProps<'Money'>['navigation']>();
   const palette = useTheme();
+  const { titleGrowth } = useLayout();
   const currency = useAppSelector(selectCurrency);
   const hasPayday = !!useAppSelector(selectNextPayday);
   const { account, due } = standing;
@@ -50,7 +52,11 @@ function AccountCard({ standing, periodsAhead }: Props) {
         }
         trailing={
           hasPayday && (
-            <Text variant="heading" style={styles.sum}>
+            <Text
+              variant="heading"
+              maxFontSizeMultiplier={titleGrowth}
+              style={styles.sum}
+            >
               {totalInWords(due, currency)}
             </Text>
           )

@@ -9,35 +9,35 @@ import {
 import { SPACE } from '../../constants/layout';
 import { GROWTH, TYPE } from '../../constants/typography';
 import { rememberBy } from '../../domain/remember';
-import { initialOf } from '../../domain/words';
 import type { CellFormat } from '../../hooks/useCellFormat';
 import type { Person, ShiftType } from '../../types/records/rota';
 import { DATE_LINE } from '../calendar/cellStyles';
 
 interface Props {
   person: Person | null;
+  initial: string;
   type: ShiftType;
   label: string;
   slot: LaneSlot;
 }
 
 /** One person's shift in a month cell: two bare texts, since a month mounts dozens. */
-function CellLane({ person, type, label, slot }: Props) {
-  const badge = person && badgeOf(person);
+function CellLane({ person, initial, type, label, slot }: Props) {
+  const place = initial.length > 1 ? slot.twoLetters : slot.oneLetter;
   return (
     <>
-      {badge && (
+      {person && (
         <Text
           maxFontSizeMultiplier={GROWTH.tight}
-          style={[slot.initial, badge.edge]}
+          style={[place.initial, edgeOf(person)]}
         >
-          {badge.initial}
+          {initial}
         </Text>
       )}
       <Text
         numberOfLines={1}
         maxFontSizeMultiplier={GROWTH.tight}
-        style={[person ? slot.theirs : slot.mine, tileOf(SHIFT_TONES[type])]}
+        style={[person ? place.theirs : place.mine, tileOf(SHIFT_TONES[type])]}
       >
         {label}
       </Text>
@@ -56,13 +56,12 @@ const tileOf = rememberBy(
     StyleSheet.create({ tile: { color: ink, backgroundColor: fill } }).tile,
 );
 
-const badgeOf = rememberBy((person: Person) => ({
-  initial: initialOf(person.name),
-  ...StyleSheet.create({ edge: { backgroundColor: personColor(person) } }),
-}));
+const edgeOf = rememberBy(
+  (person: Person) =>
+    StyleSheet.create({ edge: { backgroundColor: personColor(person) } }).edge,
+);
 
-function slotAt(top: number, height: number, large: boolean) {
-  const edge = large ? 18 : 13;
+function laneStyles(top: number, height: number, large: boolean, edge: number) {
   const line = {
     ...(large ? TYPE.detailStrong : TYPE.cellStrong),
     position: 'absolute',
@@ -98,6 +97,13 @@ function slotAt(top: number, height: number, large: boolean) {
       borderLeftColor: personColor(null),
     },
   });
+}
+
+function slotAt(top: number, height: number, large: boolean) {
+  return {
+    oneLetter: laneStyles(top, height, large, large ? 18 : 13),
+    twoLetters: laneStyles(top, height, large, large ? 30 : 26),
+  };
 }
 
 type LaneSlot = ReturnType<typeof slotAt>;

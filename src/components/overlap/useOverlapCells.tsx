@@ -5,12 +5,15 @@ import { SHIFT_LETTERS } from '../../constants/shiftLooks';
 import { GROWTH, TYPE } from '../../constants/typography';
 import { monthRange } from '../../domain/days';
 import { dayInWords } from '../../domain/overlap/overlapWords';
+import { initialsOf } from '../../domain/people/initials';
 import { endsInMorning } from '../../domain/shifts/stints';
 import { daysTogether } from '../../domain/overlap/verdict';
 import { dutyTitle, TYPE_NAMES } from '../../domain/shifts/dutyWords';
+import { useAppSelector } from '../../hooks/store';
 import type { CellFormat } from '../../hooks/useCellFormat';
 import { useLayout } from '../../hooks/useLayout';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { selectPeople } from '../../store/selectors/rotas';
 import type { Month } from '../../types/days';
 import type { Comparison, DayTogether, Lane } from '../../types/overlap';
 import type { Duty } from '../../types/records/rota';
@@ -44,10 +47,11 @@ export function useOverlapCells(format: CellFormat) {
   const styles = useStyles();
   const palette = useTheme();
   const { isNarrow } = useLayout();
+  const initials = initialsOf(useAppSelector(selectPeople));
   const crowdLanes = format.large ? FIXED_LANES : 2;
 
-  function labelOf(duty: Duty): string {
-    if (isNarrow && !format.large) {
+  function labelOf(duty: Duty, initial: string): string {
+    if ((isNarrow || initial.length > 1) && !format.large) {
       return SHIFT_LETTERS[duty.type];
     }
     if (duty.type === 'custom') {
@@ -77,15 +81,19 @@ export function useOverlapCells(format: CellFormat) {
     return {
       words,
       look,
-      content: drawn.map(({ person, line, shift }, place) => (
-        <CellLane
-          key={place}
-          person={person}
-          type={shift.type}
-          label={labelOf(shift)}
-          slot={slots[isCrowd ? place : line]!}
-        />
-      )),
+      content: drawn.map(({ person, line, shift }, place) => {
+        const initial = (person && initials.get(person.id)) ?? '';
+        return (
+          <CellLane
+            key={place}
+            person={person}
+            initial={initial}
+            type={shift.type}
+            label={labelOf(shift, initial)}
+            slot={slots[isCrowd ? place : line]!}
+          />
+        );
+      }),
       marks: more > 0 && (
         <Text
           maxFontSizeMultiplier={GROWTH.tight}
