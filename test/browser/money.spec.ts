@@ -270,3 +270,23 @@ test('a bill pays itself on return to the foreground', async ({ page }) => {
   await expect(button(page, 'Paid notices, 1 new')).toBeVisible();
   await expectTotal(page, '£0.00');
 });
+
+test('overdue bills leave Today a row for the next one, and a total of nothing is in their currency', async ({
+  page,
+}) => {
+  const inEuros = (name, date) =>
+    aBill(name, `2027-03-${date}`, { currency: 'EUR' });
+  await openApp(page, {
+    changes: [
+      easterPay,
+      inEuros('Rent', '01'),
+      inEuros('Gym', '02'),
+      inEuros('Water', '03'),
+      inEuros('Energy', '12'),
+    ],
+  });
+  await expect(button(page, 'See 1 more')).toBeVisible();
+  await tap(page, 'Mark Energy paid');
+  await expectTotal(page, '€0.00');
+  await expect(button(page, 'Mark Water paid')).toBeVisible();
+});

@@ -1,5 +1,6 @@
+import { sampleLife } from '../../dev/sample/life';
 import { fridayPay, insurance } from '../support/savings';
-import { choose, startBill } from './moneySteps';
+import { choose, openMoney, startBill } from './moneySteps';
 import {
   button,
   doubleTap,
@@ -134,4 +135,18 @@ test('a bill with savings is deleted only after a question, and Undo brings them
   await expect(page.getByText('No bills yet')).toBeVisible();
   await tap(page, 'Undo');
   await expect(button(page, '£240.00 of £600.00')).toBeVisible();
+});
+
+test('the bill editor moves on with Enter, and warns that another currency leaves savings uncounted', async ({
+  page,
+}) => {
+  await openApp(page, { changes: sampleLife('2027-03-10') });
+  await openMoney(page);
+  await tap(page, /^Car insurance.*Yearly/);
+  await tap(page, 'Edit bill');
+  await field(page, 'Name').press('Enter');
+  await expect(field(page, 'Amount')).toBeFocused();
+  await tap(page, /^Currency/);
+  await page.getByRole('radio', { name: 'EUR' }).click();
+  await expect(page.getByText('Savings in GBP are kept')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import {
   newPassphraseSchema,
   SHORTEST_PASSPHRASE,
@@ -10,6 +10,7 @@ import { exportBackup } from '../../store/thunks/backup';
 import Banner from '../common/Banner';
 import Sheet from '../common/Sheet';
 import Text from '../common/Text';
+import type { TextFieldRef } from '../common/TextField';
 import JobButton from './JobButton';
 import PassphraseField from './PassphraseField';
 
@@ -19,6 +20,7 @@ interface Props {
 
 function ExportSheet({ onClose }: Props) {
   const dispatch = useAppDispatch();
+  const again = useRef<TextFieldRef>(null);
   const form = useForm(newPassphraseSchema, { passphrase: '', again: '' });
   const { progress, fault, run } = useBackupJob();
   const start = form.submit(({ passphrase }) => {
@@ -45,10 +47,12 @@ function ExportSheet({ onClose }: Props) {
       </Text>
       <PassphraseField
         label="Passphrase"
+        next={again}
         hint={`At least ${SHORTEST_PASSPHRASE} characters`}
         {...form.field('passphrase')}
       />
       <PassphraseField
+        ref={again}
         label="Repeat passphrase"
         onSubmitEditing={start}
         {...form.field('again')}

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import type { billFormSchema } from '../../domain/bills/billForm';
@@ -11,7 +11,7 @@ import Banner from '../common/Banner';
 import Columns from '../common/Columns';
 import DateField from '../common/DateField';
 import SelectField from '../common/SelectField';
-import TextField from '../common/TextField';
+import TextField, { type TextFieldRef } from '../common/TextField';
 import LogoChoice from './LogoChoice';
 import RepeatsField from './RepeatsField';
 
@@ -19,11 +19,14 @@ interface Props {
   form: ReturnType<typeof useForm<typeof billFormSchema>>;
   homeCurrency: string;
   preview?: BillPreview;
+  /** The currency of the bill's savings, if it has any. */
+  savedIn?: string;
   onMove(firstDue: Day): void;
 }
 
-function BillFields({ form, homeCurrency, preview, onMove }: Props) {
+function BillFields({ form, homeCurrency, preview, savedIn, onMove }: Props) {
   const { name, currency, frequency, logoKey, from } = form.values;
+  const amount = useRef<TextFieldRef>(null);
   return (
     <>
       <View style={styles.line}>
@@ -35,6 +38,7 @@ function BillFields({ form, homeCurrency, preview, onMove }: Props) {
         <View style={styles.grown}>
           <TextField
             label="Name"
+            next={amount}
             placeholder="Rent, energy, phone…"
             {...form.field('name')}
           />
@@ -42,6 +46,7 @@ function BillFields({ form, homeCurrency, preview, onMove }: Props) {
       </View>
       <Columns weights={[2, 1]}>
         <TextField
+          ref={amount}
           label="Amount"
           inputMode="decimal"
           prefix={currencySymbol(currency)}
@@ -53,6 +58,12 @@ function BillFields({ form, homeCurrency, preview, onMove }: Props) {
           {...form.field('currency')}
         />
       </Columns>
+      {!!savedIn && savedIn !== currency && (
+        <Banner
+          kind="warning"
+          message={`Savings in ${savedIn} are kept, but won’t count towards a bill in ${currency}.`}
+        />
+      )}
       <RepeatsField {...form.field('frequency')} />
       <DateField
         label={from ? 'Due date' : 'First due date'}

@@ -1,4 +1,10 @@
-import { memo, useState } from 'react';
+import {
+  memo,
+  useState,
+  type ComponentRef,
+  type Ref,
+  type RefObject,
+} from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { SIZE, SPACE } from '../../constants/layout';
 import { GROWTH, TYPE } from '../../constants/typography';
@@ -7,12 +13,17 @@ import Field, { type FieldWords } from './Field';
 import FieldBox from './FieldBox';
 import Text from './Text';
 
+export type TextFieldRef = ComponentRef<typeof TextInput>;
+
 type Props = FieldWords &
   Omit<TextInputProps, 'value' | 'onChange' | 'onChangeText'> & {
     value: string | undefined;
     onChange(text: string): void;
     /** Such as a currency's sign. */
     prefix?: string;
+    ref?: Ref<TextFieldRef>;
+    /** The field that the keyboard's return key moves on to. */
+    next?: RefObject<TextFieldRef | null>;
   };
 
 function TextField({
@@ -23,6 +34,7 @@ function TextField({
   value = '',
   onChange,
   prefix,
+  next,
   style,
   ...rest
 }: Props) {
@@ -52,6 +64,11 @@ function TextField({
           placeholderTextColor={palette.outline}
           cursorColor={palette.link}
           maxFontSizeMultiplier={GROWTH.full}
+          {...(next && {
+            returnKeyType: 'next',
+            submitBehavior: 'submit',
+            onSubmitEditing: () => next.current?.focus(),
+          })}
           {...rest}
           onFocus={event => {
             setTyping(true);

@@ -6,8 +6,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { UNASSIGNED } from '../../domain/bills/billWords';
 import type { AccountStanding } from '../../domain/bills/standing';
-import { countInWords } from '../../domain/bills/totalWords';
-import { totalInWords } from '../../domain/money/amounts';
+import { countInWords, dueTotalInWords } from '../../domain/bills/totalWords';
 import { useAppSelector } from '../../hooks/store';
 import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
@@ -37,7 +36,7 @@ function AccountCard({ standing, periodsAhead }: Props) {
   const { titleGrowth } = useLayout();
   const currency = useAppSelector(selectCurrency);
   const hasPayday = !!useAppSelector(selectNextPayday);
-  const { account, due } = standing;
+  const { account } = standing;
   const { icon, stripe } = LOOKS[account?.kind ?? 'unassigned'];
   return (
     <Card divided accent={palette[stripe]}>
@@ -57,7 +56,7 @@ function AccountCard({ standing, periodsAhead }: Props) {
               maxFontSizeMultiplier={titleGrowth}
               style={styles.sum}
             >
-              {totalInWords(due, currency)}
+              {dueTotalInWords(standing, currency)}
             </Text>
           )
         }

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TONES } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
-import { hasBills } from '../../domain/bills/standing';
+import { firstToPay, hasBills } from '../../domain/bills/standing';
 import { beyondTotalInWords } from '../../domain/bills/totalWords';
 import { shortDay } from '../../domain/dayWords';
 import { currencySymbol } from '../../domain/money/currencies';
@@ -34,7 +34,7 @@ function DueCard() {
   const currency = useAppSelector(selectCurrency);
   const today = useAppSelector(selectToday);
   const { overdue, due, onPayday } = standing;
-  const unpaid = [...overdue, ...due, ...onPayday];
+  const more = overdue.length + due.length + onPayday.length - rows;
   const beyond =
     (payday || hasBills(standing)) &&
     beyondTotalInWords(standing, currency, today);
@@ -67,14 +67,14 @@ function DueCard() {
           </Text>
         )}
       </View>
-      {unpaid.slice(0, rows).map(each => (
+      {firstToPay(standing, rows).map(each => (
         <DueRow key={each.id} due={each} />
       ))}
-      {unpaid.length > rows && (
+      {more > 0 && (
         <Button
           compact
           variant="ghost"
-          label={`See ${unpaid.length - rows} more`}
+          label={`See ${more} more`}
           onPress={showMoney}
         />
       )}

@@ -2,8 +2,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TONES } from '../../constants/colors';
-import { overdueInWords, whenDue } from '../../domain/bills/totalWords';
-import { totalInWords } from '../../domain/money/amounts';
+import {
+  dueTotalInWords,
+  overdueInWords,
+  whenDue,
+} from '../../domain/bills/totalWords';
 import { useAppSelector } from '../../hooks/store';
 import { selectPayWindow } from '../../store/selectors/money';
 import { selectCurrency } from '../../store/selectors/surroundings';
@@ -24,7 +27,7 @@ function DueTotal({ standing, periodsAhead, tone = 'text' }: Props) {
   const currency = useAppSelector(selectCurrency);
   const window = useAppSelector(state => selectPayWindow(state, periodsAhead));
   const overdue = overdueInWords(standing.overdue, currency);
-  const total = totalInWords(standing.due, currency);
+  const total = dueTotalInWords(standing, currency);
   return (
     <Spread>
       {window.payday ? (

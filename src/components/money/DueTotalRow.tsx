@@ -1,7 +1,6 @@
 import { memo } from 'react';
-import { withOverdue } from '../../domain/bills/totalWords';
+import { dueTotalInWords, withOverdue } from '../../domain/bills/totalWords';
 import { shortDay } from '../../domain/dayWords';
-import { totalInWords } from '../../domain/money/amounts';
 import { currencySymbol } from '../../domain/money/currencies';
 import { useAppSelector } from '../../hooks/store';
 import { useShowMoney } from '../../hooks/useShowMoney';
@@ -16,7 +15,8 @@ import SetPayday from './SetPayday';
 function DueTotalRow() {
   const showMoney = useShowMoney();
   const hasBills = useAppSelector(selectHasBills);
-  const { due, overdue } = useAppSelector(selectStanding);
+  const standing = useAppSelector(selectStanding);
+  const { overdue } = standing;
   const payday = useAppSelector(selectNextPayday);
   const currency = useAppSelector(selectCurrency);
   if (!hasBills) {
@@ -26,7 +26,7 @@ function DueTotalRow() {
     <Card divided>
       {payday ? (
         <ListRow
-          title={`${totalInWords(due, currency)} due before payday`}
+          title={`${dueTotalInWords(standing, currency)} due before payday`}
           detail={withOverdue(
             `Payday ${shortDay(payday.date)}`,
             overdue,

@@ -108,6 +108,27 @@ export function hasBills({ overdue, due, onPayday, later }: Standing): boolean {
   return [overdue, due, onPayday, later].some(part => part.length > 0);
 }
 
+/** The first few to pay. However many are overdue, the next one due is among them. */
+export function firstToPay(
+  { overdue, due, onPayday }: Standing,
+  most: number,
+): Due[] {
+  const coming = [...due, ...onPayday];
+  const late = overdue.slice(0, coming.length > 0 ? most - 1 : most);
+  return [...late, ...coming].slice(0, most);
+}
+
+/** The currency for a total of nothing: `home`, unless none of the bills is in it. */
+export function currencyOf(
+  { overdue, due, onPayday, later }: Standing,
+  home: string,
+): string {
+  const used = [...overdue, ...due, ...onPayday, ...later].map(
+    ({ bill }) => bill.currency,
+  );
+  return used.includes(home) ? home : (used[0] ?? home);
+}
+
 /** Unassigned comes last, and takes every bill whose account is not among `accounts`. */
 export function byAccount(
   standing: Standing,

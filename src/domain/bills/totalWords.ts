@@ -10,7 +10,7 @@ import {
 } from '../money/amounts';
 import { counted } from '../words';
 import { repeatInWords } from './billWords';
-import { DAYS_WITHOUT_PAYDAY, type PayWindow } from './standing';
+import { currencyOf, DAYS_WITHOUT_PAYDAY, type PayWindow } from './standing';
 
 const NOTHING_MORE = 'Nothing more to pay';
 
@@ -18,6 +18,13 @@ export function dueHeading(hasPayday: boolean): string {
   return hasPayday
     ? 'Due before payday'
     : `Due in the next ${DAYS_WITHOUT_PAYDAY} days`;
+}
+
+export function dueTotalInWords(standing: Standing, home: string): string {
+  return totalInWords(
+    standing.due,
+    standing.due.length > 0 ? home : currencyOf(standing, home),
+  );
 }
 
 /** A day with at least one bill: two short lines for its cell, and the whole to read out. */

@@ -60,7 +60,7 @@ test.each([
     'my empty rota',
     [sharedUpTo('2027-03-31')],
     [],
-    'No free day so far. Your rota has no shifts yet.',
+    'Your rota has no shifts yet. Until you add some, you count as free every day.',
   ],
   [
     'their empty rota',

@@ -45,6 +45,9 @@ export function searchNote(comparison: Comparison): string {
   if (complete) {
     return mine ?? '';
   }
+  if (stoppedBy && !stoppedBy.person && !stoppedBy.until) {
+    return `${mine} Until you add some, you count as free every day.`;
+  }
   const missing = weekend ? 'No more days' : 'No whole weekend';
   const lack = days.length === 0 ? 'No free day' : missing;
   const sentences = new Set([

@@ -113,6 +113,7 @@ function BillEditorScreen({ navigation, route }: RootProps<'BillEditor'>) {
         form={form}
         homeCurrency={currency}
         preview={preview}
+        savedIn={hasSavings ? ledger?.bill.currency : undefined}
         onMove={move}
       />
       {pastDates && (

@@ -13,7 +13,7 @@ import Spread from '../../components/common/Spread';
 import Text from '../../components/common/Text';
 import Figure from '../../components/money/Figure';
 import { SPACE } from '../../constants/layout';
-import { stateOf } from '../../domain/bills/standing';
+import { currencyOf, stateOf } from '../../domain/bills/standing';
 import { leftToPayInWords } from '../../domain/bills/totalWords';
 import { addMonths, monthOf } from '../../domain/days';
 import { monthName, monthTitle } from '../../domain/dayWords';
@@ -21,7 +21,7 @@ import { totalInWords } from '../../domain/money/amounts';
 import { counted } from '../../domain/words';
 import { useAppSelector } from '../../hooks/store';
 import { useLayout } from '../../hooks/useLayout';
-import { selectMonthDues } from '../../store/selectors/money';
+import { selectMonthDues, selectStanding } from '../../store/selectors/money';
 import {
   selectCurrency,
   selectToday,
@@ -35,7 +35,8 @@ const SIDE_BY_SIDE = [3, 2];
 function BillsCalendarScreen({ navigation }: TabbedProps<'BillsCalendar'>) {
   const { isTablet, isWide } = useLayout();
   const today = useAppSelector(selectToday);
-  const currency = useAppSelector(selectCurrency);
+  const home = useAppSelector(selectCurrency);
+  const currency = currencyOf(useAppSelector(selectStanding), home);
   const [month, setMonth] = useState(monthOf(today));
   const [openDay, setOpenDay] = useState<Day>();
   const dues = useAppSelector(state => selectMonthDues(state, month));
