@@ -19,6 +19,8 @@ import type { Day } from '../../types/days';
 
 /** The pause before each page that no finger has asked for, which leaves the thread free for taps. */
 const REST_MS = 200;
+/** Each page out of sight adds a little to every other tap. */
+const DRAWN_AT_REST = 2;
 
 interface Props {
   selectedDay?: Day;
@@ -43,14 +45,14 @@ const PageGrid = memo(function Grid({
 });
 
 const PageSeat = memo(function Seat({
-  shown,
+  stage,
   ...rest
-}: Props & { page: MonthPage; shown: boolean }) {
+}: Props & { page: MonthPage; stage: keyof typeof styles }) {
   return (
     <View
-      aria-hidden={!shown}
+      aria-hidden={stage !== 'shown'}
       collapsable={false}
-      style={shown ? styles.shown : styles.waiting}
+      style={styles[stage]}
     >
       <PageGrid {...rest} />
     </View>
@@ -79,7 +81,7 @@ function MonthPages({ selectedDay, onPressDay }: Props) {
     draw(shown);
   }
 
-  const undrawn = [expected, ...likely].find(
+  const undrawn = [expected, ...likely.slice(1, 1 + DRAWN_AT_REST)].find(
     page => page && !seats.includes(page),
   );
   useEffect(() => {
@@ -89,11 +91,16 @@ function MonthPages({ selectedDay, onPressDay }: Props) {
     return () => clearTimeout(timer);
   }, [undrawn, expected, draw]);
 
+  function stageOf(page: MonthPage) {
+    const unseen = page === expected ? 'expected' : 'waiting';
+    return page === shown ? 'shown' : unseen;
+  }
+
   return seats.map((page, seat) => (
     <PageSeat
       key={seat}
       page={page}
-      shown={page === shown}
+      stage={stageOf(page)}
       selectedDay={page === shown ? selectedDay : undefined}
       onPressDay={onPressDay}
     />
@@ -104,8 +111,9 @@ export default memo(MonthPages);
 
 const styles = StyleSheet.create({
   shown: { flexGrow: 1 },
-  // With `display: 'none'` its views would be built and measured only when it is shown.
-  waiting: {
+  waiting: { display: 'none' },
+  // Unlike a waiting page's, its views are built and measured.
+  expected: {
     position: 'absolute',
     width: '100%',
     height: 0,
