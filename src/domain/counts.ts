@@ -1,8 +1,12 @@
+import { inPlainCharacters } from './plainCharacters';
+
 const HOURS = '(?:h|hrs?|hours?)';
 const MINUTES = '(?:m|mins?|minutes?)';
 
 function parts(text: string, shape: string) {
-  return new RegExp(`^${shape}$`, 'i').exec(text.trim().replace(/\s+/g, ' '));
+  return new RegExp(`^${shape}$`, 'i').exec(
+    inPlainCharacters(text).replace(/\s+/g, ' '),
+  );
 }
 
 /** Reads "8" or "8 days", given a pattern for the unit's spellings. */
