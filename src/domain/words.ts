@@ -26,3 +26,7 @@ export function capitalised(text: string): string {
 export function initialOf(name: string): string {
   return (Array.from(name)[0] ?? '').toUpperCase();
 }
+
+export function isSameName(a: string, b: string): boolean {
+  return a.toLowerCase() === b.toLowerCase();
+}

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { accountSchema, type Account } from '../../types/records/money';
+import { isSameName } from '../words';
 import { UNASSIGNED } from './billWords';
 
 export const accountFormSchema = v.pick(accountSchema, ['name', 'kind']);
@@ -11,7 +12,7 @@ export function isAccountNameTaken(
   name: string,
   accounts: readonly Account[],
 ): boolean {
-  return [UNASSIGNED, ...accounts.map(account => account.name)].some(
-    taken => taken.toLowerCase() === name.toLowerCase(),
+  return [UNASSIGNED, ...accounts.map(account => account.name)].some(taken =>
+    isSameName(taken, name),
   );
 }

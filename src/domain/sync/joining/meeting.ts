@@ -18,10 +18,6 @@ export interface Copy {
   keeping: Record<'device' | 'account', Change[]>;
 }
 
-export function isSameName(a: string, b: string): boolean {
-  return a.toLowerCase() === b.toLowerCase();
-}
-
 export function lacks<K extends Kind>(records: Records, kind: K) {
   return (record: Draft<RecordOf<K>>) =>
     !storedVersion(records, put(kind, record));

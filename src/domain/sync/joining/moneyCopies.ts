@@ -7,7 +7,8 @@ import { duesIn, ledgerOf, markedAs } from '../../bills/ledger';
 import { drop, put } from '../../records/changes';
 import { liveInTable, liveOnShelf } from '../../records/tables';
 import { savingsFolded } from '../../savings/entries';
-import { isSameName, lacks, pairsIn, type Copy, type Meeting } from './meeting';
+import { isSameName } from '../../words';
+import { lacks, pairsIn, type Copy, type Meeting } from './meeting';
 
 function paymentsCarried(from: Ledger, to: Ledger): Change[] {
   return liveOnShelf(from.shelf)

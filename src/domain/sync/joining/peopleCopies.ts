@@ -11,7 +11,8 @@ import {
   withEntries,
 } from '../../records/tables';
 import { rotaIn } from '../../shifts/rota';
-import { isSameName, lacks, pairsIn, type Copy, type Meeting } from './meeting';
+import { isSameName } from '../../words';
+import { lacks, pairsIn, type Copy, type Meeting } from './meeting';
 import { rotaCopies } from './rotaCopies';
 
 /**

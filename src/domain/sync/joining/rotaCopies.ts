@@ -7,7 +7,8 @@ import { liveOnShelf } from '../../records/tables';
 import { removeShifts } from '../../shifts/edits';
 import { patternShifts, rotaIn, shiftsOn } from '../../shifts/rota';
 import { endParts } from '../../shifts/series';
-import { isSameName, lacks, type Copy, type Meeting } from './meeting';
+import { isSameName } from '../../words';
+import { lacks, type Copy, type Meeting } from './meeting';
 
 const PATTERN_DAYS_COMPARED = 56;
 
