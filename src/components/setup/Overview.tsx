@@ -1,9 +1,6 @@
 import { memo } from 'react';
-import { GUIDES } from '../../constants/helpGuides';
-import Card from '../common/Card';
-import ListRow from '../common/ListRow';
 import Text from '../common/Text';
-import TopicTile from '../common/TopicTile';
+import GuideList from '../help/GuideList';
 
 const TOPICS = ['shifts', 'people', 'paydays', 'backup'] as const;
 
@@ -11,16 +8,7 @@ const TOPICS = ['shifts', 'people', 'paydays', 'backup'] as const;
 function Overview() {
   return (
     <>
-      <Card divided>
-        {TOPICS.map(topic => (
-          <ListRow
-            key={topic}
-            title={GUIDES[topic].title}
-            detail={GUIDES[topic].summary}
-            leading={<TopicTile topic={topic} />}
-          />
-        ))}
-      </Card>
+      <GuideList topics={TOPICS} />
       <Text variant="detail" tone="quiet" centred>
         Settings has a help guide for each.
       </Text>
